@@ -1,0 +1,28 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const { builtins } = pg.types;
+
+const types = new pg.TypeOverrides();
+// The default parser converts a date to local midnight, which shifts the day.
+types.setTypeParser(builtins.DATE, text => text);
+types.setTypeParser(builtins.TIMESTAMPTZ, text => new Date(text).toISOString());
+types.setTypeParser(builtins.INT8, Number);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: 16,
+    connectionTimeoutMillis: 5000,
+    // An open connection keeps its prepared statements.
+    idleTimeoutMillis: 600_000,
+    options: '-c TimeZone=UTC -c random_page_cost=1.1 -c jit=off',
+    types,
+  });
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ reason: error.message }, 'Database connection failed.');
+  pool.on('error', logConnectionError);
+  // Without its own listener, a checked-out client that loses its connection ends the process.
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}

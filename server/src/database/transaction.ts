@@ -1,0 +1,136 @@
+import PQueue from 'p-queue';
+import pg from 'pg';
+import sql from 'sql-template-tag';
+import { getDateInTimeZone } from '../clock.ts';
+import type { Dependencies } from '../dependencies.ts';
+import { hasPermission, type Permission, type Role } from '../domain/permissions.ts';
+import { ApiError, requireRow } from '../errors.ts';
+import { publishChange } from './changeNotifications.ts';
+import { createQueryRunner, type QueryRunner } from './queryRunner.ts';
+
+export interface WorkspaceContext {
+  workspaceId: string;
+  timeZone: string;
+  baseCurrency: string;
+}
+
+/** On whose behalf a transaction runs. */
+export interface Actor extends WorkspaceContext {
+  role: Role;
+  /** Null for jobs and customers' link pages. */
+  memberId: string | null;
+}
+
+export interface MemberActor extends Actor {
+  memberId: string;
+  /** The credential that authenticated the request. */
+  sessionId: string;
+}
+
+/** Row-level security limits every statement to the actor's workspace. */
+export type Transaction<TransactionActor extends Actor = Actor> = TransactionActor &
+  QueryRunner & {
+    /** ISO 8601 instant from the clock. */
+    now: string;
+    /** `YYYY-MM-DD` in the workspace's time zone. */
+    today: string;
+  };
+
+export type MemberTransaction = Transaction<MemberActor>;
+
+type TransactionCallback<TransactionActor extends Actor, Result> = (
+  transaction: Transaction<TransactionActor>,
+) => Promise<Result>;
+
+const writeQueues = new Map<string, PQueue>();
+
+/** Writers wait here rather than on the database lock, where each would hold a connection. */
+function getWriteQueue(workspaceId: string): PQueue {
+  const existingQueue = writeQueues.get(workspaceId);
+  if (existingQueue) {
+    return existingQueue;
+  }
+  const queue = new PQueue({ concurrency: 1 });
+  queue.on('idle', () => writeQueues.delete(workspaceId));
+  writeQueues.set(workspaceId, queue);
+  return queue;
+}
+
+// One multi-statement query saves round trips but cannot take parameters, hence the literal.
+function buildBeginStatement(mode: 'read' | 'write', workspaceId: string): string {
+  const idLiteral = pg.escapeLiteral(workspaceId);
+  const isolation = `SET LOCAL ROLE pg_database_owner; SET LOCAL app.workspace_id = ${idLiteral}`;
+  return mode === 'read'
+    ? `BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY; ${isolation}`
+    : `BEGIN; ${isolation}; SELECT pg_advisory_xact_lock(hashtextextended(${idLiteral}, 0))`;
+}
+
+async function runTransaction<TransactionActor extends Actor, Result>(
+  { pool, clock }: Dependencies,
+  mode: 'read' | 'write',
+  actor: TransactionActor,
+  callback: TransactionCallback<TransactionActor, Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query(buildBeginStatement(mode, actor.workspaceId));
+    const now = clock.now();
+    const result = await callback({
+      ...actor,
+      ...createQueryRunner(client),
+      now: now.toISOString(),
+      today: getDateInTimeZone(now, actor.timeZone),
+    });
+    await client.query('COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    // A client that cannot roll back is destroyed instead of returned to the pool.
+    await client.query('ROLLBACK').then(
+      () => client.release(),
+      () => client.release(true),
+    );
+    throw error;
+  }
+}
+
+/** Runs `callback` on one consistent, read-only snapshot. */
+export function runReadTransaction<TransactionActor extends Actor, Result>(
+  dependencies: Dependencies,
+  actor: TransactionActor,
+  callback: TransactionCallback<TransactionActor, Result>,
+): Promise<Result> {
+  return runTransaction(dependencies, 'read', actor, callback);
+}
+
+/**
+ * Runs `callback` as the workspace's only writer, so read-then-write code needs no other locking.
+ * Keep slow work (SMTP, hashing, file transfer) outside it, and never nest two.
+ */
+export async function runWriteTransaction<TransactionActor extends Actor, Result>(
+  dependencies: Dependencies,
+  actor: TransactionActor,
+  callback: TransactionCallback<TransactionActor, Result>,
+): Promise<Result> {
+  const result = await getWriteQueue(actor.workspaceId).add(
+    () => runTransaction(dependencies, 'write', actor, callback),
+    { throwOnTimeout: true },
+  );
+  publishChange(dependencies, actor.workspaceId);
+  return result;
+}
+
+/** The actor of jobs and link pages. It reads everything that a manager reads. */
+export async function getSystemActor({ pool }: Dependencies, workspaceId: string): Promise<Actor> {
+  const workspace = await createQueryRunner(pool).queryOptionalRow<WorkspaceContext>(sql`
+    SELECT id AS workspace_id, time_zone, base_currency
+    FROM workspaces
+    WHERE id = ${workspaceId}`);
+  return { ...requireRow(workspace, 'Workspace', workspaceId), role: 'manager', memberId: null };
+}
+
+export function requirePermission({ role }: Actor, permission: Permission): void {
+  if (!hasPermission(role, permission)) {
+    throw new ApiError('forbidden', `Role "${role}" lacks permission "${permission}".`);
+  }
+}

@@ -1,0 +1,41 @@
+import type { Feature } from './feature.ts';
+import { accountsFeature } from './features/accounts/feature.ts';
+import { createAuthFeature } from './features/auth/feature.ts';
+import { contactsFeature } from './features/contacts/feature.ts';
+import { dashboardFeature } from './features/dashboard/feature.ts';
+import { createFileRoutes } from './features/files/routes.ts';
+import { healthRoutes } from './features/health/routes.ts';
+import { invoicesFeature } from './features/invoices/feature.ts';
+import { membersFeature } from './features/members/feature.ts';
+import { pipelinesFeature } from './features/pipelines/feature.ts';
+import { projectsFeature } from './features/projects/feature.ts';
+import { createSyncRoutes } from './features/sync/routes.ts';
+import { tasksFeature } from './features/tasks/feature.ts';
+import { timeEntriesFeature } from './features/timeEntries/feature.ts';
+import { workspaceFeature } from './features/workspace/feature.ts';
+import type { Route } from './http/route.ts';
+import type { Job } from './jobs/job.ts';
+
+const businessFeatures: Feature[] = [
+  workspaceFeature,
+  membersFeature,
+  accountsFeature,
+  contactsFeature,
+  pipelinesFeature,
+  projectsFeature,
+  tasksFeature,
+  timeEntriesFeature,
+  invoicesFeature,
+  dashboardFeature,
+];
+
+export const features: Feature[] = [createAuthFeature(businessFeatures), ...businessFeatures];
+
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...features.flatMap(feature => feature.routes),
+  ...createFileRoutes(features.flatMap(feature => feature.fileOwners ?? [])),
+  ...createSyncRoutes(features.flatMap(feature => feature.syncSources ?? [])),
+];
+
+export const jobs: Job[] = features.flatMap(feature => feature.jobs ?? []);

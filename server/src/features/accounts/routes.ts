@@ -1,0 +1,81 @@
+import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
+import { defineRoute } from '../../http/route.ts';
+import {
+  deleteAccount,
+  getAccount,
+  getAccountUsage,
+  insertAccount,
+  listAccounts,
+  updateAccount,
+} from './queries.ts';
+import {
+  accountChangesSchema,
+  accountListQuerySchema,
+  accountSchema,
+  accountUsageSchema,
+  newAccountSchema,
+} from './schemas.ts';
+
+export const accountRoutes = [
+  defineRoute({
+    operationId: 'listAccounts',
+    summary: 'List accounts by name',
+    method: 'get',
+    path: '/accounts',
+    permission: 'workspace:use',
+    query: accountListQuerySchema,
+    response: createPageSchema(accountSchema),
+    handler: ({ transaction, query }) => listAccounts(transaction, query),
+  }),
+  defineRoute({
+    operationId: 'getAccount',
+    summary: 'Get an account',
+    method: 'get',
+    path: '/accounts/{id}',
+    permission: 'workspace:use',
+    params: idParamsSchema,
+    response: accountSchema,
+    handler: ({ transaction, params }) => getAccount(transaction, params.id),
+  }),
+  defineRoute({
+    operationId: 'getAccountUsage',
+    summary: 'What deleting an account would remove',
+    method: 'get',
+    path: '/accounts/{id}/usage',
+    permission: 'accounts:edit',
+    params: idParamsSchema,
+    response: accountUsageSchema,
+    handler: ({ transaction, params }) => getAccountUsage(transaction, params.id),
+  }),
+  defineRoute({
+    operationId: 'createAccount',
+    summary: 'Create an account',
+    method: 'post',
+    path: '/accounts',
+    permission: 'accounts:edit',
+    body: newAccountSchema,
+    response: accountSchema,
+    status: 201,
+    handler: ({ transaction, body }) => insertAccount(transaction, body),
+  }),
+  defineRoute({
+    operationId: 'updateAccount',
+    summary: 'Change or archive an account',
+    method: 'patch',
+    path: '/accounts/{id}',
+    permission: 'accounts:edit',
+    params: idParamsSchema,
+    body: accountChangesSchema,
+    response: accountSchema,
+    handler: ({ transaction, params, body }) => updateAccount(transaction, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteAccount',
+    summary: 'Delete an account that has no invoices or tracked work',
+    method: 'delete',
+    path: '/accounts/{id}',
+    permission: 'accounts:edit',
+    params: idParamsSchema,
+    handler: ({ transaction, params }) => deleteAccount(transaction, params.id),
+  }),
+];

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+import { addDays } from 'date-fns';
+import {
+  runWriteTransaction,
+  type MemberActor,
+  type MemberTransaction,
+} from '../../database/transaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../errors.ts';
+import type { Feature } from '../../feature.ts';
+import { generateToken, hashToken } from '../../secrets.ts';
+import { getMember, insertMember } from '../members/queries.ts';
+import { encodeSyncCursor, getLatestPosition } from '../sync/queries.ts';
+import { getWorkspace, insertWorkspace } from '../workspace/queries.ts';
+import { findCredentials, insertSession, insertUser } from './queries.ts';
+import type { Session, SessionState, SignIn, SignUp } from './schemas.ts';
+
+const SESSION_LIFETIME_DAYS = 90;
+
+// Verified for an unknown address, so that the response time does not reveal whether it exists.
+const decoyPasswordHash = hash(generateToken());
+
+export async function getSessionState(transaction: MemberTransaction): Promise<SessionState> {
+  return {
+    member: await getMember(transaction, transaction.memberId),
+    workspace: await getWorkspace(transaction),
+    syncCursor: encodeSyncCursor(await getLatestPosition(transaction)),
+  };
+}
+
+export async function createSession(transaction: MemberTransaction): Promise<Session> {
+  const token = generateToken();
+  const expiresAt = addDays(transaction.now, SESSION_LIFETIME_DAYS);
+  await insertSession(transaction, hashToken(token), expiresAt);
+  return { token, ...(await getSessionState(transaction)) };
+}
+
+/** Creates the member and the sign-in that `transaction` acts for. */
+export async function registerMember(
+  transaction: MemberTransaction,
+  { name, email, passwordHash }: { name: string; email: string; passwordHash: string },
+): Promise<void> {
+  const { memberId, role } = transaction;
+  await insertMember(transaction, { id: memberId, name, role });
+  if (!(await insertUser(transaction, { memberId, email, passwordHash }))) {
+    const message = 'The address already belongs to a workspace.';
+    throw new ApiError('email_taken', message, [{ field: 'email', message }]);
+  }
+}
+
+export async function signUp(
+  dependencies: Dependencies,
+  features: Feature[],
+  input: SignUp,
+): Promise<Session> {
+  const passwordHash = await hash(input.password);
+  const actor: MemberActor = {
+    workspaceId: randomUUID(),
+    memberId: randomUUID(),
+    sessionId: randomUUID(),
+    role: 'manager',
+    timeZone: input.timeZone,
+    baseCurrency: input.baseCurrency,
+  };
+  return runWriteTransaction(dependencies, actor, async transaction => {
+    await insertWorkspace(transaction, input.workspaceName);
+    await registerMember(transaction, { name: input.name, email: input.email, passwordHash });
+    for (const feature of features) {
+      await feature.createDefaults?.(transaction);
+    }
+    return createSession(transaction);
+  });
+}
+
+export async function signIn(dependencies: Dependencies, input: SignIn): Promise<Session> {
+  const credentials = await findCredentials(dependencies.pool, input.email);
+  const passwordHash = credentials?.passwordHash ?? (await decoyPasswordHash);
+  const isPasswordValid = await verify(passwordHash, input.password);
+  if (!credentials?.active || !isPasswordValid) {
+    throw new ApiError('invalid_credentials', 'No active member has this email and password.');
+  }
+  const actor: MemberActor = { ...credentials, sessionId: randomUUID() };
+  return runWriteTransaction(dependencies, actor, createSession);
+}
