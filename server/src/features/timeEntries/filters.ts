@@ -1,0 +1,34 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { combineConditions, createSearchPattern } from '../../database/fragments.ts';
+import type { TimeEntryFilter } from './schemas.ts';
+
+function buildSearchCondition(searchText: string): Sql {
+  const pattern = createSearchPattern(searchText);
+  return sql`
+    entries.note ILIKE ${pattern}
+    OR entries.project_id IN (SELECT id FROM projects WHERE name ILIKE ${pattern})
+    OR entries.task_id IN (SELECT id FROM tasks WHERE title ILIKE ${pattern})`;
+}
+
+/** The condition that `filter` puts on `time_entries AS entries`. */
+export function buildFilterCondition(filter: TimeEntryFilter): Sql {
+  const { memberId, projectId, taskId, accountId, invoiceId, from, to, search } = filter;
+  const { billable, uninvoiced, running } = filter;
+  return combineConditions([
+    memberId && sql`entries.member_id = ${memberId}`,
+    projectId && sql`entries.project_id = ${projectId}`,
+    taskId && sql`entries.task_id = ${taskId}`,
+    accountId &&
+      sql`entries.project_id IN (SELECT id FROM projects WHERE account_id = ${accountId})`,
+    invoiceId && sql`entries.invoice_id = ${invoiceId}`,
+    // The started_at bounds cover every UTC offset and let a date range use the list indexes.
+    from &&
+      sql`entries.work_date >= ${from} AND entries.started_at >= (${from}::date - 1)::timestamptz`,
+    to && sql`entries.work_date <= ${to} AND entries.started_at < (${to}::date + 2)::timestamptz`,
+    billable !== undefined && sql`entries.billable = ${billable}`,
+    uninvoiced !== undefined && sql`(entries.invoice_id IS NULL) = ${uninvoiced}`,
+    running === true && sql`entries.ended_at IS NULL`,
+    running === false && sql`entries.ended_at IS NOT NULL`,
+    search && buildSearchCondition(search),
+  ]);
+}

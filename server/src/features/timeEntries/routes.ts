@@ -1,0 +1,97 @@
+import { requirePermission } from '../../database/transaction.ts';
+import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
+import { defineRoute } from '../../http/route.ts';
+import { getTimeEntry, listTimeEntries } from './queries.ts';
+import { repriceTimeEntries } from './rateQueries.ts';
+import {
+  newTimeEntrySchema,
+  repriceRequestSchema,
+  repriceResultSchema,
+  timeEntryChangesSchema,
+  timeEntryListQuerySchema,
+  timeEntrySchema,
+  timeSummaryQuerySchema,
+  timeSummarySchema,
+} from './schemas.ts';
+import { createTimeEntry, editTimeEntry, removeTimeEntry } from './service.ts';
+import { getTimeSummary } from './summaryQueries.ts';
+
+export const timeEntryRoutes = [
+  defineRoute({
+    operationId: 'listTimeEntries',
+    summary: 'List time entries, newest first',
+    method: 'get',
+    path: '/time-entries',
+    permission: 'workspace:use',
+    query: timeEntryListQuerySchema,
+    response: createPageSchema(timeEntrySchema),
+    handler: ({ transaction, query }) => listTimeEntries(transaction, query),
+  }),
+  defineRoute({
+    operationId: 'getTimeSummary',
+    summary: 'Sum time entries by day, project, member or task',
+    method: 'get',
+    path: '/time-entries/summary',
+    permission: 'workspace:use',
+    query: timeSummaryQuerySchema,
+    response: timeSummarySchema,
+    handler: ({ transaction, query }) => getTimeSummary(transaction, query),
+  }),
+  defineRoute({
+    operationId: 'repriceTimeEntries',
+    summary: 'Apply the current rates to uninvoiced time from a date',
+    method: 'post',
+    path: '/time-entries/reprice',
+    permission: 'projects:edit',
+    body: repriceRequestSchema,
+    response: repriceResultSchema,
+    async handler({ transaction, body }) {
+      // Sales may set a project's rate; members' rates are a setting.
+      if (body.memberId || !body.projectId) {
+        requirePermission(transaction, 'settings:edit');
+      }
+      return { updatedCount: await repriceTimeEntries(transaction, body) };
+    },
+  }),
+  defineRoute({
+    operationId: 'getTimeEntry',
+    summary: 'Get a time entry',
+    method: 'get',
+    path: '/time-entries/{id}',
+    permission: 'workspace:use',
+    params: idParamsSchema,
+    response: timeEntrySchema,
+    handler: ({ transaction, params }) => getTimeEntry(transaction, params.id),
+  }),
+  defineRoute({
+    operationId: 'createTimeEntry',
+    summary: 'Create a time entry',
+    method: 'post',
+    path: '/time-entries',
+    permission: 'workspace:use',
+    body: newTimeEntrySchema,
+    response: timeEntrySchema,
+    status: 201,
+    handler: ({ transaction, body }) => createTimeEntry(transaction, body),
+  }),
+  defineRoute({
+    operationId: 'updateTimeEntry',
+    summary: 'Change a time entry that is not on an invoice',
+    method: 'patch',
+    path: '/time-entries/{id}',
+    permission: 'workspace:use',
+    params: idParamsSchema,
+    body: timeEntryChangesSchema,
+    response: timeEntrySchema,
+    handler: ({ transaction, params, body }) => editTimeEntry(transaction, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteTimeEntry',
+    summary: 'Delete a time entry that is not on an invoice',
+    method: 'delete',
+    path: '/time-entries/{id}',
+    permission: 'workspace:use',
+    params: idParamsSchema,
+    handler: ({ transaction, params }) => removeTimeEntry(transaction, params.id),
+  }),
+];
