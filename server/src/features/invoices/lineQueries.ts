@@ -1,0 +1,53 @@
+import sql from 'sql-template-tag';
+import type { Transaction } from '../../database/transaction.ts';
+import { calculateLineAmounts } from '../../domain/totals.ts';
+import type { InvoiceLine } from './schemas.ts';
+
+/** A line without its derived values. */
+export type StoredLine = Omit<InvoiceLine, 'net' | 'vat' | 'timeEntryCount'>;
+
+export async function listInvoiceLines(
+  transaction: Transaction,
+  invoice: { id: string; currency: string },
+): Promise<InvoiceLine[]> {
+  const lines = await transaction.queryRows<StoredLine & { timeEntryCount: number }>(sql`
+    WITH linked_entries AS MATERIALIZED (
+      SELECT invoice_line_id, count(*)
+      FROM time_entries
+      WHERE invoice_id = ${invoice.id}
+      GROUP BY invoice_line_id)
+    SELECT id, project_id, description, qty, unit, unit_price, vat_pct, vat_exemption_reason,
+      coalesce(linked_entries.count, 0) AS time_entry_count
+    FROM invoice_lines
+    LEFT JOIN linked_entries ON linked_entries.invoice_line_id = invoice_lines.id
+    WHERE invoice_id = ${invoice.id}
+    ORDER BY position`);
+  return lines.map(line => ({ ...line, ...calculateLineAmounts(line, invoice.currency) }));
+}
+
+export async function insertInvoiceLines(
+  transaction: Transaction,
+  invoiceId: string,
+  lines: StoredLine[],
+): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO invoice_lines (invoice_id, id, project_id, description, qty, unit, unit_price,
+      vat_pct, vat_exemption_reason, position)
+    SELECT ${invoiceId}, *
+    FROM unnest(
+      ${lines.map(line => line.id)}::uuid[],
+      ${lines.map(line => line.projectId)}::uuid[],
+      ${lines.map(line => line.description)}::text[],
+      ${lines.map(line => line.qty)}::numeric[],
+      ${lines.map(line => line.unit)}::text[],
+      ${lines.map(line => line.unitPrice)}::numeric[],
+      ${lines.map(line => line.vatPct)}::numeric[],
+      ${lines.map(line => line.vatExemptionReason)}::text[]) WITH ORDINALITY`);
+}
+
+export async function deleteInvoiceLines(
+  transaction: Transaction,
+  invoiceId: string,
+): Promise<void> {
+  await transaction.execute(sql`DELETE FROM invoice_lines WHERE invoice_id = ${invoiceId}`);
+}

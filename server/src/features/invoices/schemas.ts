@@ -1,0 +1,174 @@
+import { z } from 'zod';
+import {
+  INVOICE_STATUS_FILTERS,
+  INVOICE_STATUSES,
+  MAX_RECIPIENT_COUNT,
+} from '../../domain/invoices.ts';
+import { MAX_LINE_COUNT } from '../../domain/limits.ts';
+import { TIME_GROUPINGS } from '../../domain/timeLines.ts';
+import {
+  currencyField,
+  dateField,
+  emailField,
+  exchangeRateField,
+  idField,
+  listQuerySchema,
+  noteField,
+} from '../../http/fields.ts';
+import { lineInputSchema, lineSchema } from '../lines/schemas.ts';
+
+const partySchema = z.object({
+  name: z.string(),
+  street: z.string().nullable(),
+  postalCode: z.string().nullable(),
+  city: z.string().nullable(),
+  country: z.string().nullable(),
+  vatId: z.string().nullable(),
+  billingEmail: z.string().nullable(),
+});
+
+export const sellerSchema = partySchema
+  .extend({
+    iban: z.string().nullable(),
+    bic: z.string().nullable(),
+    logoFileId: z.string().nullable(),
+  })
+  .meta({ id: 'Seller' });
+
+export const buyerSchema = partySchema
+  .extend({ buyerReference: z.string().nullable() })
+  .meta({ id: 'Buyer' });
+
+export const invoiceLineSchema = lineSchema
+  .extend({ projectId: z.string().nullable(), timeEntryCount: z.int() })
+  .meta({ id: 'InvoiceLine' });
+
+export const invoiceListItemSchema = z
+  .object({
+    id: z.string(),
+    accountId: z.string(),
+    accountName: z.string(),
+    projectId: z.string().nullable(),
+    projectName: z.string().nullable(),
+    number: z.string().nullable(),
+    status: z.enum(INVOICE_STATUSES),
+    issueDate: z.string().nullable(),
+    dueDate: z.string().nullable(),
+    paidDate: z.string().nullable(),
+    overdueDayCount: z.int().describe('0 unless the invoice is sent and past its due date.'),
+    currency: z.string(),
+    rateToBase: z.string(),
+    net: z.string(),
+    vat: z.string(),
+    total: z.string(),
+    balance: z.string(),
+  })
+  .meta({ id: 'InvoiceListItem' });
+
+export const invoiceSchema = invoiceListItemSchema
+  .extend({
+    periodStart: z.string().nullable(),
+    periodEnd: z.string().nullable(),
+    note: z.string(),
+    paymentTermDays: z.int().describe('Sets the due date of a draft that is sent without one.'),
+    seller: sellerSchema,
+    buyer: buyerSchema,
+    lines: z.array(invoiceLineSchema),
+  })
+  .meta({ id: 'Invoice' });
+
+const invoiceSumsSchema = z
+  .object({ count: z.int(), net: z.string(), total: z.string(), balance: z.string() })
+  .meta({ id: 'InvoiceSums' });
+
+export const invoiceSummarySchema = invoiceSumsSchema
+  .extend({
+    currency: z.string(),
+    byStatus: z
+      .record(z.enum(INVOICE_STATUS_FILTERS), invoiceSumsSchema)
+      .describe('Ignores the status filter. "sent" includes "overdue".'),
+  })
+  .meta({ id: 'InvoiceSummary' });
+
+export const invoiceEventSchema = z
+  .object({
+    id: z.int(),
+    type: z.enum([
+      'created',
+      'sent',
+      'mailed',
+      'voided',
+      'time_linked',
+      'time_released',
+      'payment_recorded',
+      'payment_changed',
+      'payment_deleted',
+    ]),
+    memberName: z.string().nullable(),
+    amount: z.string().nullable(),
+    timeEntryCount: z.int().nullable(),
+    createdAt: z.string(),
+  })
+  .meta({ id: 'InvoiceEvent' });
+
+export const invoiceChangesSchema = z
+  .strictObject({
+    accountId: idField,
+    projectId: idField.nullable(),
+    issueDate: dateField.nullable(),
+    dueDate: dateField.nullable(),
+    periodStart: dateField.nullable(),
+    periodEnd: dateField.nullable(),
+    currency: currencyField,
+    rateToBase: exchangeRateField,
+    note: noteField,
+    lines: z
+      .array(lineInputSchema)
+      .max(MAX_LINE_COUNT)
+      .describe('Replaces all lines. A line that keeps its id keeps its time entries.'),
+  })
+  .partial();
+
+export const newInvoiceSchema = invoiceChangesSchema.extend({
+  id: idField.optional(),
+  accountId: idField,
+  includeUninvoiced: z.boolean().optional(),
+  until: dateField.optional().describe('The last work date that includeUninvoiced takes.'),
+  groupBy: z.enum(TIME_GROUPINGS).optional(),
+  excludedTimeEntryIds: z.array(idField).optional(),
+});
+
+const recipientEmailsField = z.array(emailField).max(MAX_RECIPIENT_COUNT);
+
+export const sendInvoiceSchema = z.strictObject({
+  recipientEmails: recipientEmailsField
+    .optional()
+    .describe("Empty issues the invoice without mail. Defaults to the account's billing address."),
+});
+
+export const mailInvoiceSchema = z.strictObject({ recipientEmails: recipientEmailsField.min(1) });
+
+export const invoiceListQuerySchema = listQuerySchema.extend({
+  status: z.enum(INVOICE_STATUS_FILTERS).optional(),
+  accountId: idField.optional(),
+  projectId: idField.optional(),
+  issuedFrom: dateField.optional(),
+  issuedTo: dateField.optional(),
+  paidFrom: dateField.optional(),
+  paidTo: dateField.optional(),
+});
+
+export const invoiceFiltersSchema = invoiceListQuerySchema.omit({ limit: true, cursor: true });
+
+export type Seller = z.infer<typeof sellerSchema>;
+export type Buyer = z.infer<typeof buyerSchema>;
+export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
+export type InvoiceListItem = z.infer<typeof invoiceListItemSchema>;
+export type Invoice = z.infer<typeof invoiceSchema>;
+export type InvoiceSums = z.infer<typeof invoiceSumsSchema>;
+export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;
+export type InvoiceEvent = z.infer<typeof invoiceEventSchema>;
+export type InvoiceChanges = z.infer<typeof invoiceChangesSchema>;
+export type NewInvoice = z.infer<typeof newInvoiceSchema>;
+export type InvoiceListQuery = z.infer<typeof invoiceListQuerySchema>;
+export type InvoiceFilters = z.infer<typeof invoiceFiltersSchema>;
