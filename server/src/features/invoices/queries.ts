@@ -57,7 +57,12 @@ export async function getInvoiceHeader(
       coalesce(invoices.due_date - invoices.issue_date, accounts.payment_term_days,
         workspaces.payment_term_days) AS payment_term_days,
       coalesce(invoices.seller, ${CURRENT_SELLER}) AS seller,
-      coalesce(invoices.buyer, ${CURRENT_BUYER}) AS buyer
+      coalesce(invoices.buyer, ${CURRENT_BUYER}) AS buyer,
+      (SELECT jsonb_build_object('status', status, 'recipientEmails', recipient_emails)
+        FROM invoice_mails
+        WHERE invoice_id = invoices.id
+        ORDER BY sequence_number DESC
+        LIMIT 1) AS latest_mail
     FROM ${INVOICE_TABLES}
     JOIN workspaces ON workspaces.id = invoices.workspace_id
     WHERE invoices.id = ${invoiceId}`);

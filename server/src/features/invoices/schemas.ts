@@ -4,7 +4,6 @@ import {
   INVOICE_STATUSES,
   MAX_RECIPIENT_COUNT,
 } from '../../domain/invoices.ts';
-import { MAX_LINE_COUNT } from '../../domain/limits.ts';
 import { TIME_GROUPINGS } from '../../domain/timeLines.ts';
 import {
   currencyField,
@@ -15,7 +14,7 @@ import {
   listQuerySchema,
   noteField,
 } from '../../http/fields.ts';
-import { lineInputSchema, lineSchema } from '../lines/schemas.ts';
+import { lineSchema, linesField } from '../lines/schemas.ts';
 
 const partySchema = z.object({
   name: z.string(),
@@ -65,6 +64,13 @@ export const invoiceListItemSchema = z
   })
   .meta({ id: 'InvoiceListItem' });
 
+const invoiceMailSchema = z
+  .object({
+    status: z.enum(['waiting', 'delivered', 'failed']),
+    recipientEmails: z.array(z.string()),
+  })
+  .meta({ id: 'InvoiceMail' });
+
 export const invoiceSchema = invoiceListItemSchema
   .extend({
     periodStart: z.string().nullable(),
@@ -73,6 +79,7 @@ export const invoiceSchema = invoiceListItemSchema
     paymentTermDays: z.int().describe('Sets the due date of a draft that is sent without one.'),
     seller: sellerSchema,
     buyer: buyerSchema,
+    latestMail: invoiceMailSchema.nullable(),
     lines: z.array(invoiceLineSchema),
   })
   .meta({ id: 'Invoice' });
@@ -122,10 +129,9 @@ export const invoiceChangesSchema = z
     currency: currencyField,
     rateToBase: exchangeRateField,
     note: noteField,
-    lines: z
-      .array(lineInputSchema)
-      .max(MAX_LINE_COUNT)
-      .describe('Replaces all lines. A line that keeps its id keeps its time entries.'),
+    lines: linesField.describe(
+      'Replaces all lines. A line that keeps its id keeps its time entries.',
+    ),
   })
   .partial();
 
