@@ -81,13 +81,13 @@ END $$;
 
 CREATE TRIGGER add_inserted_time AFTER INSERT ON time_entries
   REFERENCING NEW TABLE AS changed_rows
-  FOR EACH STATEMENT EXECUTE FUNCTION update_project_time_totals(1);
+  FOR EACH STATEMENT EXECUTE FUNCTION update_project_time_totals('1');
 CREATE TRIGGER add_updated_time AFTER UPDATE ON time_entries
   REFERENCING NEW TABLE AS changed_rows
-  FOR EACH STATEMENT EXECUTE FUNCTION update_project_time_totals(1);
+  FOR EACH STATEMENT EXECUTE FUNCTION update_project_time_totals('1');
 CREATE TRIGGER subtract_replaced_time AFTER UPDATE ON time_entries
   REFERENCING OLD TABLE AS changed_rows
-  FOR EACH STATEMENT EXECUTE FUNCTION update_project_time_totals(-1);
+  FOR EACH STATEMENT EXECUTE FUNCTION update_project_time_totals('-1');
 CREATE TRIGGER subtract_deleted_time AFTER DELETE ON time_entries
   REFERENCING OLD TABLE AS changed_rows
-  FOR EACH STATEMENT EXECUTE FUNCTION update_project_time_totals(-1);
+  FOR EACH STATEMENT EXECUTE FUNCTION update_project_time_totals('-1');
