@@ -27,9 +27,10 @@ CREATE TABLE projects (
   CHECK ((billing_type = 'internal') = (account_id IS NULL)),
   CHECK (end_date >= start_date)
 );
+CREATE INDEX ON projects (workspace_id, sort_name, id);
 CREATE INDEX ON projects (workspace_id, status, sort_name, id);
 CREATE INDEX ON projects (workspace_id, account_id);
-CREATE INDEX ON projects (workspace_id, stage_id, position);
+CREATE INDEX ON projects (workspace_id, stage_id, position, id);
 CALL isolate_table('projects');
 CALL track_table('projects');
 
@@ -41,6 +42,7 @@ CREATE TABLE project_members (
   FOREIGN KEY (workspace_id, project_id) REFERENCES projects ON DELETE CASCADE,
   FOREIGN KEY (workspace_id, member_id) REFERENCES members
 );
+CREATE INDEX ON project_members (workspace_id, member_id);
 CALL isolate_table('project_members');
 
 CREATE TABLE board_columns (
@@ -49,6 +51,8 @@ CREATE TABLE board_columns (
   project_id uuid NOT NULL,
   name text NOT NULL,
   position integer NOT NULL,
+  -- A task that enters this column becomes done.
+  marks_done boolean NOT NULL DEFAULT false,
   PRIMARY KEY (workspace_id, id),
   FOREIGN KEY (workspace_id, project_id) REFERENCES projects ON DELETE CASCADE
 );
@@ -70,6 +74,9 @@ CREATE TABLE tasks (
   planned_hours numeric,
   done boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,
+  -- One sort key for keyset paging: by end date, undated tasks last, then by position.
+  due_order double precision NOT NULL GENERATED ALWAYS AS (
+    (coalesce(end_date, date '2200-01-01') - date '1900-01-01') * 1e6 + position) STORED,
   PRIMARY KEY (workspace_id, id),
   FOREIGN KEY (workspace_id, project_id) REFERENCES projects ON DELETE CASCADE,
   -- Deferred, so that deleting a project can cascade to its columns before its tasks.
@@ -77,8 +84,9 @@ CREATE TABLE tasks (
   FOREIGN KEY (workspace_id, assignee_id) REFERENCES members,
   CHECK (end_date >= start_date)
 );
-CREATE INDEX ON tasks (workspace_id, project_id);
-CREATE INDEX ON tasks (workspace_id, column_id, position);
-CREATE INDEX ON tasks (workspace_id, assignee_id) WHERE NOT done;
+CREATE INDEX ON tasks (workspace_id, due_order, id);
+CREATE INDEX ON tasks (workspace_id, project_id, due_order, id) INCLUDE (done);
+CREATE INDEX ON tasks (workspace_id, column_id, position, id);
+CREATE INDEX ON tasks (workspace_id, assignee_id, done, due_order, id);
 CALL isolate_table('tasks');
 CALL track_table('tasks');

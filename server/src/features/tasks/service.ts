@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { allocateCardPosition } from '../../database/positions.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import { isValidDateRange } from '../../domain/projects.ts';
+import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { listBoardColumns } from '../projects/boardColumnQueries.ts';
+import type { BoardColumn } from '../projects/schemas.ts';
+import { getTask, insertTask, TASK_CARDS, updateTask } from './queries.ts';
+import type { NewTask, Task, TaskChanges, TaskMove, TaskRecord } from './schemas.ts';
+
+type TaskProgress = Pick<TaskRecord, 'columnId' | 'done'>;
+
+const TASK_DEFAULTS = {
+  description: '',
+  assigneeId: null,
+  start: null,
+  end: null,
+  plannedHours: null,
+};
+
+function validateDates({ start, end }: TaskChanges): void {
+  if (!isValidDateRange(start, end)) {
+    throw new InvalidFieldError('end', `Expected a date on or after start (${start}).`);
+  }
+}
+
+function requireColumn(columns: BoardColumn[], columnId: string): BoardColumn {
+  const column = columns.find(({ id }) => id === columnId);
+  if (!column) {
+    throw new InvalidFieldError('columnId', "Expected a column of the task's project.");
+  }
+  return column;
+}
+
+/** Keeps `done` and the column in step: a change of one alone also changes the other. */
+function resolveProgress(
+  columns: BoardColumn[],
+  current: TaskProgress,
+  { columnId, done }: Partial<TaskProgress>,
+): TaskProgress {
+  const currentColumn = requireColumn(columns, current.columnId);
+  if (columnId && columnId !== current.columnId) {
+    const { marksDone } = requireColumn(columns, columnId);
+    const impliedDone = marksDone === currentColumn.marksDone ? current.done : marksDone;
+    return { columnId, done: done ?? impliedDone };
+  }
+  if (done === undefined || done === currentColumn.marksDone) {
+    return { columnId: current.columnId, done: done ?? current.done };
+  }
+  const matchingColumn = columns.find(column => column.marksDone === done) ?? currentColumn;
+  return { columnId: matchingColumn.id, done };
+}
+
+function allocateTaskPosition(
+  transaction: Transaction,
+  taskId: string,
+  { columnId, beforeId }: TaskMove,
+): Promise<number> {
+  const destination = { cardId: taskId, groupId: columnId, beforeId };
+  return allocateCardPosition(transaction, TASK_CARDS, destination);
+}
+
+export async function createTask(transaction: Transaction, input: NewTask): Promise<Task> {
+  validateDates(input);
+  const columns = await listBoardColumns(transaction, input.projectId);
+  const [firstColumn] = columns;
+  if (!firstColumn) {
+    const message = 'No project has this id.';
+    throw new ApiError('not_found', `Invalid projectId: ${message}`, [
+      { field: 'projectId', message },
+    ]);
+  }
+
+  const id = input.id ?? randomUUID();
+  const progress = resolveProgress(columns, { columnId: firstColumn.id, done: false }, input);
+  const order = await allocateTaskPosition(transaction, id, progress);
+  await insertTask(transaction, { ...TASK_DEFAULTS, ...input, ...progress, id, order });
+  return getTask(transaction, id);
+}
+
+export async function changeTask(
+  transaction: Transaction,
+  taskId: string,
+  changes: TaskChanges,
+): Promise<Task> {
+  const stored = await getTask(transaction, taskId);
+  const columns = await listBoardColumns(transaction, stored.projectId);
+  const task = { ...stored, ...changes, ...resolveProgress(columns, stored, changes) };
+  validateDates(task);
+
+  if (task.columnId !== stored.columnId) {
+    task.order = await allocateTaskPosition(transaction, taskId, task);
+  }
+  await updateTask(transaction, task);
+  return getTask(transaction, taskId);
+}
+
+export async function moveTask(
+  transaction: Transaction,
+  taskId: string,
+  move: TaskMove,
+): Promise<Task> {
+  const task = await getTask(transaction, taskId);
+  const progress = resolveProgress(await listBoardColumns(transaction, task.projectId), task, move);
+  const order = await allocateTaskPosition(transaction, taskId, move);
+  await updateTask(transaction, { ...task, ...progress, order });
+  return getTask(transaction, taskId);
+}
