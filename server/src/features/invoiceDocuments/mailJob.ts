@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import {
+  getSystemActor,
+  runReadTransaction,
+  runWriteTransaction,
+  type Actor,
+  type Transaction,
+} from '../../database/transaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { OUTGOING_MAIL_LIMIT } from '../../http/rateLimiter.ts';
+import { defineJob } from '../../jobs/job.ts';
+import { isFinalDeliveryFailure } from '../../mail/deliveryFailure.ts';
+import { createDocumentAttachments } from '../../mail/documentAttachments.ts';
+import { buildInvoiceMail } from './invoiceMail.ts';
+import {
+  findWaitingMail,
+  insertInvoiceMail,
+  updateMailStatus,
+  type FinalMailStatus,
+  type WaitingMail,
+} from './queries.ts';
+import { createInvoiceLink, loadInvoice } from './service.ts';
+
+async function deliverMail(
+  dependencies: Dependencies,
+  actor: Actor,
+  { invoiceId, recipientEmails }: WaitingMail,
+): Promise<FinalMailStatus> {
+  const loadedInvoice = await loadInvoice(dependencies, actor, invoiceId);
+  // The invoice was voided while its mail was waiting.
+  if (loadedInvoice.invoice.status === 'void') {
+    return 'failed';
+  }
+
+  await dependencies.rateLimiter.consume(OUTGOING_MAIL_LIMIT, actor.workspaceId);
+  const attachments = await createDocumentAttachments(dependencies, loadedInvoice.document);
+  const url = await createInvoiceLink(dependencies, actor, invoiceId);
+  await dependencies.mailer.send({
+    ...buildInvoiceMail(loadedInvoice, url),
+    to: recipientEmails,
+    attachments,
+  });
+  return 'delivered';
+}
+
+export const invoiceMailJob = defineJob({
+  name: 'send_invoice_mail',
+  payload: z.object({ workspaceId: z.string(), mailId: z.string() }),
+  async run({ workspaceId, mailId }, dependencies, helpers) {
+    const actor = await getSystemActor(dependencies, workspaceId);
+    const mail = await runReadTransaction(dependencies, actor, transaction =>
+      findWaitingMail(transaction, mailId),
+    );
+    if (!mail) {
+      return;
+    }
+
+    let status: FinalMailStatus;
+    try {
+      status = await deliverMail(dependencies, actor, mail);
+    } catch (error) {
+      if (!isFinalDeliveryFailure(error, helpers)) {
+        throw error;
+      }
+      dependencies.logger.warn({ err: error, mailId }, 'Invoice mail is undeliverable.');
+      status = 'failed';
+    }
+    await runWriteTransaction(dependencies, actor, transaction =>
+      updateMailStatus(transaction, mailId, status),
+    );
+  },
+});
+
+/** Records a waiting mail of a sent invoice. Delivery starts when `transaction` commits. */
+export async function enqueueInvoiceMail(
+  transaction: Transaction,
+  invoiceId: string,
+  recipientEmails: string[],
+): Promise<void> {
+  const mailId = await insertInvoiceMail(transaction, invoiceId, [...new Set(recipientEmails)]);
+  await invoiceMailJob.enqueue(transaction, { workspaceId: transaction.workspaceId, mailId });
+}
