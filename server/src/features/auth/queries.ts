@@ -47,3 +47,10 @@ export async function insertSession(
 export async function deleteSession(transaction: Transaction, sessionId: string): Promise<void> {
   await transaction.execute(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
 }
+
+export async function deleteMemberSessions(
+  transaction: Transaction,
+  memberId: string,
+): Promise<void> {
+  await transaction.execute(sql`DELETE FROM sessions WHERE member_id = ${memberId}`);
+}

@@ -7,7 +7,7 @@ import {
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { requireRow } from '../../errors.ts';
-import type { Member, MemberListQuery } from './schemas.ts';
+import type { Member, MemberListQuery, OpenWork, ProfileChanges } from './schemas.ts';
 
 function selectMembers({ role }: Transaction): Sql {
   return sql`
@@ -55,4 +55,60 @@ export async function insertMember(
   await transaction.execute(sql`
     INSERT INTO members (id, name, role, created_at)
     VALUES (${member.id}, ${member.name}, ${member.role}, ${transaction.now})`);
+}
+
+/** `member` must have been read by a role that sees both rates. */
+export async function updateMember(transaction: Transaction, member: Member): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE members
+    SET name = ${member.name},
+      role = ${member.role},
+      job_title = ${member.jobTitle},
+      bill_rate = ${member.billRate},
+      hourly_cost = ${member.hourlyCost},
+      hours_per_day = ${member.hoursPerDay},
+      active = ${member.active},
+      deactivated_at = CASE WHEN NOT ${member.active}
+        THEN coalesce(deactivated_at, ${transaction.now}) END
+    WHERE id = ${member.id}`);
+}
+
+export async function updateProfile(
+  transaction: Transaction,
+  memberId: string,
+  changes: ProfileChanges,
+): Promise<Member> {
+  const member = { ...(await getMember(transaction, memberId)), ...changes };
+  await transaction.execute(sql`
+    UPDATE members SET name = ${member.name}, job_title = ${member.jobTitle}
+    WHERE id = ${memberId}`);
+  return member;
+}
+
+/** Counts the managers who can sign in. */
+export async function countActiveManagers(transaction: Transaction): Promise<number> {
+  const { managerCount } = await transaction.queryRow<{ managerCount: number }>(sql`
+    SELECT count(*) AS manager_count
+    FROM members
+    JOIN users ON users.member_id = members.id
+    WHERE members.role = 'manager' AND members.active`);
+  return managerCount;
+}
+
+export async function getOpenWork(transaction: Transaction, memberId: string): Promise<OpenWork> {
+  const openWork = await transaction.queryOptionalRow<OpenWork>(sql`
+    SELECT (SELECT count(*) FROM tasks WHERE assignee_id = members.id AND NOT done) AS task_count
+    FROM members
+    WHERE id = ${memberId}`);
+  return requireRow(openWork, 'Member', memberId);
+}
+
+export async function reassignOpenWork(
+  transaction: Transaction,
+  memberId: string,
+  successorId: string,
+): Promise<void> {
+  await transaction.execute(
+    sql`UPDATE tasks SET assignee_id = ${successorId} WHERE assignee_id = ${memberId} AND NOT done`,
+  );
 }

@@ -1,7 +1,14 @@
 import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
-import { getMember, listMembers } from './queries.ts';
-import { memberListQuerySchema, memberSchema } from './schemas.ts';
+import { getMember, getOpenWork, listMembers, updateProfile } from './queries.ts';
+import {
+  memberChangesSchema,
+  memberListQuerySchema,
+  memberSchema,
+  openWorkSchema,
+  profileChangesSchema,
+} from './schemas.ts';
+import { changeMember } from './service.ts';
 
 export const memberRoutes = [
   defineRoute({
@@ -23,5 +30,36 @@ export const memberRoutes = [
     params: idParamsSchema,
     response: memberSchema,
     handler: ({ transaction, params }) => getMember(transaction, params.id),
+  }),
+  defineRoute({
+    operationId: 'getOpenWork',
+    summary: 'What deactivating a member offers to reassign',
+    method: 'get',
+    path: '/members/{id}/open-work',
+    permission: 'settings:edit',
+    params: idParamsSchema,
+    response: openWorkSchema,
+    handler: ({ transaction, params }) => getOpenWork(transaction, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateMember',
+    summary: 'Change, deactivate or reactivate a member',
+    method: 'patch',
+    path: '/members/{id}',
+    permission: 'settings:edit',
+    params: idParamsSchema,
+    body: memberChangesSchema,
+    response: memberSchema,
+    handler: ({ transaction, params, body }) => changeMember(transaction, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateProfile',
+    summary: "Change the caller's name or job title",
+    method: 'patch',
+    path: '/profile',
+    permission: 'workspace:use',
+    body: profileChangesSchema,
+    response: memberSchema,
+    handler: ({ transaction, body }) => updateProfile(transaction, transaction.memberId, body),
   }),
 ];

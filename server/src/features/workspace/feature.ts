@@ -1,10 +1,11 @@
 import sql from 'sql-template-tag';
 import type { Feature } from '../../feature.ts';
 import { getWorkspace } from './queries.ts';
+import { workspaceRoutes } from './routes.ts';
 import { workspaceSchema } from './schemas.ts';
 
 export const workspaceFeature: Feature = {
-  routes: [],
+  routes: workspaceRoutes,
   syncSources: [
     {
       table: 'workspaces',

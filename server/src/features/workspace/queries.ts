@@ -16,3 +16,47 @@ export async function insertWorkspace(transaction: Transaction, name: string): P
     VALUES (${transaction.workspaceId}, ${name}, ${transaction.baseCurrency},
       ${transaction.timeZone}, ${transaction.now})`);
 }
+
+export async function updateWorkspace(
+  transaction: Transaction,
+  workspace: Workspace,
+): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE workspaces
+    SET name = ${workspace.name},
+      base_currency = ${workspace.baseCurrency},
+      time_zone = ${workspace.timeZone},
+      legal_name = ${workspace.legalName},
+      street = ${workspace.street},
+      postal_code = ${workspace.postalCode},
+      city = ${workspace.city},
+      country = ${workspace.country},
+      vat_id = ${workspace.vatId},
+      billing_email = ${workspace.billingEmail},
+      iban = ${workspace.iban},
+      bic = ${workspace.bic},
+      logo_file_id = ${workspace.logoFileId},
+      default_vat_pct = ${workspace.defaultVatPct},
+      payment_term_days = ${workspace.paymentTermDays},
+      invoice_prefix = ${workspace.invoicePrefix},
+      next_invoice_number = ${workspace.nextInvoiceNumber}`);
+}
+
+/** Whether any row holds an amount in, or an exchange rate to, the base currency. */
+export async function hasStoredAmounts(transaction: Transaction): Promise<boolean> {
+  const { hasAmounts } = await transaction.queryRow<{ hasAmounts: boolean }>(sql`
+    SELECT EXISTS (SELECT FROM members WHERE bill_rate IS NOT NULL OR hourly_cost IS NOT NULL)
+      OR EXISTS (SELECT FROM projects)
+      OR EXISTS (SELECT FROM invoices) AS has_amounts`);
+  return hasAmounts;
+}
+
+export async function replaceAccountCurrency(
+  transaction: Transaction,
+  previousCurrency: string,
+  currency: string,
+): Promise<void> {
+  await transaction.execute(
+    sql`UPDATE accounts SET currency = ${currency} WHERE currency = ${previousCurrency}`,
+  );
+}
