@@ -12,7 +12,7 @@ import type { DocumentField, DocumentLine, DocumentParty, SalesDocument } from '
 const EXEMPTION_TEXTS: Record<VatExemptionReason, { label: string; statement: string }> = {
   reverse_charge: {
     label: 'Reverse charge',
-    statement: 'Reverse charge: the customer accounts for the VAT on the lines marked so.',
+    statement: 'Reverse charge: the customer accounts for the VAT on the marked lines.',
   },
   exempt: { label: 'Exempt from VAT', statement: 'The lines marked as exempt carry no VAT.' },
 };

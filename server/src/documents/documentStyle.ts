@@ -71,8 +71,7 @@ const PHONE_STYLE = `
     .banner .button { width: 100%; text-align: center; }
     .masthead h1 { font-size: 22px; }
     .masthead .seller-name { font-size: 17px; }
-    .parties { grid-template-columns: 1fr 1fr; gap: 20px 16px; }
-    .parties .fields { grid-column: 1 / -1; }
+    .parties { grid-template-columns: 1fr; }
     .lines, .lines tbody { display: block; }
     .lines thead { display: none; }
     .lines tbody { border-top: 1px solid #EAE4D9; }
