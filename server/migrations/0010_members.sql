@@ -24,6 +24,8 @@ CREATE TABLE users (
   member_id uuid NOT NULL,
   email text NOT NULL UNIQUE CHECK (email = lower(email)),
   password_hash text NOT NULL,
+  reset_code_hash text UNIQUE,
+  reset_expires_at timestamptz(3),
   PRIMARY KEY (workspace_id, id),
   UNIQUE (workspace_id, member_id),
   FOREIGN KEY (workspace_id, member_id) REFERENCES members ON DELETE CASCADE
@@ -35,6 +37,7 @@ CREATE TABLE sessions (
   id uuid NOT NULL,
   member_id uuid NOT NULL,
   token_hash text NOT NULL UNIQUE,
+  device_name text,
   created_at timestamptz(3) NOT NULL,
   expires_at timestamptz(3) NOT NULL,
   PRIMARY KEY (workspace_id, id),

@@ -1,20 +1,11 @@
 import { expect, test } from 'vitest';
-import {
-  addMember,
-  anonymous,
-  createWorkspace,
-  getBody,
-  getErrorFields,
-} from '../support/clients.ts';
+import { signIn } from '../factories/auth.ts';
+import { addMember, createWorkspace, getBody, getErrorFields } from '../support/clients.ts';
 
 async function createTeam(role = 'member') {
   const manager = await createWorkspace();
   const colleague = await addMember(manager, role);
   return { manager, colleague, colleaguePath: `/members/${colleague.member.id}` };
-}
-
-function signIn({ member, password }) {
-  return anonymous.post('/auth/login', { email: member.email, password });
 }
 
 test('a new role applies to the existing session', async () => {

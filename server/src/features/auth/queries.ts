@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type pg from 'pg';
 import sql from 'sql-template-tag';
-import { createQueryRunner } from '../../database/queryRunner.ts';
-import type { Actor, MemberTransaction, Transaction } from '../../database/transaction.ts';
+import type { StoredCode } from '../../codes.ts';
+import { createQueryRunner, type QueryRunner } from '../../database/queryRunner.ts';
+import type { Actor, Transaction } from '../../database/transaction.ts';
 
 export interface Credentials extends Actor {
   memberId: string;
@@ -33,24 +34,51 @@ export async function insertUser(
   return rowCount === 1;
 }
 
-export async function insertSession(
-  transaction: MemberTransaction,
-  tokenHash: string,
-  expiresAt: Date,
-): Promise<void> {
-  await transaction.execute(sql`
-    INSERT INTO sessions (id, member_id, token_hash, created_at, expires_at)
-    VALUES (${transaction.sessionId}, ${transaction.memberId}, ${tokenHash}, ${transaction.now},
-      ${expiresAt})`);
-}
-
-export async function deleteSession(transaction: Transaction, sessionId: string): Promise<void> {
-  await transaction.execute(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
-}
-
-export async function deleteMemberSessions(
+export async function findPasswordHash(
   transaction: Transaction,
   memberId: string,
+): Promise<string | undefined> {
+  const user = await transaction.queryOptionalRow<{ passwordHash: string }>(
+    sql`SELECT password_hash FROM users WHERE member_id = ${memberId}`,
+  );
+  return user?.passwordHash;
+}
+
+/** Also revokes an outstanding reset code. */
+export async function updatePasswordHash(
+  transaction: Transaction,
+  memberId: string,
+  passwordHash: string,
 ): Promise<void> {
-  await transaction.execute(sql`DELETE FROM sessions WHERE member_id = ${memberId}`);
+  await transaction.execute(sql`
+    UPDATE users
+    SET password_hash = ${passwordHash}, reset_code_hash = NULL, reset_expires_at = NULL
+    WHERE member_id = ${memberId}`);
+}
+
+export async function updateResetCode(
+  transaction: Transaction,
+  memberId: string,
+  { codeHash, expiresAt }: StoredCode,
+): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE users
+    SET reset_code_hash = ${codeHash}, reset_expires_at = ${expiresAt}
+    WHERE member_id = ${memberId}`);
+}
+
+/** The address of the user with this unexpired reset code. On the pool it searches all workspaces. */
+export async function findEmailByResetCode(
+  runner: QueryRunner,
+  codeHash: string,
+  now: Date | string,
+): Promise<string | undefined> {
+  const user = await runner.queryOptionalRow<{ email: string }>(
+    sql`SELECT email FROM users WHERE reset_code_hash = ${codeHash} AND reset_expires_at > ${now}`,
+  );
+  return user?.email;
+}
+
+export async function deleteUser(transaction: Transaction, memberId: string): Promise<void> {
+  await transaction.execute(sql`DELETE FROM users WHERE member_id = ${memberId}`);
 }

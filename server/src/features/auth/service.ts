@@ -13,8 +13,10 @@ import { generateToken, hashToken } from '../../secrets.ts';
 import { getMember, insertMember } from '../members/queries.ts';
 import { encodeSyncCursor, getLatestPosition } from '../sync/queries.ts';
 import { getWorkspace, insertWorkspace } from '../workspace/queries.ts';
-import { findCredentials, insertSession, insertUser } from './queries.ts';
+import { findCredentials, findPasswordHash, insertUser } from './queries.ts';
+import { consumeSignInAttempt, resetSignInAttempts } from './rateLimits.ts';
 import type { Session, SessionState, SignIn, SignUp } from './schemas.ts';
+import { insertSession } from './sessionQueries.ts';
 
 const SESSION_LIFETIME_DAYS = 90;
 
@@ -29,10 +31,13 @@ export async function getSessionState(transaction: MemberTransaction): Promise<S
   };
 }
 
-export async function createSession(transaction: MemberTransaction): Promise<Session> {
+export async function createSession(
+  transaction: MemberTransaction,
+  deviceName?: string,
+): Promise<Session> {
   const token = generateToken();
   const expiresAt = addDays(transaction.now, SESSION_LIFETIME_DAYS);
-  await insertSession(transaction, hashToken(token), expiresAt);
+  await insertSession(transaction, { tokenHash: hashToken(token), expiresAt, deviceName });
   return { token, ...(await getSessionState(transaction)) };
 }
 
@@ -54,6 +59,9 @@ export async function signUp(
   features: Feature[],
   input: SignUp,
 ): Promise<Session> {
+  if (!dependencies.configuration.ALLOW_SIGN_UP) {
+    throw new ApiError('sign_up_closed', 'ALLOW_SIGN_UP is false.');
+  }
   const passwordHash = await hash(input.password);
   const actor: MemberActor = {
     workspaceId: randomUUID(),
@@ -69,17 +77,30 @@ export async function signUp(
     for (const feature of features) {
       await feature.createDefaults?.(transaction);
     }
-    return createSession(transaction);
+    return createSession(transaction, input.deviceName);
   });
 }
 
-export async function signIn(dependencies: Dependencies, input: SignIn): Promise<Session> {
-  const credentials = await findCredentials(dependencies.pool, input.email);
+export async function signIn(
+  dependencies: Dependencies,
+  clientAddress: string,
+  input: SignIn,
+): Promise<Session> {
+  const { pool, rateLimiter } = dependencies;
+  await consumeSignInAttempt(rateLimiter, input.email, clientAddress);
+  const credentials = await findCredentials(pool, input.email);
   const passwordHash = credentials?.passwordHash ?? (await decoyPasswordHash);
   const isPasswordValid = await verify(passwordHash, input.password);
   if (!credentials?.active || !isPasswordValid) {
     throw new ApiError('invalid_credentials', 'No active member has this email and password.');
   }
+  await resetSignInAttempts(rateLimiter, input.email, clientAddress);
+
   const actor: MemberActor = { ...credentials, sessionId: randomUUID() };
-  return runWriteTransaction(dependencies, actor, createSession);
+  return runWriteTransaction(dependencies, actor, async transaction => {
+    if ((await findPasswordHash(transaction, actor.memberId)) !== passwordHash) {
+      throw new ApiError('invalid_credentials', 'The password changed during its verification.');
+    }
+    return createSession(transaction, input.deviceName);
+  });
 }

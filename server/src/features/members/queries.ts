@@ -6,7 +6,7 @@ import {
 } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { requireRow } from '../../errors.ts';
+import { ApiError, requireRow } from '../../errors.ts';
 import type { Member, MemberListQuery, OpenWork, ProfileChanges } from './schemas.ts';
 
 function selectMembers({ role }: Transaction): Sql {
@@ -85,14 +85,16 @@ export async function updateProfile(
   return member;
 }
 
-/** Counts the managers who can sign in. */
-export async function countActiveManagers(transaction: Transaction): Promise<number> {
+/** Refuses a workspace in which no manager can sign in. Call after a write, to roll it back. */
+export async function requireActiveManager(transaction: Transaction): Promise<void> {
   const { managerCount } = await transaction.queryRow<{ managerCount: number }>(sql`
     SELECT count(*) AS manager_count
     FROM members
     JOIN users ON users.member_id = members.id
     WHERE members.role = 'manager' AND members.active`);
-  return managerCount;
+  if (managerCount === 0) {
+    throw new ApiError('last_manager', 'The change leaves 0 active managers; expected at least 1.');
+  }
 }
 
 export async function getOpenWork(transaction: Transaction, memberId: string): Promise<OpenWork> {
@@ -110,5 +112,11 @@ export async function reassignOpenWork(
 ): Promise<void> {
   await transaction.execute(
     sql`UPDATE tasks SET assignee_id = ${successorId} WHERE assignee_id = ${memberId} AND NOT done`,
+  );
+}
+
+export async function deactivateMember(transaction: Transaction, memberId: string): Promise<void> {
+  await transaction.execute(
+    sql`UPDATE members SET active = false, deactivated_at = ${transaction.now} WHERE id = ${memberId}`,
   );
 }

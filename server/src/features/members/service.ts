@@ -1,21 +1,14 @@
 import type { Transaction } from '../../database/transaction.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
-import { deleteMemberSessions } from '../auth/queries.ts';
+import { InvalidFieldError } from '../../errors.ts';
+import { deleteMemberSessions } from '../auth/sessionQueries.ts';
 import {
-  countActiveManagers,
   getMember,
   listMembersByIds,
   reassignOpenWork,
+  requireActiveManager,
   updateMember,
 } from './queries.ts';
 import type { Member, MemberChanges } from './schemas.ts';
-
-/** Call after the write: the refusal rolls it back. */
-async function requireActiveManager(transaction: Transaction): Promise<void> {
-  if ((await countActiveManagers(transaction)) === 0) {
-    throw new ApiError('last_manager', 'The change leaves 0 active managers; expected at least 1.');
-  }
-}
 
 async function validateSuccessor(
   transaction: Transaction,

@@ -60,3 +60,14 @@ export async function replaceAccountCurrency(
     sql`UPDATE accounts SET currency = ${currency} WHERE currency = ${previousCurrency}`,
   );
 }
+
+/** Deletes every row of the workspace. Returns the storage keys of its files. */
+export async function deleteWorkspace(transaction: Transaction): Promise<string[]> {
+  const files = await transaction.queryRows<{ storageKey: string }>(
+    sql`SELECT storage_key FROM files`,
+  );
+  await transaction.execute(sql`DELETE FROM workspaces`);
+  // Last, because the cascade records its own deletions there.
+  await transaction.execute(sql`DELETE FROM sync_changes`);
+  return files.map(file => file.storageKey);
+}
