@@ -26,7 +26,7 @@ function selectProjects({ role }: Transaction, sortColumn = sql`projects.sort_na
         FROM project_members
         JOIN members ON members.id = project_members.member_id
         WHERE project_id = projects.id) AS team,
-      (SELECT coalesce(sum(minutes), 0) FROM time_entries WHERE project_id = projects.id)
+      coalesce((SELECT minutes FROM project_time_totals WHERE project_id = projects.id), 0)
         AS tracked_minutes,
       (SELECT count(*) FROM tasks WHERE project_id = projects.id) AS task_count,
       (SELECT count(*) FROM tasks WHERE project_id = projects.id AND done) AS done_task_count
