@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
 import { signIn } from '../factories/auth.ts';
+import { createProject, createTask } from '../factories/projects.ts';
+import { createTimeEntry, startTimer } from '../factories/timeEntries.ts';
 import { addMember, createWorkspace, getBody, getErrorFields } from '../support/clients.ts';
+import { START_TIME } from '../support/testServer.ts';
 
 async function createTeam(role = 'member') {
   const manager = await createWorkspace();
@@ -93,6 +96,39 @@ test('a reactivated member signs in again, and the old session stays ended', asy
 
   expect((await colleague.get('/auth/session')).status).toBe(401);
   expect((await signIn(colleague)).status).toBe(200);
+});
+
+test('time without a rate takes the first rate that is set, and keeps it', async () => {
+  const { manager, colleague, colleaguePath } = await createTeam();
+  const entry = await createTimeEntry(colleague, { projectId: (await createProject(manager)).id });
+
+  await manager.patch(colleaguePath, { billRate: '80' });
+  await manager.patch(colleaguePath, { billRate: '100' });
+
+  expect((await manager.get(`/time-entries/${entry.id}`)).body.billRate).toBe('80.00');
+});
+
+test("deactivation stops the member's timer", async () => {
+  const { manager, colleague, colleaguePath } = await createTeam();
+  const entry = await startTimer(colleague, { projectId: (await createProject(manager)).id });
+
+  await manager.patch(colleaguePath, { active: false });
+
+  expect((await manager.get(`/time-entries/${entry.id}`)).body.end).toBe(START_TIME);
+});
+
+test.each([
+  ['an open task moves to the successor', false, 'manager'],
+  ['a done task keeps its assignee', true, 'colleague'],
+])('on deactivation %s', async (_outcome, done, expectedAssignee) => {
+  const team = await createTeam();
+  const { manager, colleague, colleaguePath } = team;
+  const task = await createTask(manager, { assigneeId: colleague.member.id, done });
+
+  await manager.patch(colleaguePath, { active: false, reassignToId: manager.member.id });
+
+  const { body } = await manager.get(`/tasks/${task.id}`);
+  expect(body.assigneeId).toBe(team[expectedAssignee].member.id);
 });
 
 test('reassigning work to the deactivated member is refused and changes nothing', async () => {

@@ -1,6 +1,7 @@
 import { runWriteTransaction, type MemberActor } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deactivateMember, requireActiveManager } from '../members/queries.ts';
+import { stopRunningTimer } from '../timeEntries/timerQueries.ts';
 import { deleteWorkspace } from '../workspace/queries.ts';
 import { removeStoredFilesJob } from './jobs.ts';
 import { confirmPassword } from './passwordService.ts';
@@ -17,6 +18,7 @@ export async function deleteOwnSignIn(
   await runWriteTransaction(dependencies, actor, async transaction => {
     await deactivateMember(transaction, actor.memberId);
     await requireActiveManager(transaction);
+    await stopRunningTimer(transaction, actor.memberId);
     await deleteMemberSessions(transaction, actor.memberId);
     await deleteUser(transaction, actor.memberId);
   });

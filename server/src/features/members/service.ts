@@ -1,6 +1,8 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { InvalidFieldError } from '../../errors.ts';
 import { deleteMemberSessions } from '../auth/sessionQueries.ts';
+import { fillMissingRates } from '../timeEntries/rateQueries.ts';
+import { stopRunningTimer } from '../timeEntries/timerQueries.ts';
 import {
   getMember,
   listMembersByIds,
@@ -33,7 +35,11 @@ export async function changeMember(
   await updateMember(transaction, member);
   await requireActiveManager(transaction);
 
+  if (changes.billRate || changes.hourlyCost) {
+    await fillMissingRates(transaction, { memberId });
+  }
   if (!member.active) {
+    await stopRunningTimer(transaction, memberId);
     await deleteMemberSessions(transaction, memberId);
   }
   if (reassignToId) {

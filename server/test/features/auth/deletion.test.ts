@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 import { createContact } from '../../factories/accounts.ts';
 import { createInvitation } from '../../factories/auth.ts';
 import { uploadFile } from '../../factories/files.ts';
+import { createTask } from '../../factories/projects.ts';
+import { createTimeEntry } from '../../factories/timeEntries.ts';
 import { addMember, createWorkspace, getBody, getErrorFields } from '../../support/clients.ts';
 import { dependencies, runJobs, storageDirectory } from '../../support/testServer.ts';
 
@@ -57,6 +59,8 @@ test('deleting a workspace removes all its rows and stored files', async () => {
   const logo = await uploadFile(manager, { name: 'logo.png' });
   await getBody(manager.patch('/workspace', { logoFileId: logo.id }));
   await createContact(manager);
+  const task = await createTask(manager, { assigneeId: manager.member.id });
+  await createTimeEntry(manager, { projectId: task.projectId, taskId: task.id });
   await createInvitation(manager);
 
   await manager.post('/workspace/delete', { currentPassword: manager.password });
