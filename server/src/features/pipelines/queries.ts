@@ -2,7 +2,8 @@ import sql from 'sql-template-tag';
 import { combineConditions, createSearchPattern } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { ApiError, requireRow } from '../../errors.ts';
+import { requireRow } from '../../errors.ts';
+import { createFieldError } from '../../fieldErrors.ts';
 import type { Pipeline, PipelineListQuery, Stage } from './schemas.ts';
 
 const SELECT_PIPELINES = sql`
@@ -69,8 +70,7 @@ export async function resolveStage(
     LIMIT 1`);
   if (!stage) {
     const field = stageId ? 'stageId' : 'pipelineId';
-    const message = `No pipeline of kind "${kind}" matches this id.`;
-    throw new ApiError('not_found', `Invalid ${field}: ${message}`, [{ field, message }]);
+    throw createFieldError('not_found', field, `No pipeline of kind "${kind}" matches this id.`);
   }
   return stage;
 }
@@ -112,10 +112,7 @@ export async function replaceStages(
     SET name = excluded.name, probability = excluded.probability, position = excluded.position
     WHERE stages.pipeline_id = excluded.pipeline_id`);
   if (savedCount < stages.length) {
-    const message = 'A stage id belongs to another pipeline.';
-    throw new ApiError('already_exists', `Invalid stages: ${message}`, [
-      { field: 'stages', message },
-    ]);
+    throw createFieldError('already_exists', 'stages', 'A stage id belongs to another pipeline.');
   }
 }
 

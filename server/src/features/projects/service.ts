@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { allocateCardPosition } from '../../database/positions.ts';
 import { requirePermission, type Transaction } from '../../database/transaction.ts';
 import { isValidDateRange } from '../../domain/projects.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { InvalidFieldError } from '../../errors.ts';
+import { createFieldError } from '../../fieldErrors.ts';
 import { listAccountsByIds } from '../accounts/queries.ts';
 import { resolveStage } from '../pipelines/queries.ts';
 import { fillMissingRates } from '../timeEntries/rateQueries.ts';
@@ -63,8 +64,11 @@ async function protectHistory(
   const { isDeletable, hasInvoices } = await getProjectUsage(transaction, stored.id);
   if (isCurrencyChanged ? !isDeletable : hasInvoices) {
     const field = isCurrencyChanged ? 'currency' : 'accountId';
-    const message = 'Time entries or invoices depend on the stored value.';
-    throw new ApiError('record_in_use', `Invalid ${field}: ${message}`, [{ field, message }]);
+    throw createFieldError(
+      'record_in_use',
+      field,
+      'Time entries or invoices depend on the stored value.',
+    );
   }
 }
 
@@ -73,10 +77,11 @@ function resolveRateToBase(transaction: Transaction, currency: string, rate?: st
     return '1';
   }
   if (!rate) {
-    const message = `Required for currency ${currency}.`;
-    throw new ApiError('exchange_rate_required', `Invalid rateToBase: ${message}`, [
-      { field: 'rateToBase', message },
-    ]);
+    throw createFieldError(
+      'exchange_rate_required',
+      'rateToBase',
+      `Required for currency ${currency}.`,
+    );
   }
   return rate;
 }

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction.ts';
-import { ApiError } from '../../errors.ts';
+import { createFieldError } from '../../fieldErrors.ts';
 
 export async function replaceTeam(
   transaction: Transaction,
@@ -12,9 +12,6 @@ export async function replaceTeam(
     INSERT INTO project_members (project_id, member_id)
     SELECT ${projectId}, id FROM members WHERE id = ANY(${memberIds})`);
   if (insertedCount < new Set(memberIds).size) {
-    const message = 'No member has one of these ids.';
-    throw new ApiError('not_found', `Invalid memberIds: ${message}`, [
-      { field: 'memberIds', message },
-    ]);
+    throw createFieldError('not_found', 'memberIds', 'No member has one of these ids.');
   }
 }

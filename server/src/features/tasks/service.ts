@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { allocateCardPosition } from '../../database/positions.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { isValidDateRange } from '../../domain/projects.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { InvalidFieldError } from '../../errors.ts';
+import { createFieldError } from '../../fieldErrors.ts';
 import { listBoardColumns } from '../projects/boardColumnQueries.ts';
 import type { BoardColumn } from '../projects/schemas.ts';
 import { getTask, insertTask, TASK_CARDS, updateTask } from './queries.ts';
@@ -65,10 +66,7 @@ export async function createTask(transaction: Transaction, input: NewTask): Prom
   const columns = await listBoardColumns(transaction, input.projectId);
   const [firstColumn] = columns;
   if (!firstColumn) {
-    const message = 'No project has this id.';
-    throw new ApiError('not_found', `Invalid projectId: ${message}`, [
-      { field: 'projectId', message },
-    ]);
+    throw createFieldError('not_found', 'projectId', 'No project has this id.');
   }
 
   const id = input.id ?? randomUUID();
