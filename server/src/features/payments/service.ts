@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import Big from 'big.js';
+import type { Transaction } from '../../database/transaction.ts';
+import { roundAmount, sumAmounts } from '../../domain/money.ts';
+import { InvalidFieldError } from '../../errors.ts';
+import { updateInvoiceBalance } from '../invoices/balanceQueries.ts';
+import { insertInvoiceEvent } from '../invoices/eventQueries.ts';
+import { getInvoiceHeader, type InvoiceHeader } from '../invoices/queries.ts';
+import { requireInvoiceStatus } from '../invoices/rules.ts';
+import {
+  deletePaymentRow,
+  getPayment,
+  insertPayment,
+  listAllPayments,
+  updatePayment,
+} from './queries.ts';
+import type { NewPayment, Payment, PaymentChanges } from './schemas.ts';
+
+/** Writes `amount` with the currency's fraction digits, and refuses one that needs rounding. */
+function normalizeAmount(amount: string, currency: string): string {
+  const roundedAmount = roundAmount(amount, currency);
+  if (!new Big(amount).eq(roundedAmount)) {
+    throw new InvalidFieldError('amount', `Expected a whole amount in ${currency}.`);
+  }
+  return roundedAmount;
+}
+
+async function validateRefund(
+  transaction: Transaction,
+  invoice: InvoiceHeader,
+  payment: Payment,
+): Promise<void> {
+  const payments = await listAllPayments(transaction, invoice.id);
+  const otherPayments = payments.filter(other => other.id !== payment.id);
+  const receivedAmount = sumAmounts(otherPayments.map(other => other.amount));
+  // A negative total is owed to the customer, so it is refundable without any payment.
+  const refundableAmount = receivedAmount.minus(new Big(invoice.total).lt(0) ? invoice.total : 0);
+  if (new Big(payment.amount).lt(0) && refundableAmount.plus(payment.amount).lt(0)) {
+    const limit = roundAmount(refundableAmount, invoice.currency);
+    throw new InvalidFieldError('amount', `Expected a refund of at most ${limit}.`);
+  }
+}
+
+export async function recordPayment(
+  transaction: Transaction,
+  invoiceId: string,
+  request: NewPayment,
+): Promise<Payment> {
+  const invoice = await getInvoiceHeader(transaction, invoiceId);
+  requireInvoiceStatus(invoice, ['sent', 'paid']);
+  const payment: Payment = {
+    id: request.id ?? randomUUID(),
+    invoiceId,
+    date: request.date ?? transaction.today,
+    amount: normalizeAmount(request.amount, invoice.currency),
+    note: request.note ?? '',
+  };
+  await validateRefund(transaction, invoice, payment);
+
+  await insertPayment(transaction, payment);
+  await updateInvoiceBalance(transaction, invoice);
+  await insertInvoiceEvent(transaction, invoiceId, 'payment_recorded', payment);
+  return payment;
+}
+
+export async function changePayment(
+  transaction: Transaction,
+  invoiceId: string,
+  paymentId: string,
+  changes: PaymentChanges,
+): Promise<Payment> {
+  const invoice = await getInvoiceHeader(transaction, invoiceId);
+  const merged = { ...(await getPayment(transaction, invoiceId, paymentId)), ...changes };
+  const payment = { ...merged, amount: normalizeAmount(merged.amount, invoice.currency) };
+  await validateRefund(transaction, invoice, payment);
+
+  await updatePayment(transaction, payment);
+  await updateInvoiceBalance(transaction, invoice);
+  await insertInvoiceEvent(transaction, invoiceId, 'payment_changed', payment);
+  return payment;
+}
+
+export async function deletePayment(
+  transaction: Transaction,
+  invoiceId: string,
+  paymentId: string,
+): Promise<void> {
+  const invoice = await getInvoiceHeader(transaction, invoiceId);
+  const payment = await getPayment(transaction, invoiceId, paymentId);
+
+  await deletePaymentRow(transaction, paymentId);
+  await updateInvoiceBalance(transaction, invoice);
+  await insertInvoiceEvent(transaction, invoiceId, 'payment_deleted', payment);
+}
