@@ -68,7 +68,11 @@ export function completeLine(
 }
 
 /** Work is priced for one account and currency, so its lines cannot follow a change of either. */
-export function requireMatchingWork(stored: Invoice, draft: DraftFields, lines: StoredLine[]): void {
+export function requireMatchingWork(
+  stored: Invoice,
+  draft: DraftFields,
+  lines: StoredLine[],
+): void {
   const workLines = lines.filter(line => line.projectId);
   const changedField = Object.entries({
     accountId: draft.accountId !== stored.accountId,

@@ -9,7 +9,11 @@ import {
 import { createWorkspace, getErrorFields } from '../../support/clients.ts';
 
 test.each([
-  { name: '3 lines of 1 × 10.10 at 24%', total: '37.56', rows: Array(3).fill(['1', '10.10', '24']) },
+  {
+    name: '3 lines of 1 × 10.10 at 24%',
+    total: '37.56',
+    rows: Array(3).fill(['1', '10.10', '24']),
+  },
   { name: '0.5 × 2.01', total: '1.01', rows: [['0.5', '2.01', '0']] },
   { name: '1.5 × 33.33 at 24%', total: '62.00', rows: [['1.5', '33.33', '24']] },
   { name: '1.5 × 80.50 at 25.5%', total: '151.54', rows: [['1.5', '80.50', '25.5']] },
