@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { dashboardRoutes } from './routes.ts';
 
-export const dashboardFeature: Feature = { routes: [] };
+export const dashboardFeature: Feature = { routes: dashboardRoutes };
