@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { InvoiceStatus } from '../../domain/invoices.ts';
 import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { createFieldError } from '../../fieldErrors.ts';
 import type { LineInput } from '../lines/schemas.ts';
 import type { BillingDefaults } from './defaultsQueries.ts';
 import type { StoredLine } from './lineQueries.ts';
@@ -42,7 +43,7 @@ export function resolveRateToBase(
   const rate = enteredRate ?? projectRateToBase;
   if (!rate) {
     const message = `Expected a rate from ${currency} to ${baseCurrency}.`;
-    throw new ApiError('exchange_rate_required', message, [{ field: 'rateToBase', message }]);
+    throw createFieldError('exchange_rate_required', 'rateToBase', message);
   }
   return rate;
 }
@@ -80,7 +81,7 @@ export function requireMatchingWork(
     projectId: draft.projectId && workLines.some(line => line.projectId !== draft.projectId),
   }).find(([, isChanged]) => isChanged)?.[0];
   if (workLines.length > 0 && changedField) {
-    const message = `Field ${changedField} cannot change while invoice ${draft.id} bills work.`;
-    throw new ApiError('record_locked', message, [{ field: changedField, message }]);
+    const message = `The field cannot change while invoice ${draft.id} bills work.`;
+    throw createFieldError('record_locked', changedField, message);
   }
 }
