@@ -1,9 +1,7 @@
-import Big from 'big.js';
+import { convertMinutesToQuantity } from './quantity.ts';
 
 export const TIME_GROUPINGS = ['project', 'task', 'member', 'entry'] as const;
 export type TimeGrouping = (typeof TIME_GROUPINGS)[number];
-
-const QUANTITY_FRACTION_DIGITS = 6;
 
 export interface BillableTimeEntry {
   id: string;
@@ -71,6 +69,6 @@ export function buildTimeLines(
   }
   return [...linesByKey.values()].map(line => ({
     ...line,
-    qty: new Big(line.minutes).div(60).round(QUANTITY_FRACTION_DIGITS).toFixed(),
+    qty: convertMinutesToQuantity(line.minutes),
   }));
 }
