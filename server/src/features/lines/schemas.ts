@@ -6,7 +6,6 @@ import { idField, noteField, percentField, quantityField } from '../../http/fiel
 export const lineInputSchema = z
   .strictObject({
     id: idField.optional().describe('The id of the stored line that this line replaces.'),
-    productId: idField.nullable().optional(),
     description: noteField.min(1),
     qty: quantityField,
     unit: z.enum(LINE_UNITS).default('piece'),
@@ -31,7 +30,6 @@ export const linesField = z
 export const lineSchema = z
   .object({
     id: z.string(),
-    productId: z.string().nullable().optional(),
     description: z.string(),
     qty: z.string(),
     unit: z.enum(LINE_UNITS),
