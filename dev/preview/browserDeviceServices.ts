@@ -1,0 +1,35 @@
+import type { DeviceServices, ListableStorage } from '../../src/services/deviceServices';
+import { browserFileServices } from './browserFileServices';
+import { browserSharingServices } from './browserSharingServices';
+
+declare const SERVER_PORT: string;
+
+const storage: ListableStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+  getAllKeys: async () => Object.keys(localStorage),
+};
+
+function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
+  const reportStatus = (): void => listener(navigator.onLine);
+  window.addEventListener('online', reportStatus);
+  window.addEventListener('offline', reportStatus);
+  reportStatus();
+  return () => {
+    window.removeEventListener('online', reportStatus);
+    window.removeEventListener('offline', reportStatus);
+  };
+}
+
+export const browserDeviceServices: DeviceServices = {
+  defaultServerUrl: `http://localhost:${SERVER_PORT}`,
+  storage,
+  secureStorage: storage,
+  subscribeToNetwork,
+  httpAdapter: 'xhr',
+  createSocket: url => new WebSocket(url),
+  createUuid: () => crypto.randomUUID(),
+  files: browserFileServices,
+  sharing: browserSharingServices,
+};

@@ -1,0 +1,9 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { browserDeviceServices } from './browserDeviceServices';
+
+const rootElement = document.getElementById('root');
+if (!rootElement) {
+  throw new Error('index.html has no element with id "root".');
+}
+createRoot(rootElement).render(<App deviceServices={browserDeviceServices} />);

@@ -1,0 +1,3 @@
+export function HeaderTimer(): null {
+  return null;
+}

@@ -1,0 +1,113 @@
+import Building from 'lucide-react-native/icons/building-complex';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { getAccountListQuery } from '../../api/accounts';
+import { AccountFormDialog } from '../../components/accounts/AccountFormDialog';
+import { FixedPage } from '../../components/layout/Page';
+import { SplitView } from '../../components/layout/Panes';
+import { Screen } from '../../components/layout/Screen';
+import { StateMessage } from '../../components/states/StateMessage';
+import { Card } from '../../components/ui/Card';
+import { ChipGroup } from '../../components/ui/Chip';
+import { SearchInput } from '../../components/ui/Input';
+import { useSession } from '../../context/session';
+import { useTheme } from '../../context/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSearch } from '../../hooks/useSearch';
+import type { ScreenProps } from '../../types/navigation';
+import { AccountDetail } from './AccountDetail';
+import { AccountList } from './AccountList';
+import { ContactList } from './ContactList';
+
+const VIEWS = [
+  { value: 'accounts', label: 'Accounts' },
+  { value: 'contacts', label: 'Contacts' },
+  { value: 'archived', label: 'Archived' },
+] as const;
+
+export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactElement {
+  const { tw } = useTheme();
+  const { can } = useSession();
+  const { isWide } = useLayout();
+  const { inputProps, search } = useSearch();
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('accounts');
+  const [chosenId, setChosenId] = useState<string>();
+  const [isCreating, setIsCreating] = useState(false);
+
+  const filter = view === 'contacts' ? {} : { search, archived: String(view === 'archived') };
+  const accounts = usePagedQuery(getAccountListQuery(filter), { keepsPreviousData: true });
+  const selectedId = isWide ? (chosenId ?? accounts.data?.[0]?.id) : undefined;
+  const createAction = can('accounts:edit') && {
+    label: 'New account',
+    icon: Plus,
+    onPress: () => setIsCreating(true),
+  };
+
+  function openAccount(accountId: string): void {
+    if (isWide) {
+      setChosenId(accountId);
+    } else {
+      navigation.navigate('AccountDetail', { accountId });
+    }
+  }
+
+  const list = (
+    <Card style={tw`flex-1`}>
+      <View style={tw`p-3`}>
+        <SearchInput
+          placeholder={view === 'contacts' ? 'Search contacts' : 'Search accounts'}
+          {...inputProps}
+        />
+      </View>
+      {view === 'contacts' ? (
+        <ContactList search={search} onOpenAccount={openAccount} />
+      ) : (
+        <AccountList
+          query={accounts}
+          search={search}
+          isArchive={view === 'archived'}
+          selectedId={selectedId}
+          createAction={createAction}
+          onOpen={openAccount}
+        />
+      )}
+    </Card>
+  );
+  const detail = selectedId ? (
+    <AccountDetail
+      key={selectedId}
+      accountId={selectedId}
+      onDeleted={() => setChosenId(undefined)}
+    />
+  ) : (
+    <Card style={tw`flex-1`}>
+      <StateMessage
+        icon={Building}
+        tone="neutral"
+        title="No account selected"
+        message="An account’s contacts, work and invoices show here."
+      />
+    </Card>
+  );
+
+  return (
+    <Screen
+      title="Accounts"
+      subtitle="Your customers and their contacts"
+      primaryAction={createAction}
+    >
+      <FixedPage>
+        <ChipGroup label="View" options={VIEWS} value={view} onChange={setView} />
+        <SplitView list={list} detail={detail} />
+      </FixedPage>
+      {isCreating && (
+        <AccountFormDialog
+          onCreated={account => openAccount(account.id)}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </Screen>
+  );
+}

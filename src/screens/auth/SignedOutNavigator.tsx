@@ -1,0 +1,3 @@
+export function SignedOutNavigator(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const timerSlice = createSlice({ name: 'timer', initialState: {}, reducers: {} });

@@ -1,0 +1,35 @@
+import type { Session } from '../context/session';
+import type { KeyValueStorage, ListableStorage } from '../services/deviceServices';
+
+export interface MemberStorage extends KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  /** Removes the member's data and ignores later writes. */
+  destroy(): Promise<void>;
+}
+
+/** The part of `storage` that belongs to one member of one server. */
+export function createMemberStorage(storage: ListableStorage, session: Session): MemberStorage {
+  const prefix = `${session.serverUrl}|${session.member.id}|`;
+  let isDestroyed = false;
+
+  async function getAllKeys(): Promise<string[]> {
+    const keys = await storage.getAllKeys();
+    return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
+  }
+
+  return {
+    getAllKeys,
+    getItem: key => storage.getItem(prefix + key),
+    removeItem: key => storage.removeItem(prefix + key),
+    async setItem(key, value) {
+      if (!isDestroyed) {
+        await storage.setItem(prefix + key, value);
+      }
+    },
+    async destroy() {
+      isDestroyed = true;
+      const keys = await getAllKeys();
+      await Promise.all(keys.map(key => storage.removeItem(prefix + key)));
+    },
+  };
+}

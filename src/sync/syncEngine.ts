@@ -1,0 +1,87 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Failure } from '../api/errors';
+import { createHttpClient, type HttpClient } from '../api/httpClient';
+import type { Session } from '../context/session';
+import type { DeviceServices } from '../services/deviceServices';
+import { connectionSlice } from '../store/connectionSlice';
+import type { AppStore } from '../store/store';
+import type { Schemas } from '../types/api';
+import { createCacheStorage } from './cacheStorage';
+import { createChangeFeed } from './changeFeed';
+import { createMemberStorage, type MemberStorage } from './memberStorage';
+import { createMutationQueue, type MutationQueue } from './mutationQueue';
+import { openQueryCache } from './queryCache';
+import { openPersistentStore } from './storePersistence';
+
+/** The read path and the write path of one session. */
+export interface SyncEngine {
+  http: HttpClient;
+  store: AppStore;
+  queryClient: QueryClient;
+  queue: MutationQueue;
+  storage: MemberStorage;
+  /** Resolves when the open queries reflect everything committed before the call. */
+  pullChanges(): Promise<void>;
+  /** Removes the member's cache, queue and queued files from the device. */
+  clearDeviceData(): Promise<void>;
+}
+
+interface SessionCallbacks {
+  saveSession(session: Session): Promise<void>;
+  endSession(): Promise<void>;
+}
+
+export async function openSyncEngine(
+  services: DeviceServices,
+  initialSession: Session,
+  { saveSession, endSession }: SessionCallbacks,
+): Promise<SyncEngine> {
+  let session = initialSession;
+  let hasEnded = false;
+  const storage = createMemberStorage(services.storage, session);
+  const cacheStorage = createCacheStorage(storage);
+  const { store, waitForWrite } = await openPersistentStore(storage, cacheStorage.clear);
+
+  function handleOutcome(failure: Failure | null): void {
+    if (failure?.code === 'unauthenticated' && !hasEnded) {
+      hasEnded = true;
+      void endSession();
+    }
+    const isServerFailing = failure !== null && (failure.status === 0 || failure.status >= 500);
+    store.dispatch(connectionSlice.actions.setServerFailing(isServerFailing));
+  }
+
+  const http = createHttpClient({ services, ...session, onOutcome: handleOutcome });
+  const queryClient = await openQueryCache(http, cacheStorage);
+
+  async function applySessionState({ member, workspace }: Schemas['SessionState']): Promise<void> {
+    const updatedSession = { ...session, member, workspace };
+    if (hasEnded || JSON.stringify(updatedSession) === JSON.stringify(session)) {
+      return;
+    }
+    if (member.role !== session.member.role) {
+      await cacheStorage.clear();
+      await queryClient.resetQueries();
+    }
+    session = updatedSession;
+    await saveSession(session);
+  }
+
+  const pullChanges = createChangeFeed({ http, queryClient, onSessionState: applySessionState });
+  const queue = createMutationQueue({
+    store,
+    http,
+    waitForWrite,
+    files: services.files,
+    createUuid: services.createUuid,
+    onConfirmed: () => void pullChanges(),
+  });
+
+  async function clearDeviceData(): Promise<void> {
+    hasEnded = true;
+    await storage.destroy();
+    await Promise.all(store.getState().queue.changes.map(queue.discardChange));
+  }
+
+  return { http, store, queryClient, queue, storage, pullChanges, clearDeviceData };
+}

@@ -1,0 +1,75 @@
+const LIGHT_PALETTE = {
+  background: '#F6F2EA',
+  surface: '#FFFFFF',
+  'surface-muted': '#F9F6F0',
+  primary: '#221C13',
+  secondary: '#6B6254',
+  border: '#EAE4D9',
+  'border-strong': '#D8D0C2',
+  accent: '#8A531B',
+  'accent-tint': '#F8EEDA',
+  success: '#2F6F43',
+  'success-tint': '#E4F0E6',
+  warning: '#85590A',
+  'warning-tint': '#FBF0D5',
+  danger: '#B03A20',
+  'danger-tint': '#FAE6E0',
+  info: '#3A628F',
+  'info-tint': '#E5EDF6',
+  neutral: '#6B6254',
+  'neutral-tint': '#F0EBE2',
+  'chart-1': '#A5661A',
+  'chart-2': '#E6C27A',
+  'chart-3': '#5B7FA6',
+  'chart-4': '#5E9A6E',
+  'gradient-start': '#6F431D',
+  'gradient-end': '#A5661A',
+  'on-gradient': '#FFFFFF',
+  // The timer bar and toasts, which are dark in both themes.
+  floating: '#221C13',
+  'on-floating': '#FFFFFF',
+  'on-floating-secondary': '#D8D0C2',
+  'floating-accent': '#E3B45E',
+  'on-floating-accent': '#221C13',
+  'floating-success': '#7DBE8C',
+  'floating-danger': '#EE8D78',
+  scrim: '#14110B80',
+  transparent: 'transparent',
+};
+
+export type ColorName = keyof typeof LIGHT_PALETTE;
+export type Palette = Record<ColorName, string>;
+
+/** A meaning with a foreground colour and a `-tint` background. */
+export type Tone = 'accent' | 'success' | 'warning' | 'danger' | 'info' | 'neutral';
+
+const DARK_PALETTE: Palette = {
+  ...LIGHT_PALETTE,
+  background: '#14110B',
+  surface: '#1E1912',
+  'surface-muted': '#262017',
+  primary: '#F4EEE2',
+  secondary: '#B0A693',
+  border: '#322B20',
+  'border-strong': '#473E30',
+  accent: '#E3B45E',
+  'accent-tint': '#3A2E17',
+  success: '#7DBE8C',
+  'success-tint': '#1F3022',
+  warning: '#E6BC5C',
+  'warning-tint': '#3A2E12',
+  danger: '#EE8D78',
+  'danger-tint': '#3D2019',
+  info: '#93B4DB',
+  'info-tint': '#1F2A38',
+  neutral: '#B0A693',
+  'neutral-tint': '#2E271C',
+  'chart-1': '#D9A441',
+  'chart-2': '#7A6130',
+  'chart-3': '#7396BE',
+  'chart-4': '#6FAE7F',
+  floating: '#3A3123',
+  scrim: '#000000A6',
+};
+
+export const PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE };

@@ -1,0 +1,4 @@
+export interface AccountRoutes {
+  Accounts: undefined;
+  AccountDetail: { accountId: string };
+}

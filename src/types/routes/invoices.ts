@@ -1,0 +1,4 @@
+export interface InvoiceRoutes {
+  Invoices: undefined;
+  InvoiceDetail: { invoiceId: string };
+}

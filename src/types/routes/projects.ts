@@ -1,0 +1,4 @@
+export interface ProjectRoutes {
+  Projects: undefined;
+  ProjectDetail: { projectId: string; tab?: string };
+}

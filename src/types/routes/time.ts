@@ -1,0 +1,3 @@
+export interface TimeRoutes {
+  Time: undefined;
+}

@@ -1,0 +1,9 @@
+/** Joins the present parts: `Pellava Home · Webshop relaunch`. */
+export function joinParts(parts: (string | null | undefined | false)[], separator = ' · '): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words.map(word => Array.from(word)[0]?.toUpperCase()).join('');
+}
