@@ -1,0 +1,69 @@
+import type { Schemas } from '../types/api';
+import { createDeleteEffect, createInsertEffect, createUpdateEffect, type Change } from './changes';
+import { definePagedQuery, type PagedQueryDefinition } from './queries';
+import { createRequest, type ListFilter, type RequestBody } from './request';
+
+export type Task = Schemas['Task'];
+export type TaskChanges = RequestBody<'patch', '/tasks/{id}'>;
+
+/** The fields of a new task that the server does not derive. */
+export type TaskDraft = Omit<Task, 'columnId' | 'columnName' | 'order' | 'trackedMinutes'>;
+
+const LATEST_DATE = '9999-12-31';
+
+function compareByEndDate(first: Task, second: Task): number {
+  const dateOrder = (first.end ?? LATEST_DATE).localeCompare(second.end ?? LATEST_DATE);
+  return dateOrder || first.order - second.order;
+}
+
+function matchesFilter(task: Task, filter: ListFilter<'/tasks'>): boolean {
+  const { projectId, assigneeId, columnId, done } = filter;
+  return (
+    (!projectId || task.projectId === projectId) &&
+    (!assigneeId || task.assigneeId === assigneeId) &&
+    (!columnId || task.columnId === columnId) &&
+    (!done || String(task.done) === done)
+  );
+}
+
+export function getTaskListQuery(filter: ListFilter<'/tasks'>): PagedQueryDefinition<Task> {
+  const query = { limit: 200, ...filter };
+  return definePagedQuery(
+    createRequest('get', '/tasks', { query }),
+    ['tasks', 'projects', 'boardColumns', 'members', 'timeEntries'],
+    { matchesRow: task => matchesFilter(task, filter), compareRows: compareByEndDate },
+  );
+}
+
+export function createTask(draft: TaskDraft): Change {
+  const { id, projectId, title, description, assigneeId, start, end, plannedHours, done } = draft;
+  const body = { id, projectId, title, description, assigneeId, start, end, plannedHours, done };
+  // The server chooses the column and appends the task to it.
+  const derivedFields = { columnId: '', columnName: '', order: Number.MAX_SAFE_INTEGER };
+  return {
+    label: `New task ${title}`,
+    request: createRequest('post', '/tasks', { body }),
+    effects: [createInsertEffect('tasks', { ...draft, ...derivedFields, trackedMinutes: 0 })],
+  };
+}
+
+/** `displayFields` are the names that go with changed ids, shown until the server confirms. */
+export function updateTask(
+  task: Task,
+  changes: TaskChanges,
+  displayFields: Partial<Pick<Task, 'assigneeName' | 'columnName'>> = {},
+): Change {
+  return {
+    label: `Edit of task ${task.title}`,
+    request: createRequest('patch', '/tasks/{id}', { path: { id: task.id }, body: changes }),
+    effects: [createUpdateEffect('tasks', task, { ...changes, ...displayFields })],
+  };
+}
+
+export function deleteTask(task: Task): Change {
+  return {
+    label: `Deletion of task ${task.title}`,
+    request: createRequest('delete', '/tasks/{id}', { path: { id: task.id } }),
+    effects: [createDeleteEffect('tasks', task)],
+  };
+}
