@@ -1,14 +1,19 @@
 import type { Feature } from './feature.ts';
 import { accountsFeature } from './features/accounts/feature.ts';
+import { activitiesFeature } from './features/activities/feature.ts';
 import { createAuthFeature } from './features/auth/feature.ts';
 import { contactsFeature } from './features/contacts/feature.ts';
 import { dashboardFeature } from './features/dashboard/feature.ts';
+import { dealsFeature } from './features/deals/feature.ts';
 import { createFileRoutes } from './features/files/routes.ts';
+import { goalsFeature } from './features/goals/feature.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { invoicesFeature } from './features/invoices/feature.ts';
 import { membersFeature } from './features/members/feature.ts';
+import { notificationsFeature } from './features/notifications/feature.ts';
 import { pipelinesFeature } from './features/pipelines/feature.ts';
 import { projectsFeature } from './features/projects/feature.ts';
+import { ratesFeature } from './features/rates/feature.ts';
 import { createSyncRoutes } from './features/sync/routes.ts';
 import { tasksFeature } from './features/tasks/feature.ts';
 import { timeEntriesFeature } from './features/timeEntries/feature.ts';
@@ -26,6 +31,11 @@ const businessFeatures: Feature[] = [
   tasksFeature,
   timeEntriesFeature,
   invoicesFeature,
+  ratesFeature,
+  notificationsFeature,
+  dealsFeature,
+  activitiesFeature,
+  goalsFeature,
   dashboardFeature,
 ];
 

@@ -56,6 +56,12 @@ export interface AccountSection extends Contribution {
   component: ComponentType<{ account: Schemas['Account'] }>;
 }
 
+export interface DealSection extends Contribution {
+  component: ComponentType<{
+    deal: { id: string; title: string; accountId: string; accountName: string; currency: string };
+  }>;
+}
+
 export interface ShellComponent extends Contribution {
   component: ComponentType;
 }
@@ -66,6 +72,7 @@ export interface Contributions {
   createActions: CreateAction;
   projectTabs: ProjectTab;
   accountSections: AccountSection;
+  dealSections: DealSection;
   topBarButtons: ShellComponent;
   /** Mounted once per session, inside the navigation container; they render nothing. */
   backgroundComponents: ShellComponent;

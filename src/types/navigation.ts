@@ -1,8 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountRoutes } from './routes/accounts';
+import type { ActivityRoutes } from './routes/activities';
+import type { DealRoutes } from './routes/deals';
+import type { GoalRoutes } from './routes/goals';
 import type { InvoiceEditorRoutes } from './routes/invoiceEditor';
 import type { InvoiceRoutes } from './routes/invoices';
+import type { NotificationRoutes } from './routes/notifications';
 import type { ProjectRoutes } from './routes/projects';
+import type { RateRoutes } from './routes/rates';
 import type { SettingsRoutes } from './routes/settings';
 import type { TimeRoutes } from './routes/time';
 
@@ -11,6 +16,11 @@ type AllRoutes = { Dashboard: undefined; PendingChanges: undefined } & AccountRo
   InvoiceRoutes &
   ProjectRoutes &
   SettingsRoutes &
+  DealRoutes &
+  ActivityRoutes &
+  GoalRoutes &
+  NotificationRoutes &
+  RateRoutes &
   TimeRoutes;
 
 export type RouteParams = { [Name in keyof AllRoutes]: AllRoutes[Name] };

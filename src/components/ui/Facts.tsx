@@ -17,7 +17,7 @@ export function Facts({ facts }: { facts: Fact[] }): ReactElement {
       {facts
         .filter(fact => fact.value)
         .map(({ label, value }) => (
-          <View key={label} style={tw`w-[30%] min-w-36`}>
+          <View key={label} style={tw`min-w-36 max-w-full`}>
             <Text variant="caption">{label}</Text>
             <Text variant="strong" selectable>
               {value}

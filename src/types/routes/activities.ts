@@ -1,0 +1,3 @@
+export interface ActivityRoutes {
+  Activities: undefined;
+}

@@ -1,0 +1,4 @@
+export interface DealRoutes {
+  Pipelines: undefined;
+  DealDetail: { dealId: string };
+}

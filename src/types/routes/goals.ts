@@ -1,0 +1,3 @@
+export interface GoalRoutes {
+  Goals: { month?: string } | undefined;
+}

@@ -1,0 +1,3 @@
+export interface NotificationRoutes {
+  Notifications: undefined;
+}

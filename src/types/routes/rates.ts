@@ -1,0 +1,3 @@
+export interface RateRoutes {
+  ExchangeRates: undefined;
+}
