@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+import BlobUtil from 'react-native-blob-util';
+import type { FileServices } from '../deviceServices';
+import { convertToPath, convertToUri, createCachePath, getKeptDirectory } from './paths';
+import { pickFile, pickImage, takePhoto } from './pickers';
+
+const { fs } = BlobUtil;
+
+export const nativeFileServices: FileServices = {
+  takePhoto,
+  pickImage,
+  pickFile,
+  async keepFile(file) {
+    if (!(await fs.exists(getKeptDirectory()))) {
+      await fs.mkdir(getKeptDirectory());
+    }
+    const path = `${getKeptDirectory()}/${randomUUID()}`;
+    await fs.cp(convertToPath(file.uri), path);
+    return { ...file, uri: convertToUri(path) };
+  },
+  removeFile: file => fs.unlink(convertToPath(file.uri)),
+  async uploadFile({ url, headers, file, fields = {} }, onProgress) {
+    const parts = [
+      ...Object.entries(fields).map(([name, data]) => ({ name, data })),
+      {
+        name: 'file',
+        // The library writes the name into the part's header without escaping it.
+        filename: file.name.replace(/["\r\n\\]/g, '_'),
+        type: file.contentType,
+        data: BlobUtil.wrap(convertToPath(file.uri)),
+      },
+    ];
+    const response = await BlobUtil.fetch(
+      'POST',
+      url,
+      { ...headers, 'Content-Type': 'multipart/form-data' },
+      parts,
+    ).uploadProgress((sentBytes, totalBytes) => onProgress?.(sentBytes / totalBytes));
+    return { status: response.info().status, text: await response.text() };
+  },
+  async downloadFile({ url, headers, name }) {
+    const path = await createCachePath(name);
+    const response = await BlobUtil.config({ path }).fetch('GET', url, headers);
+    const { status, headers: responseHeaders } = response.info();
+    if (status !== 200) {
+      return { status, text: await fs.readFile(path, 'utf8') };
+    }
+    const contentType = responseHeaders['Content-Type'] ?? responseHeaders['content-type'];
+    return { uri: convertToUri(path), name, contentType, size: Number((await fs.stat(path)).size) };
+  },
+};
