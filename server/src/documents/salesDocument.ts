@@ -1,3 +1,4 @@
+import { createFileName } from '../domain/fileNames.ts';
 import type { LineUnit, PricedLine, VatExemptionReason } from '../domain/totals.ts';
 
 export interface DocumentParty {
@@ -46,7 +47,6 @@ export function getDocumentName({ title, number }: SalesDocument): string {
   return number ? `${title} ${number}` : title;
 }
 
-/** Invoice prefixes are free text, so characters that file systems reserve are replaced. */
 export function getPdfFileName(document: SalesDocument): string {
-  return `${getDocumentName(document).replace(/[^\p{L}\p{N}_-]+/gu, '-')}.pdf`;
+  return `${createFileName(getDocumentName(document))}.pdf`;
 }

@@ -1,0 +1,12 @@
+import type { Schemas } from '../types/api';
+import type { ApiRequest } from './request';
+
+// `recordPath` is the API path of a record that has a document, such as `/invoices/<id>`.
+
+export function getDocumentHtml(recordPath: string): ApiRequest<string> {
+  return { method: 'get', url: `${recordPath}/document` };
+}
+
+export function createDocumentLink(recordPath: string): ApiRequest<Schemas['DocumentLink']> {
+  return { method: 'post', url: `${recordPath}/link` };
+}

@@ -1,0 +1,18 @@
+import type { LineUnit, VatExemptionReason } from '../../../server/src/domain/totals.ts';
+import { formatNumber } from '../../utils/numbers';
+
+export const UNIT_LABELS: Record<LineUnit, string> = {
+  piece: 'Pieces',
+  hour: 'Hours',
+  day: 'Days',
+  month: 'Months',
+};
+
+export const EXEMPTION_LABELS: Record<VatExemptionReason, string> = {
+  reverse_charge: 'Reverse charge',
+  exempt: 'Exempt from VAT',
+};
+
+export function formatVatPct(vatPct: string): string {
+  return `${formatNumber(vatPct, 4)}%`;
+}
