@@ -1,6 +1,9 @@
 import type { Schemas } from '../types/api';
 import type { ApiRequest } from './request';
 
+/** The fields that the lines of every document have. */
+export type Line = Omit<Schemas['InvoiceLine'], 'projectId' | 'timeEntryCount'>;
+
 // `recordPath` is the API path of a record that has a document, such as `/invoices/<id>`.
 
 export function getDocumentHtml(recordPath: string): ApiRequest<string> {

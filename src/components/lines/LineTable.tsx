@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatQuantity } from '../../../server/src/domain/quantity.ts';
+import type { Line } from '../../api/documents';
 import { useTheme } from '../../context/theme';
-import type { Schemas } from '../../types/api';
 import { formatMoney, formatNumber, formatUnitPrice } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 import { TableHeader, TableRow, type Column } from '../ui/Table';
@@ -11,8 +11,6 @@ import { EXEMPTION_LABELS, formatVatPct } from './lineLabels';
 import { useIsNarrow } from './useIsNarrow';
 
 const MIN_TABLE_WIDTH = 540;
-
-type Line = Schemas['Line'];
 
 interface LineTableProps<Item extends Line> {
   lines: readonly Item[];
