@@ -1,0 +1,23 @@
+export const NOTIFICATION_KINDS = [
+  'quoteSubmitted',
+  'quoteApproved',
+  'quoteRejected',
+  'customerResponse',
+  'assignment',
+  'mention',
+  'customerComment',
+  'invoice',
+  'budget',
+] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+export const NOTIFICATION_TARGET_TYPES = [
+  'deal',
+  'quote',
+  'task',
+  'project',
+  'channel',
+  'invoice',
+  'activity',
+] as const;
+export type NotificationTargetType = (typeof NOTIFICATION_TARGET_TYPES)[number];
