@@ -1,6 +1,13 @@
 import type { LineUnit, VatExemptionReason } from '../../../server/src/domain/totals.ts';
 import { formatNumber } from '../../utils/numbers';
 
+export const LINE_FIELD_LABELS = {
+  description: 'Description',
+  qty: 'Qty',
+  unitPrice: 'Unit price',
+  vatPct: 'VAT %',
+};
+
 export const UNIT_LABELS: Record<LineUnit, string> = {
   piece: 'Pieces',
   hour: 'Hours',

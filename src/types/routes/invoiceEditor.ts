@@ -1,4 +1,4 @@
 export interface InvoiceEditorRoutes {
   InvoiceCreator: { accountId?: string; projectId?: string } | undefined;
-  InvoiceEditor: { invoiceId: string };
+  InvoiceEditor: { invoiceId: string; origin?: 'creator' };
 }

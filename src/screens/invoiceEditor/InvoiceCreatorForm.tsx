@@ -1,0 +1,78 @@
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FormScreen } from '../../components/forms/FormScreen';
+import type { Reference } from '../../components/forms/RecordField';
+import { FooterTotal } from '../../components/lines/FooterTotal';
+import { TotalsSummary } from '../../components/lines/TotalsSummary';
+import { QueryView } from '../../components/states/QueryView';
+import { StateMessage } from '../../components/states/StateMessage';
+import { Card } from '../../components/ui/Card';
+import { useTheme } from '../../context/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { joinParts } from '../../utils/text';
+import { CreatorFields } from './CreatorFields';
+import { UninvoicedTimeList } from './UninvoicedTimeList';
+import { UnratedTimeNotice } from './UnratedTimeNotice';
+import { useInvoiceCreator } from './useInvoiceCreator';
+
+interface InvoiceCreatorFormProps {
+  initialAccount: Reference | null;
+  initialProject: Reference | null;
+}
+
+export function InvoiceCreatorForm(props: InvoiceCreatorFormProps): ReactElement {
+  const { tw } = useTheme();
+  const { isWide, gap } = useLayout();
+  const { form, workQuery, lines } = useInvoiceCreator(props.initialAccount, props.initialProject);
+  const { account, project, content } = form.values;
+  const work = workQuery.data;
+  const isEmptyInvoice = content === 'empty' || (work !== undefined && lines.length === 0);
+  const hasLines = work !== undefined && lines.length > 0;
+
+  function renderContent(): ReactElement {
+    if (content === 'empty') {
+      const message = 'You add its lines in the next step. Tracked time stays uninvoiced.';
+      return <StateMessage icon={FilePen} title="An empty invoice" message={message} />;
+    }
+    if (!account) {
+      const message = project
+        ? `${project.name} is an internal project, so it has no account to invoice.`
+        : 'Its billable time that isn’t invoiced yet will show here.';
+      return <StateMessage icon={Timer} title="Choose an account" message={message} />;
+    }
+    return (
+      <QueryView query={workQuery} subject="the uninvoiced time">
+        {loadedWork => <UninvoicedTimeList work={loadedWork} />}
+      </QueryView>
+    );
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title="New invoice"
+      subtitle={joinParts([account?.name, project?.name])}
+      submitLabel={isEmptyInvoice ? 'Create empty invoice' : 'Create invoice'}
+      footerContent={hasLines && <FooterTotal lines={lines} currency={work.currency} />}
+    >
+      <View style={[tw.style(isWide && 'flex-row items-start'), { gap }]}>
+        <Card style={tw.style('gap-3.5 p-4', isWide && 'w-80')}>
+          <CreatorFields work={work} />
+        </Card>
+        <View style={[tw.style(isWide && 'flex-1'), { gap }]}>
+          {work && content === 'time' && <UnratedTimeNotice entries={work.unratedTimeEntries} />}
+          <Card>
+            {renderContent()}
+            {hasLines && (
+              <View style={tw`border-t border-border p-4`}>
+                <TotalsSummary lines={lines} currency={work.currency} />
+              </View>
+            )}
+          </Card>
+        </View>
+      </View>
+    </FormScreen>
+  );
+}
