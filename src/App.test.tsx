@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+import { createRefusal } from './testing/fakeServer';
+import { renderApp } from './testing/renderApp';
+
+test('a 401 returns to sign-in', async () => {
+  const handlers = { 'GET /auth/session': createRefusal(401, 'unauthenticated') };
+
+  await renderApp({ path: 'accounts', handlers });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a 403 shows "Not allowed"', async () => {
+  const handlers = { 'GET /accounts': createRefusal(403, 'forbidden') };
+
+  await renderApp({ path: 'accounts', handlers });
+
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+});
+
+test('a failing server shows a banner', async () => {
+  const failure = createRefusal(503, 'unavailable');
+  const handlers = { 'GET /accounts': failure, 'GET /auth/session': failure };
+
+  await renderApp({ path: 'accounts', handlers });
+
+  expect(await screen.findByText('The server isn’t answering – trying again')).toBeOnTheScreen();
+});
