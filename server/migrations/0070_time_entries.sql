@@ -37,6 +37,8 @@ CREATE INDEX ON time_entries (workspace_id, member_id, started_at, id);
 CREATE INDEX ON time_entries (workspace_id, project_id, started_at, id);
 CREATE INDEX ON time_entries (workspace_id, task_id) WHERE task_id IS NOT NULL;
 CREATE INDEX ON time_entries (workspace_id, invoice_id) WHERE invoice_id IS NOT NULL;
+CREATE INDEX ON time_entries (workspace_id, project_id, started_at)
+  WHERE billable AND invoice_id IS NULL;
 CALL isolate_table('time_entries');
 CALL track_table('time_entries');
 

@@ -19,22 +19,3 @@ export function formatMinutes(minutes: number): string {
 export function isLongEntry(start: string, end: string): boolean {
   return calculateMinutes(start, end) > LONG_ENTRY_MINUTES;
 }
-
-/** Parses `1:30`, `1,5`, `1.5`, `90m` or `1h 30m` into minutes. Returns null for other text. */
-export function parseDuration(text: string): number | null {
-  const compactText = text.toLowerCase().replace(',', '.').trim();
-
-  const clockMatch = compactText.match(/^(\d*):([0-5]\d)$/);
-  if (clockMatch) {
-    return Number(clockMatch[1]) * 60 + Number(clockMatch[2]);
-  }
-  const decimalMatch = compactText.match(/^(\d+\.?\d*|\.\d+) ?h?$/);
-  if (decimalMatch) {
-    return Math.round(Number(decimalMatch[1]) * 60);
-  }
-  const unitMatch = compactText.match(/^(?:(\d+) ?h ?)?(\d+) ?m(?:in)?$/);
-  if (unitMatch) {
-    return Number(unitMatch[1] ?? 0) * 60 + Number(unitMatch[2]);
-  }
-  return null;
-}

@@ -25,10 +25,10 @@ export interface TimeTarget {
 export function selectTimeEntries({ role }: Transaction, source = sql`time_entries`): Sql {
   return sql`
     SELECT entries.id, entries.member_id, members.name AS member_name, entries.project_id,
-      projects.name AS project_name, accounts.name AS account_name, entries.task_id,
-      tasks.title AS task_title, entries.started_at AS start, entries.ended_at AS end,
-      entries.work_date, entries.minutes, entries.billable, entries.note, entries.invoice_id,
-      projects.currency
+      projects.name AS project_name, projects.account_id, accounts.name AS account_name,
+      entries.task_id, tasks.title AS task_title, entries.started_at AS start,
+      entries.ended_at AS end, entries.work_date, entries.minutes, entries.billable, entries.note,
+      entries.invoice_id, projects.currency
       ${selectIfPermitted(role, 'billRates:read', sql`entries.bill_rate`)}
       ${selectIfPermitted(role, 'costs:read', sql`entries.hourly_cost`)}
     FROM ${source} AS entries

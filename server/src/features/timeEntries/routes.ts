@@ -1,8 +1,6 @@
-import { requirePermission } from '../../database/transaction.ts';
 import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
 import { getTimeEntry, listTimeEntries } from './queries.ts';
-import { repriceTimeEntries } from './rateQueries.ts';
 import {
   newTimeEntrySchema,
   repriceRequestSchema,
@@ -13,7 +11,7 @@ import {
   timeSummaryQuerySchema,
   timeSummarySchema,
 } from './schemas.ts';
-import { createTimeEntry, editTimeEntry, removeTimeEntry } from './service.ts';
+import { createTimeEntry, editTimeEntry, removeTimeEntry, repriceTime } from './service.ts';
 import { getTimeSummary } from './summaryQueries.ts';
 
 export const timeEntryRoutes = [
@@ -46,11 +44,7 @@ export const timeEntryRoutes = [
     body: repriceRequestSchema,
     response: repriceResultSchema,
     async handler({ transaction, body }) {
-      // Sales may set a project's rate; members' rates are a setting.
-      if (body.memberId || !body.projectId) {
-        requirePermission(transaction, 'settings:edit');
-      }
-      return { updatedCount: await repriceTimeEntries(transaction, body) };
+      return { updatedCount: await repriceTime(transaction, body) };
     },
   }),
   defineRoute({

@@ -18,6 +18,7 @@ export const timeEntrySchema = z
     memberName: z.string(),
     projectId: z.string(),
     projectName: z.string(),
+    accountId: z.string().nullable(),
     accountName: z.string().nullable(),
     taskId: z.string().nullable(),
     taskTitle: z.string().nullable(),
@@ -35,7 +36,10 @@ export const timeEntrySchema = z
   .meta({ id: 'TimeEntry' });
 
 export const timerSchema = z
-  .object({ runningEntry: timeEntrySchema.nullable(), lastEntry: timeEntrySchema.nullable() })
+  .object({
+    runningEntry: z.union([timeEntrySchema, z.null()]),
+    lastEntry: z.union([timeEntrySchema, z.null()]),
+  })
   .meta({ id: 'Timer' });
 
 const timeTotalsSchema = z.object({

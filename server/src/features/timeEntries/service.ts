@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { MemberTransaction } from '../../database/transaction.ts';
+import { requirePermission, type MemberTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors.ts';
+import { getMember } from '../members/queries.ts';
+import { getProjectRecord } from '../projects/queries.ts';
 import { deleteTimeEntry, getTimeEntry, insertTimeEntry, updateTimeEntry } from './queries.ts';
+import { repriceTimeEntries } from './rateQueries.ts';
 import {
   findRepeatedEntry,
   requireOwnerOrManager,
   requireTimeTarget,
   requireValidPeriod,
 } from './rules.ts';
-import type { NewTimeEntry, TimeEntry, TimeEntryChanges } from './schemas.ts';
+import type { NewTimeEntry, RepriceRequest, TimeEntry, TimeEntryChanges } from './schemas.ts';
 
 async function getEditableEntry(
   transaction: MemberTransaction,
@@ -76,4 +79,22 @@ export async function removeTimeEntry(
 ): Promise<void> {
   await getEditableEntry(transaction, entryId);
   await deleteTimeEntry(transaction, entryId);
+}
+
+/** Returns the number of repriced entries. */
+export async function repriceTime(
+  transaction: MemberTransaction,
+  request: RepriceRequest,
+): Promise<number> {
+  // Sales may set a project's rate; members' rates are a setting.
+  if (request.memberId || !request.projectId) {
+    requirePermission(transaction, 'settings:edit');
+  }
+  if (request.memberId) {
+    await getMember(transaction, request.memberId);
+  }
+  if (request.projectId) {
+    await getProjectRecord(transaction, request.projectId);
+  }
+  return repriceTimeEntries(transaction, request);
 }
