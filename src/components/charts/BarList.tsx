@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../context/theme';
+import type { ColorName } from '../../theme/palette';
+import { joinParts } from '../../utils/text';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export interface BarListRow {
+  key: string;
+  label: string;
+  caption?: string;
+  value: number;
+  valueText: string;
+  onPress(): unknown;
+}
+
+/** Horizontal bars, each as long as its share of the largest value. */
+export function BarList({ rows, color }: { rows: BarListRow[]; color?: ColorName }): ReactElement {
+  const { tw } = useTheme();
+  const maximum = Math.max(...rows.map(row => row.value));
+  return (
+    <View style={tw`pb-2`}>
+      {rows.map(({ key, label, caption, value, valueText, onPress }) => (
+        <Touchable
+          key={key}
+          label={joinParts([label, caption, valueText], ', ')}
+          onPress={onPress}
+          style={tw`min-h-12 justify-center gap-1.5 px-4 py-1.5`}
+        >
+          <View style={tw`flex-row items-center justify-between gap-3`}>
+            <Text numberOfLines={1} style={tw`shrink`}>
+              {label}
+              {caption ? <Text variant="caption">{` · ${caption}`}</Text> : null}
+            </Text>
+            <Text variant="strong">{valueText}</Text>
+          </View>
+          <View aria-hidden>
+            <ProgressBar label={label} fraction={value / maximum} color={color} />
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
