@@ -3,13 +3,7 @@ import { InvalidFieldError } from '../../errors.ts';
 import { deleteMemberSessions } from '../auth/sessionQueries.ts';
 import { fillMissingRates } from '../timeEntries/rateQueries.ts';
 import { stopRunningTimer } from '../timeEntries/timerQueries.ts';
-import {
-  getMember,
-  listMembersByIds,
-  reassignOpenWork,
-  requireActiveManager,
-  updateMember,
-} from './queries.ts';
+import { getMember, reassignOpenWork, requireActiveManager, updateMember } from './queries.ts';
 import type { Member, MemberChanges } from './schemas.ts';
 
 async function validateSuccessor(
@@ -17,11 +11,11 @@ async function validateSuccessor(
   member: Member,
   successorId: string,
 ): Promise<void> {
+  const successor = await getMember(transaction, successorId);
   if (member.active) {
     throw new InvalidFieldError('reassignToId', 'Expected only together with active: false.');
   }
-  const [successor] = await listMembersByIds(transaction, [successorId]);
-  if (!successor?.active) {
+  if (!successor.active) {
     throw new InvalidFieldError('reassignToId', 'Expected the id of another active member.');
   }
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { defineRoute } from '../../http/route.ts';
 import { getWorkspace } from './queries.ts';
 import { workspaceChangesSchema, workspaceSchema } from './schemas.ts';
@@ -22,5 +23,14 @@ export const workspaceRoutes = [
     body: workspaceChangesSchema,
     response: workspaceSchema,
     handler: ({ transaction, body }) => changeWorkspace(transaction, body),
+  }),
+  defineRoute({
+    operationId: 'listTimeZones',
+    summary: 'The IANA time zones that a workspace can use',
+    method: 'get',
+    path: '/time-zones',
+    permission: 'workspace:use',
+    response: z.object({ timeZones: z.array(z.string()) }),
+    handler: async () => ({ timeZones: ['UTC', ...Intl.supportedValuesOf('timeZone')] }),
   }),
 ];
