@@ -19,7 +19,7 @@ import { EXEMPTION_LABELS, LINE_FIELD_LABELS } from './lineLabels';
 const COLUMN_CLASSES = {
   description: 'flex-1',
   qty: 'w-20',
-  unit: 'w-25',
+  unit: 'w-27',
   unitPrice: 'w-25',
   vatPct: 'w-16',
   net: 'w-25',
@@ -72,6 +72,7 @@ export function LineEditorRow({ currency, ...editableLine }: LineRowProps): Reac
             editableLine={editableLine}
             field="description"
             placeholder="Product or service"
+            autoFocus={line.description === ''}
           />
         </View>
         <View style={tw.style(COLUMN_CLASSES.qty)}>
@@ -122,6 +123,7 @@ export function LineEditorCard({ currency, ...editableLine }: LineRowProps): Rea
             editableLine={editableLine}
             field="description"
             placeholder="Product or service"
+            autoFocus={line.description === ''}
             multiline
             style={tw`min-h-11`}
           />

@@ -30,6 +30,11 @@ export function InvoiceCreatorForm(props: InvoiceCreatorFormProps): ReactElement
   const work = workQuery.data;
   const isEmptyInvoice = content === 'empty' || (work !== undefined && lines.length === 0);
   const hasLines = work !== undefined && lines.length > 0;
+  const totalsCard = hasLines && (
+    <Card style={tw`p-4`}>
+      <TotalsSummary lines={lines} currency={work.currency} />
+    </Card>
+  );
 
   function renderContent(): ReactElement {
     if (content === 'empty') {
@@ -58,19 +63,16 @@ export function InvoiceCreatorForm(props: InvoiceCreatorFormProps): ReactElement
       footerContent={hasLines && <FooterTotal lines={lines} currency={work.currency} />}
     >
       <View style={[tw.style(isWide && 'flex-row items-start'), { gap }]}>
-        <Card style={tw.style('gap-3.5 p-4', isWide && 'w-80')}>
-          <CreatorFields work={work} />
-        </Card>
+        <View style={[tw.style(isWide && 'w-85'), { gap }]}>
+          <Card style={tw`gap-3.5 p-4`}>
+            <CreatorFields work={work} />
+          </Card>
+          {isWide && totalsCard}
+        </View>
         <View style={[tw.style(isWide && 'flex-1'), { gap }]}>
           {work && content === 'time' && <UnratedTimeNotice entries={work.unratedTimeEntries} />}
-          <Card>
-            {renderContent()}
-            {hasLines && (
-              <View style={tw`border-t border-border p-4`}>
-                <TotalsSummary lines={lines} currency={work.currency} />
-              </View>
-            )}
-          </Card>
+          <Card>{renderContent()}</Card>
+          {!isWide && totalsCard}
         </View>
       </View>
     </FormScreen>

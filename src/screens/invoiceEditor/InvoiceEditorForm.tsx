@@ -51,8 +51,8 @@ export function InvoiceEditorForm(props: InvoiceEditorFormProps): ReactElement {
   return (
     <FormScreen
       form={form}
-      title="Edit invoice"
-      subtitle={joinParts([invoice.accountName, invoice.projectName])}
+      title={`Invoice for ${invoice.accountName}`}
+      subtitle={joinParts(['Draft', invoice.projectName])}
       submitLabel="Save draft"
       footerContent={<FooterTotal lines={pricedLines} currency={currency} />}
     >

@@ -68,7 +68,7 @@ function SelectableRow(props: SelectableRowProps): ReactElement {
       trailing={
         <>
           {expansion && <Icon icon={expansion.isExpanded ? ChevronUp : ChevronDown} size={16} />}
-          <View style={tw`items-end`}>
+          <View style={tw`min-w-17 items-end`}>
             {isIncluded ? (
               <Text variant={expansion ? 'strong' : 'body'}>{formatMoney(net, currency)}</Text>
             ) : (
