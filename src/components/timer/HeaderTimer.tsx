@@ -1,3 +1,36 @@
-export function HeaderTimer(): null {
-  return null;
+import Square from 'lucide-react-native/icons/square';
+import TimerIcon from 'lucide-react-native/icons/timer';
+import { useState, type ReactElement } from 'react';
+import { useTheme } from '../../context/theme';
+import { useTimer } from '../../hooks/useTimer';
+import { useTimerActions } from '../../hooks/useTimerActions';
+import { IconButton } from '../ui/Button';
+import { Touchable } from '../ui/Touchable';
+import { ElapsedTime } from './ElapsedTime';
+import { TimerPicker } from './TimerPicker';
+
+/** The timer's compact form, for screens whose footer takes the bar's position. */
+export function HeaderTimer(): ReactElement {
+  const { tw, colors } = useTheme();
+  const { runningEntry } = useTimer();
+  const { stopTracking } = useTimerActions();
+  const [isPicking, setIsPicking] = useState(false);
+
+  return (
+    <>
+      {runningEntry ? (
+        <Touchable
+          label="Stop timer"
+          onPress={stopTracking}
+          style={tw`min-h-11 flex-row items-center gap-2 rounded-control bg-floating px-3`}
+        >
+          <ElapsedTime key={runningEntry.id} start={runningEntry.start} variant="strong" />
+          <Square size={12} color={colors['floating-accent']} fill={colors['floating-accent']} />
+        </Touchable>
+      ) : (
+        <IconButton icon={TimerIcon} label="Start timer" onPress={() => setIsPicking(true)} />
+      )}
+      {isPicking && <TimerPicker onClose={() => setIsPicking(false)} />}
+    </>
+  );
 }
