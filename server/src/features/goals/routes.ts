@@ -1,0 +1,91 @@
+import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
+import { defineRoute } from '../../http/route.ts';
+import { copyGoals, deleteGoal, getGoal, listGoals, listProspects } from './queries.ts';
+import {
+  goalChangesSchema,
+  goalCopyResultSchema,
+  goalCopySchema,
+  goalListQuerySchema,
+  goalSchema,
+  newGoalSchema,
+  prospectListQuerySchema,
+  prospectSchema,
+} from './schemas.ts';
+import { changeGoal, createGoal } from './service.ts';
+
+export const goalRoutes = [
+  defineRoute({
+    operationId: 'listGoals',
+    summary: 'List goals with their progress, the latest month first',
+    method: 'get',
+    path: '/goals',
+    permission: 'sales:read',
+    query: goalListQuerySchema,
+    response: createPageSchema(goalSchema),
+    handler: ({ transaction, query }) => listGoals(transaction, query),
+  }),
+  defineRoute({
+    operationId: 'getGoal',
+    summary: 'Get a goal with its progress',
+    method: 'get',
+    path: '/goals/{id}',
+    permission: 'sales:read',
+    params: idParamsSchema,
+    response: goalSchema,
+    handler: ({ transaction, params }) => getGoal(transaction, params.id),
+  }),
+  defineRoute({
+    operationId: 'listGoalProspects',
+    summary: "List the open deals that could still be won in a goal's month",
+    method: 'get',
+    path: '/goals/{id}/prospects',
+    permission: 'sales:read',
+    params: idParamsSchema,
+    query: prospectListQuerySchema,
+    response: createPageSchema(prospectSchema),
+    handler: ({ transaction, params, query }) => listProspects(transaction, params.id, query),
+  }),
+  defineRoute({
+    operationId: 'createGoal',
+    summary: 'Set a goal for a member and a month',
+    method: 'post',
+    path: '/goals',
+    permission: 'settings:edit',
+    body: newGoalSchema,
+    response: goalSchema,
+    status: 201,
+    handler: ({ transaction, body }) => createGoal(transaction, body),
+  }),
+  defineRoute({
+    operationId: 'copyGoals',
+    summary: "Copy one month's goals to another, keeping the goals that it already has",
+    method: 'post',
+    path: '/goals/copy',
+    permission: 'settings:edit',
+    body: goalCopySchema,
+    response: goalCopyResultSchema,
+    handler: async ({ transaction, body }) => ({
+      createdCount: await copyGoals(transaction, body),
+    }),
+  }),
+  defineRoute({
+    operationId: 'updateGoal',
+    summary: 'Change a goal',
+    method: 'patch',
+    path: '/goals/{id}',
+    permission: 'settings:edit',
+    params: idParamsSchema,
+    body: goalChangesSchema,
+    response: goalSchema,
+    handler: ({ transaction, params, body }) => changeGoal(transaction, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteGoal',
+    summary: 'Delete a goal',
+    method: 'delete',
+    path: '/goals/{id}',
+    permission: 'settings:edit',
+    params: idParamsSchema,
+    handler: ({ transaction, params }) => deleteGoal(transaction, params.id),
+  }),
+];
