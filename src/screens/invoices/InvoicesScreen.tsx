@@ -1,0 +1,99 @@
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getInvoiceListQuery, getInvoiceSummaryQuery } from '../../api/invoices';
+import { FixedPage } from '../../components/layout/Page';
+import { SplitView } from '../../components/layout/Panes';
+import { Screen } from '../../components/layout/Screen';
+import { StateMessage } from '../../components/states/StateMessage';
+import { Card } from '../../components/ui/Card';
+import { SearchInput } from '../../components/ui/Input';
+import { useSession } from '../../context/session';
+import { useTheme } from '../../context/theme';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useLayout } from '../../hooks/useLayout';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSearch } from '../../hooks/useSearch';
+import type { ScreenProps } from '../../types/navigation';
+import { InvoiceDetail } from './InvoiceDetail';
+import { InvoiceFilterBar } from './InvoiceFilterBar';
+import { InvoiceList } from './InvoiceList';
+import { buildInvoiceFilter, describeReceivables } from './listFilters';
+
+export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): ReactElement {
+  const params = route.params ?? {};
+  const { accountId, projectId } = params;
+  const { tw } = useTheme();
+  const { can } = useSession();
+  const { isWide } = useLayout();
+  const { inputProps, search } = useSearch();
+
+  const filter = buildInvoiceFilter(params, search);
+  const invoices = usePagedQuery(getInvoiceListQuery(filter), { keepsPreviousData: true });
+  const summary = useApiQuery(getInvoiceSummaryQuery({ accountId, projectId })).data;
+  const firstInvoice = invoices.data?.[0];
+  const selectedId = isWide ? (params.invoiceId ?? firstInvoice?.id) : undefined;
+  const createAction = can('invoices:edit') && {
+    label: 'New invoice',
+    icon: Plus,
+    onPress: () => navigation.navigate('InvoiceCreator', { accountId, projectId }),
+  };
+
+  function openInvoice(invoiceId: string): void {
+    if (isWide) {
+      navigation.setParams({ invoiceId });
+    } else {
+      navigation.navigate('InvoiceDetail', { invoiceId });
+    }
+  }
+
+  const list = (
+    <Card style={tw`flex-1`}>
+      <View style={tw`p-3`}>
+        <SearchInput placeholder="Search by number or account" {...inputProps} />
+      </View>
+      <InvoiceList
+        query={invoices}
+        filter={filter}
+        selectedId={selectedId}
+        createAction={createAction}
+        onOpen={openInvoice}
+      />
+    </Card>
+  );
+  const detail = selectedId ? (
+    <InvoiceDetail
+      key={selectedId}
+      invoiceId={selectedId}
+      onDeleted={() => navigation.setParams({ invoiceId: undefined })}
+    />
+  ) : (
+    <Card style={tw`flex-1`}>
+      <StateMessage
+        icon={ReceiptText}
+        tone="neutral"
+        title="No invoice selected"
+        message="An invoice’s lines, payments and history show here."
+      />
+    </Card>
+  );
+
+  return (
+    <Screen
+      title="Invoices"
+      subtitle={summary && describeReceivables(summary)}
+      primaryAction={createAction}
+    >
+      <FixedPage>
+        <InvoiceFilterBar
+          params={params}
+          summary={summary}
+          firstInvoice={firstInvoice}
+          onChange={changes => navigation.setParams({ ...changes, invoiceId: undefined })}
+        />
+        <SplitView list={list} detail={detail} />
+      </FixedPage>
+    </Screen>
+  );
+}
