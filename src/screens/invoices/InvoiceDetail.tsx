@@ -57,7 +57,11 @@ export function InvoiceDetail({ invoiceId, onDeleted }: InvoiceDetailProps): Rea
         />
         <MailNotice invoice={invoice} onMailAgain={() => setDialog({ type: 'send' })} />
         <InvoiceFacts invoice={invoice} />
-        <LineTable lines={invoice.lines} currency={invoice.currency} getCaption={describeLinkedWork} />
+        <LineTable
+          lines={invoice.lines}
+          currency={invoice.currency}
+          getCaption={describeLinkedWork}
+        />
         <View style={tw`flex-row flex-wrap justify-end gap-4`}>
           {invoice.note ? (
             <View style={tw`min-w-56 flex-1 gap-1`}>
@@ -65,7 +69,9 @@ export function InvoiceDetail({ invoiceId, onDeleted }: InvoiceDetailProps): Rea
               <Text selectable>{invoice.note}</Text>
             </View>
           ) : null}
-          <View style={tw.style('px-3.5', isCompact ? 'w-full' : 'w-72')}><TotalsSummary lines={invoice.lines} currency={invoice.currency} /></View>
+          <View style={tw.style('px-3.5', isCompact ? 'w-full' : 'w-72')}>
+            <TotalsSummary lines={invoice.lines} currency={invoice.currency} />
+          </View>
         </View>
       </Card>
       {(hasPayments || payments.error) && (

@@ -54,7 +54,9 @@ function EventRow({ event, currency }: { event: InvoiceEvent; currency: string }
       <IconTile icon={icon} tone={tone} />
       <View style={tw`flex-1`}>
         <Text variant="strong">{title}</Text>
-        <Text variant="caption">{joinParts([formatInstant(event.createdAt), event.memberName])}</Text>
+        <Text variant="caption">
+          {joinParts([formatInstant(event.createdAt), event.memberName])}
+        </Text>
       </View>
     </View>
   );

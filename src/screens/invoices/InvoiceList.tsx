@@ -1,7 +1,11 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getInvoiceSummaryQuery, type InvoiceFilter, type InvoiceListItem } from '../../api/invoices';
+import {
+  getInvoiceSummaryQuery,
+  type InvoiceFilter,
+  type InvoiceListItem,
+} from '../../api/invoices';
 import { InvoiceRow } from '../../components/invoices/InvoiceRow';
 import { PagedList } from '../../components/states/PagedList';
 import { Text } from '../../components/ui/Text';
@@ -13,7 +17,10 @@ import { formatCount } from '../../utils/numbers';
 import { describeListSum } from './listFilters';
 
 const EMPTY_STATES = {
-  all: { title: 'No invoices yet', message: 'Turn tracked time into an invoice, or write your own lines.' },
+  all: {
+    title: 'No invoices yet',
+    message: 'Turn tracked time into an invoice, or write your own lines.',
+  },
   draft: { title: 'No drafts', message: 'A new invoice stays here until you send it.' },
   scheduled: { title: 'Nothing scheduled', message: 'No invoice is waiting for its date.' },
   sent: { title: 'Nothing outstanding', message: 'Sent invoices stay here until they are paid.' },
@@ -34,7 +41,8 @@ export function InvoiceList(props: InvoiceListProps): ReactElement {
   const { query, filter, selectedId, createAction, onOpen } = props;
   const { tw } = useTheme();
   const summary = useApiQuery(getInvoiceSummaryQuery(filter), { keepsPreviousData: true }).data;
-  const action = !filter.status && createAction && { ...createAction, label: 'Create first invoice' };
+  const action = !filter.status &&
+    createAction && { ...createAction, label: 'Create first invoice' };
 
   return (
     <>

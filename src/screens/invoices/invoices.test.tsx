@@ -101,7 +101,9 @@ test('a refused payment keeps the typed amount', async () => {
 });
 
 test('a failed mail offers to mail the invoice again', async () => {
-  await renderInvoice({ latestMail: { status: 'failed', recipientEmails: ['old@halden.example'] } });
+  await renderInvoice({
+    latestMail: { status: 'failed', recipientEmails: ['old@halden.example'] },
+  });
 
   await pressButton('E-mail again');
 

@@ -17,8 +17,7 @@ import type { Action } from '../../types/action';
 import { useInvoiceRemoval } from './useInvoiceRemoval';
 
 export type InvoiceDialog =
-  | { type: 'send' }
-  | { type: 'payment'; payment?: Payment; isRefund?: boolean };
+  { type: 'send' } | { type: 'payment'; payment?: Payment; isRefund?: boolean };
 
 export interface InvoiceActionOptions {
   invoice: Invoice;
@@ -38,7 +37,10 @@ export function useInvoiceActions(options: InvoiceActionOptions): InvoiceActions
   const { invoice, hasPayments, onOpenDialog, onDeleted } = options;
   const { can } = useSession();
   const navigator = useNavigator();
-  const { print, sharePdf, shareLink } = useDocumentActions(`/invoices/${invoice.id}`, getInvoiceTitle(invoice));
+  const { print, sharePdf, shareLink } = useDocumentActions(
+    `/invoices/${invoice.id}`,
+    getInvoiceTitle(invoice),
+  );
   const { confirmDeletion, confirmVoiding } = useInvoiceRemoval(invoice, onDeleted);
   const canEdit = can('invoices:edit');
   const canSend = can('invoices:send');
@@ -64,7 +66,12 @@ export function useInvoiceActions(options: InvoiceActionOptions): InvoiceActions
       menuActions: [
         print,
         accountAction,
-        canEdit && { label: 'Delete draft', icon: Trash, isDestructive: true, onPress: confirmDeletion },
+        canEdit && {
+          label: 'Delete draft',
+          icon: Trash,
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
       ],
     };
   }

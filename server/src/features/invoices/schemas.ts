@@ -92,7 +92,14 @@ export const invoiceSummarySchema = invoiceSumsSchema
   .extend({
     currency: z.string(),
     byStatus: z
-      .record(z.enum(INVOICE_STATUS_FILTERS), invoiceSumsSchema)
+      .object({
+        draft: invoiceSumsSchema,
+        scheduled: invoiceSumsSchema,
+        sent: invoiceSumsSchema,
+        overdue: invoiceSumsSchema,
+        paid: invoiceSumsSchema,
+        void: invoiceSumsSchema,
+      })
       .describe('Ignores the status filter. "sent" includes "overdue".'),
   })
   .meta({ id: 'InvoiceSummary' });
