@@ -1,4 +1,4 @@
-import { parseISO, subDays } from 'date-fns';
+import { parseISO } from 'date-fns';
 import { roundAmount } from '../../../server/src/domain/money.ts';
 import type { Invoice } from '../../../server/src/features/invoices/schemas.ts';
 import type { UninvoicedWork } from '../../../server/src/features/uninvoicedWork/schemas.ts';
@@ -14,6 +14,7 @@ const FIRST_RUN_OFFSET = -345;
 // Later invoices are in ONE_OFF_PLANS, so that every state occurs on any day of the month.
 const LAST_RUN_OFFSET = -28;
 const PAYMENT_DELAY_DAYS = [12, 14, 9, 17, 13];
+const BILLING_TIME_UTC = '08:20:00Z';
 const PLAN_INTERVAL_MILLISECONDS = 5000;
 
 function planMonthlyRuns({ getDate }: DemoContext): InvoicePlan[] {
@@ -29,7 +30,10 @@ function planMonthlyRuns({ getDate }: DemoContext): InvoicePlan[] {
 
 /** Later plans get later times on the same day, and none is in the future. */
 function setPlanClock(context: DemoContext, dayOffset: number, laterPlanCount: number): void {
-  const time = subDays(new Date(), -dayOffset).getTime();
+  const time = Math.min(
+    Date.now(),
+    Date.parse(`${context.getDate(dayOffset)}T${BILLING_TIME_UTC}`),
+  );
   context.setClock(new Date(time - laterPlanCount * PLAN_INTERVAL_MILLISECONDS));
 }
 

@@ -24,7 +24,7 @@ export function RecipientsField(props: { name: string; accountId: string }): Rea
 
   return (
     <View style={tw`gap-1`}>
-      <EmailField name={name} label="To" hint="Separate several addresses with commas." />
+      <EmailField name={name} label="To" hint="Separate several addresses with commas or spaces." />
       <View style={tw`flex-row flex-wrap gap-x-2`}>
         {suggestions.map(contact => (
           <Chip

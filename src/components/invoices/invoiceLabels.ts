@@ -37,6 +37,6 @@ export function describeInvoiceProgress(invoice: InvoiceListItem, today: string)
     status === 'sent' && dueDate && `due ${formatShortDate(dueDate, today)}`,
     status === 'void' && issueDate && `issued ${formatShortDate(issueDate, today)}`,
     paidDate && `paid ${formatShortDate(paidDate, today)}`,
-    isPartlyPaid(invoice) && `total ${formatMoney(total, currency)}`,
+    isPartlyPaid(invoice) && `total\u00a0${formatMoney(total, currency)}`,
   ]);
 }

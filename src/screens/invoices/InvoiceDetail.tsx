@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { getInvoiceQuery } from '../../api/invoices';
+import { getInvoiceQuery, type Invoice } from '../../api/invoices';
 import { getPaymentsQuery } from '../../api/payments';
 import { SendInvoiceDialog } from '../../components/invoices/SendInvoiceDialog';
 import { ScrollPage } from '../../components/layout/Page';
 import { LineTable } from '../../components/lines/LineTable';
 import { TotalsSummary } from '../../components/lines/TotalsSummary';
-import { MissingDataView } from '../../components/states/QueryView';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useTheme } from '../../context/theme';
@@ -16,21 +15,24 @@ import { formatCount } from '../../utils/numbers';
 import { InvoiceFacts } from './InvoiceFacts';
 import { InvoiceHeader } from './InvoiceHeader';
 import { InvoiceHistory } from './InvoiceHistory';
+import { InvoicePlaceholder } from './InvoicePlaceholder';
 import { MailNotice } from './MailNotice';
 import { PaymentDialog } from './PaymentDialog';
 import { PaymentsCard } from './PaymentsCard';
 import type { InvoiceDialog } from './useInvoiceActions';
 
-function describeLinkedWork({ timeEntryCount }: { timeEntryCount: number }): string | null {
+function describeLinkedWork({ timeEntryCount }: Invoice['lines'][number]): string | null {
   return timeEntryCount > 0 ? formatCount(timeEntryCount, 'time entry', 'time entries') : null;
 }
 
 interface InvoiceDetailProps {
   invoiceId: string;
+  onDialogOpened?(): void;
   onDeleted(): void;
 }
 
-export function InvoiceDetail({ invoiceId, onDeleted }: InvoiceDetailProps): ReactElement {
+export function InvoiceDetail(props: InvoiceDetailProps): ReactElement {
+  const { invoiceId, onDialogOpened, onDeleted } = props;
   const { tw } = useTheme();
   const { isCompact } = useLayout();
   const query = useApiQuery(getInvoiceQuery(invoiceId));
@@ -39,12 +41,13 @@ export function InvoiceDetail({ invoiceId, onDeleted }: InvoiceDetailProps): Rea
   const invoice = query.data;
   const hasPayments = Boolean(payments.data?.items.length);
 
+  function openDialog(nextDialog: InvoiceDialog): void {
+    setDialog(nextDialog);
+    onDialogOpened?.();
+  }
+
   if (!invoice) {
-    return (
-      <Card style={tw`flex-1`}>
-        <MissingDataView query={query} subject="this invoice" />
-      </Card>
-    );
+    return <InvoicePlaceholder invoiceId={invoiceId} query={query} />;
   }
   return (
     <ScrollPage isPane>
@@ -52,10 +55,10 @@ export function InvoiceDetail({ invoiceId, onDeleted }: InvoiceDetailProps): Rea
         <InvoiceHeader
           invoice={invoice}
           hasPayments={hasPayments}
-          onOpenDialog={setDialog}
+          onOpenDialog={openDialog}
           onDeleted={onDeleted}
         />
-        <MailNotice invoice={invoice} onMailAgain={() => setDialog({ type: 'send' })} />
+        <MailNotice invoice={invoice} onMailAgain={() => openDialog({ type: 'send' })} />
         <InvoiceFacts invoice={invoice} />
         <LineTable
           lines={invoice.lines}
@@ -78,7 +81,7 @@ export function InvoiceDetail({ invoiceId, onDeleted }: InvoiceDetailProps): Rea
         <PaymentsCard
           invoice={invoice}
           query={payments}
-          onEdit={payment => setDialog({ type: 'payment', payment })}
+          onEdit={payment => openDialog({ type: 'payment', payment })}
         />
       )}
       <InvoiceHistory invoice={invoice} />

@@ -5,6 +5,7 @@ import type { InvoiceStatusFilter } from '../../../server/src/domain/invoices.ts
 import type { InvoiceListItem, InvoiceSummary } from '../../api/invoices';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { useTheme } from '../../context/theme';
+import { useLayout } from '../../hooks/useLayout';
 import type { InvoiceListParams } from '../../types/routes/invoices';
 import { formatDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
@@ -23,6 +24,7 @@ export function InvoiceFilterBar(props: InvoiceFilterBarProps): ReactElement {
   const { params, summary, firstInvoice, onChange } = props;
   const { paidMonth, accountId, projectId } = params;
   const { tw } = useTheme();
+  const { isWide } = useLayout();
   const status = paidMonth ? 'paid' : params.status;
 
   function appendCount(label: string, countedStatus: InvoiceStatusFilter): string {
@@ -37,7 +39,7 @@ export function InvoiceFilterBar(props: InvoiceFilterBarProps): ReactElement {
   ]);
 
   return (
-    <View>
+    <View style={tw.style(isWide && 'flex-row justify-between gap-2')}>
       <ChipGroup<InvoiceStatusFilter | 'all'>
         label="State"
         options={[

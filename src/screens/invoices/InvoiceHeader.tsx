@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getInvoiceBadge, getInvoiceTitle } from '../../components/invoices/invoiceLabels';
+import { getInvoiceTitle } from '../../components/invoices/invoiceLabels';
 import { ActionMenu } from '../../components/ui/ActionMenu';
-import { Badge } from '../../components/ui/Badge';
 import { Button, IconButton } from '../../components/ui/Button';
-import { Text } from '../../components/ui/Text';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { joinParts } from '../../utils/text';
+import { InvoiceTitle } from './InvoiceTitle';
 import { useInvoiceActions, type InvoiceActionOptions } from './useInvoiceActions';
 
 export function InvoiceHeader(props: InvoiceActionOptions): ReactElement {
@@ -20,13 +18,7 @@ export function InvoiceHeader(props: InvoiceActionOptions): ReactElement {
   return (
     <View style={tw.style('gap-3', !isCompact && 'flex-row items-start')}>
       <View style={tw.style(!isCompact && 'flex-1')}>
-        <View style={tw`flex-row flex-wrap items-center gap-x-2.5`}>
-          <Text variant="title" role="heading" style={tw`shrink`}>
-            {title}
-          </Text>
-          <Badge {...getInvoiceBadge(invoice)} />
-        </View>
-        <Text variant="caption">{joinParts([invoice.accountName, invoice.projectName])}</Text>
+        <InvoiceTitle invoice={invoice} />
       </View>
       <View style={tw`flex-row gap-2`}>
         {quickAction && <IconButton {...quickAction} />}

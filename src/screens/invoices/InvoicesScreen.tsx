@@ -66,6 +66,8 @@ export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): 
     <InvoiceDetail
       key={selectedId}
       invoiceId={selectedId}
+      // Pins the default selection, so that a new first row cannot unmount an open form.
+      onDialogOpened={() => openInvoice(selectedId)}
       onDeleted={() => navigation.setParams({ invoiceId: undefined })}
     />
   ) : (

@@ -45,10 +45,13 @@ export function PaymentDialog(props: PaymentDialogProps): ReactElement {
       note: payment?.note ?? '',
     },
     schema: createPaymentSchema(invoice, openBalance, isRefund),
-    async onSubmit({ amount, date, note }) {
+    async onSubmit({ amount, date, note }, changes) {
       const fields = { amount: applySign(amount, isRefund), date, note: note ?? '' };
+      const changedFields = Object.fromEntries(
+        Object.entries(fields).filter(([name]) => name in changes),
+      );
       await sendRequest(
-        payment ? updatePayment(payment, fields) : createPayment(invoice.id, fields),
+        payment ? updatePayment(payment, changedFields) : createPayment(invoice.id, fields),
       );
       showToast(`${noun} ${payment ? 'saved' : 'recorded'}`);
       onClose();

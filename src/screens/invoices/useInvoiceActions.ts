@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { Invoice } from '../../api/invoices';
@@ -85,7 +86,7 @@ export function useInvoiceActions(options: InvoiceActionOptions): InvoiceActions
         icon: Check,
         onPress: () => onOpenDialog({ type: 'payment' }),
       },
-    quickAction: sharePdf,
+    quickAction: { ...sharePdf, icon: Share },
     menuActions: [
       print,
       canSend && !isVoid && shareLink,

@@ -79,7 +79,7 @@ export const invoiceSchema = invoiceListItemSchema
     paymentTermDays: z.int().describe('Sets the due date of a draft that is sent without one.'),
     seller: sellerSchema,
     buyer: buyerSchema,
-    latestMail: invoiceMailSchema.nullable(),
+    latestMail: z.union([invoiceMailSchema, z.null()]),
     lines: z.array(invoiceLineSchema),
   })
   .meta({ id: 'Invoice' });
