@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createPage, Refusal } from '../../testing/fakeServer';
+import { createPage, createRefusal } from '../../testing/fakeServer';
 import { renderApp } from '../../testing/renderApp';
 
 const LINE = {
@@ -90,7 +90,7 @@ test('a partial payment shows what remains before it is saved', async () => {
 });
 
 test('a refused payment keeps the typed amount', async () => {
-  await renderInvoice({}, { [PAYMENT_ROUTE]: new Refusal(409, 'invalid_status') });
+  await renderInvoice({}, { [PAYMENT_ROUTE]: createRefusal(409, 'invalid_status') });
 
   await pressButton('Record payment');
   fireEvent.changeText(screen.getByLabelText('Amount (EUR)'), '100');
