@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { moveAllCards, type CardTable } from '../../database/positions.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { DEAL_CARDS } from '../deals/queries.ts';
 import { PROJECT_CARDS } from '../projects/queries.ts';
 import {
   deletePipeline,
@@ -14,7 +15,8 @@ import {
 } from './queries.ts';
 import type { NewPipeline, Pipeline, PipelineChanges, Stage, StageInput } from './schemas.ts';
 
-const CARD_TABLE_BY_KIND: Partial<Record<Pipeline['kind'], CardTable>> = {
+const CARD_TABLE_BY_KIND: Record<Pipeline['kind'], CardTable> = {
+  sales: DEAL_CARDS,
   project: PROJECT_CARDS,
 };
 
@@ -101,9 +103,8 @@ export async function removeStage(
     throw new InvalidFieldError('moveToStageId', 'Expected another stage of the same pipeline.');
   }
 
-  const cardTable = CARD_TABLE_BY_KIND[pipeline.kind];
-  if (moveToStageId && cardTable) {
-    await moveAllCards(transaction, cardTable, stageId, moveToStageId);
+  if (moveToStageId) {
+    await moveAllCards(transaction, CARD_TABLE_BY_KIND[pipeline.kind], stageId, moveToStageId);
   }
   await changePipeline(transaction, pipelineId, { stages });
 }

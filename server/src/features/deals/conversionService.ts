@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { allocateCardPosition } from '../../database/positions.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import { ApiError } from '../../errors.ts';
+import { resolveStage } from '../pipelines/queries.ts';
+import { insertDefaultBoardColumns } from '../projects/boardColumnQueries.ts';
+import { getProject, insertProject, PROJECT_CARDS } from '../projects/queries.ts';
+import type { Project } from '../projects/schemas.ts';
+import { getDealRecord, updateDeal } from './queries.ts';
+import { getSoldScope } from './quoteQueries.ts';
+import { requireDealStatus } from './rules.ts';
+import type { DealConversion } from './schemas.ts';
+
+export async function convertDealToProject(
+  transaction: Transaction,
+  dealId: string,
+  { name, billingType = 'hourly' }: DealConversion,
+): Promise<Project> {
+  const deal = await getDealRecord(transaction, dealId);
+  requireDealStatus(deal, ['won']);
+  if (deal.projectId) {
+    throw new ApiError('already_exists', `Deal ${dealId} already has project ${deal.projectId}.`);
+  }
+
+  const projectId = randomUUID();
+  const scope = await getSoldScope(transaction, dealId);
+  const { id: stageId } = await resolveStage(transaction, 'project', {});
+  const destination = { cardId: projectId, groupId: stageId };
+  await insertProject(transaction, {
+    id: projectId,
+    accountId: deal.accountId,
+    stageId,
+    order: await allocateCardPosition(transaction, PROJECT_CARDS, destination),
+    name: name ?? deal.title,
+    // Not the deal's note: every member reads a project, but only some read deals.
+    requirements: '',
+    billingType,
+    currency: scope.currency,
+    rateToBase: scope.rateToBase,
+    billRate: null,
+    fixedPrice: billingType === 'fixed' ? scope.price : null,
+    budgetHours: scope.hours,
+    budgetCost: null,
+    start: transaction.today,
+    end: null,
+    status: 'active',
+  });
+  await insertDefaultBoardColumns(transaction, projectId);
+  await updateDeal(transaction, { ...deal, projectId });
+  return getProject(transaction, projectId);
+}
