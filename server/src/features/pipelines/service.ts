@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { moveAllCards, type CardTable } from '../../database/positions.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { ApiError } from '../../errors.ts';
+import { createFieldError } from '../../fieldErrors.ts';
 import { DEAL_CARDS } from '../deals/queries.ts';
 import { PROJECT_CARDS } from '../projects/queries.ts';
 import {
@@ -100,7 +101,7 @@ export async function removeStage(
     throw new ApiError('record_in_use', `Stage ${stageId} is the last of its pipeline.`);
   }
   if (moveToStageId && !stages.some(stage => stage.id === moveToStageId)) {
-    throw new InvalidFieldError('moveToStageId', 'Expected another stage of the same pipeline.');
+    throw createFieldError('not_found', 'moveToStageId', 'The pipeline has no other such stage.');
   }
 
   if (moveToStageId) {

@@ -28,7 +28,7 @@ function validateDates({ start, end }: TaskChanges): void {
 function requireColumn(columns: BoardColumn[], columnId: string): BoardColumn {
   const column = columns.find(({ id }) => id === columnId);
   if (!column) {
-    throw new InvalidFieldError('columnId', "Expected a column of the task's project.");
+    throw createFieldError('not_found', 'columnId', "The task's project has no such column.");
   }
   return column;
 }

@@ -1,0 +1,111 @@
+import { expect, test } from '@playwright/test';
+import { addMember, createWorkspace } from './support/api';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getVisibleText,
+  openApp,
+  tapButton,
+} from './support/app';
+import { PHONE } from './support/environment';
+
+async function createProject(fields = {}) {
+  const manager = await createWorkspace();
+  const { id: accountId } = await manager.post('/accounts', { name: 'Halden Foods' });
+  const project = await manager.post('/projects', { name: 'Loyalty pilot', accountId, ...fields });
+  return { manager, project };
+}
+
+test('a salesperson creates a project with a rate and a team', async ({ page }) => {
+  const manager = await createWorkspace();
+  await manager.post('/accounts', { name: 'Halden Foods' });
+  await openApp(page, await addMember(manager, 'sales'), '/projects');
+
+  await tapButton(page, 'New project');
+  await fillField(page, 'Name', 'Loyalty pilot');
+  await chooseOption(page, 'Account', 'Halden Foods');
+  await fillField(page, 'Hourly rate', '80');
+  await tapButton(page, 'Add person');
+  await page.getByRole('radio', { name: 'Maria Manager' }).tap();
+  await tapButton(page, 'Create project');
+
+  await expect(getVisibleText(page, '€80.00')).toBeVisible();
+  await expect(getVisibleText(page, 'Maria Manager')).toBeVisible();
+});
+
+test('an internal project needs no account', async ({ page }) => {
+  await page.setViewportSize(PHONE);
+  await openApp(page, await createWorkspace(), '/projects');
+
+  await tapButton(page, 'Add a project');
+  await fillField(page, 'Name', 'Recruiting');
+  await page.getByRole('radio', { name: 'Internal' }).tap();
+  await tapButton(page, 'Create project');
+
+  await expect(page.getByRole('heading', { name: 'Recruiting' })).toBeVisible();
+});
+
+test('a changed rate reprices uninvoiced time from the chosen date', async ({ page }) => {
+  const { manager, project } = await createProject({ billRate: '80' });
+  const today = new Date().toISOString().slice(0, 10);
+  const entry = await manager.post('/time-entries', {
+    projectId: project.id,
+    start: `${today}T00:00:00Z`,
+    end: `${today}T00:01:00Z`,
+  });
+  await openApp(page, manager, `/projects/${project.id}`);
+
+  await tapButton(page, 'Edit plan');
+  await fillField(page, 'Hourly rate', '100');
+  await tapButton(page, /^Apply the new rate from/);
+  await tapButton(page, 'Today');
+  await tapButton(page, 'Save');
+
+  await expect(page.getByText('Project saved')).toBeVisible();
+  expect((await manager.get(`/time-entries/${entry.id}`)).billRate).toBe('100.00');
+});
+
+test('a task added and completed offline syncs after reconnecting', async ({ page, context }) => {
+  const { manager, project } = await createProject();
+  await openApp(page, manager, `/projects/${project.id}`);
+  await page.getByRole('tab', { name: 'Tasks' }).tap();
+  await expect(getButton(page, 'Add first task')).toBeVisible();
+  await context.setOffline(true);
+
+  await tapButton(page, 'Add task');
+  await fillField(page, 'Title', 'Wireframes');
+  await tapButton(page, 'Save');
+  await expect(getVisibleText(page, 'Pending')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Done: Wireframes' }).tap();
+  await context.setOffline(false);
+
+  await expect
+    .poll(async () => (await manager.get('/tasks')).items)
+    .toMatchObject([{ title: 'Wireframes', done: true }]);
+});
+
+test('deleting a project names the tasks that go with it', async ({ page }) => {
+  const { manager, project } = await createProject();
+  await manager.post('/tasks', { projectId: project.id, title: 'Wireframes' });
+  await openApp(page, manager, '/projects');
+
+  await tapButton(page, /^Loyalty pilot/);
+  await tapButton(page, 'More actions');
+  await tapButton(page, 'Delete');
+  await expect(page.getByText('Deleted with it: 1 task.')).toBeVisible();
+  await tapButton(page, 'Delete');
+
+  await expect(getVisibleText(page, 'No active projects')).toBeVisible();
+});
+
+test('the open tab survives a reload', async ({ page }) => {
+  const { manager, project } = await createProject();
+  await openApp(page, manager, `/projects/${project.id}/Plan`);
+  await page.getByRole('tab', { name: 'Tasks' }).tap();
+  await expect(getButton(page, 'Add first task')).toBeVisible();
+
+  await page.reload();
+
+  await expect(getButton(page, 'Add first task')).toBeVisible();
+});
