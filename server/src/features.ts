@@ -1,7 +1,11 @@
 import type { Feature } from './feature.ts';
 import { accountsFeature } from './features/accounts/feature.ts';
 import { activitiesFeature } from './features/activities/feature.ts';
+import { allocationsFeature } from './features/allocations/feature.ts';
 import { createAuthFeature } from './features/auth/feature.ts';
+import { billsFeature } from './features/bills/feature.ts';
+import { boardsFeature } from './features/boards/feature.ts';
+import { chatFeature } from './features/chat/feature.ts';
 import { contactsFeature } from './features/contacts/feature.ts';
 import { dashboardFeature } from './features/dashboard/feature.ts';
 import { dealsFeature } from './features/deals/feature.ts';
@@ -11,12 +15,19 @@ import { healthRoutes } from './features/health/routes.ts';
 import { invoicesFeature } from './features/invoices/feature.ts';
 import { membersFeature } from './features/members/feature.ts';
 import { notificationsFeature } from './features/notifications/feature.ts';
+import { ordersFeature } from './features/orders/feature.ts';
 import { pipelinesFeature } from './features/pipelines/feature.ts';
+import { processesFeature } from './features/processes/feature.ts';
+import { productsFeature } from './features/products/feature.ts';
 import { projectsFeature } from './features/projects/feature.ts';
+import { quotesFeature } from './features/quotes/feature.ts';
 import { ratesFeature } from './features/rates/feature.ts';
+import { reportsFeature } from './features/reports/feature.ts';
+import { searchFeature } from './features/search/feature.ts';
 import { createSyncRoutes } from './features/sync/routes.ts';
 import { tasksFeature } from './features/tasks/feature.ts';
 import { timeEntriesFeature } from './features/timeEntries/feature.ts';
+import { timeOffFeature } from './features/timeOff/feature.ts';
 import { workspaceFeature } from './features/workspace/feature.ts';
 import type { Route } from './http/route.ts';
 import type { Job } from './jobs/job.ts';
@@ -36,6 +47,17 @@ const businessFeatures: Feature[] = [
   dealsFeature,
   activitiesFeature,
   goalsFeature,
+  productsFeature,
+  quotesFeature,
+  ordersFeature,
+  boardsFeature,
+  processesFeature,
+  allocationsFeature,
+  timeOffFeature,
+  chatFeature,
+  searchFeature,
+  billsFeature,
+  reportsFeature,
   dashboardFeature,
 ];
 

@@ -1,5 +1,8 @@
 import { accountsFeature } from '../screens/accounts/feature';
 import { activitiesFeature } from '../screens/activities/feature';
+import { billsFeature } from '../screens/bills/feature';
+import { boardsFeature } from '../screens/boards/feature';
+import { chatFeature } from '../screens/chat/feature';
 import { dashboardFeature } from '../screens/dashboard/feature';
 import { dealsFeature } from '../screens/deals/feature';
 import { goalsFeature } from '../screens/goals/feature';
@@ -7,9 +10,17 @@ import { invoiceEditorFeature } from '../screens/invoiceEditor/feature';
 import { invoicesFeature } from '../screens/invoices/feature';
 import { notificationsFeature } from '../screens/notifications/feature';
 import { pendingChangesFeature } from '../screens/pendingChanges/feature';
+import { processesFeature } from '../screens/processes/feature';
+import { productsFeature } from '../screens/products/feature';
+import { projectFinancesFeature } from '../screens/projectFinances/feature';
 import { projectsFeature } from '../screens/projects/feature';
+import { quotesFeature } from '../screens/quotes/feature';
 import { ratesFeature } from '../screens/rates/feature';
+import { reportsFeature } from '../screens/reports/feature';
+import { scheduleFeature } from '../screens/schedule/feature';
+import { searchFeature } from '../screens/search/feature';
 import { settingsFeature } from '../screens/settings/feature';
+import { tasksFeature } from '../screens/tasks/feature';
 import { timeFeature } from '../screens/time/feature';
 import type { AppFeature } from '../types/feature';
 
@@ -26,6 +37,17 @@ export const FEATURES: AppFeature[] = [
   goalsFeature,
   notificationsFeature,
   ratesFeature,
+  quotesFeature,
+  productsFeature,
+  boardsFeature,
+  tasksFeature,
+  processesFeature,
+  scheduleFeature,
+  chatFeature,
+  searchFeature,
+  billsFeature,
+  projectFinancesFeature,
+  reportsFeature,
   settingsFeature,
   pendingChangesFeature,
 ];

@@ -1,14 +1,23 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountRoutes } from './routes/accounts';
 import type { ActivityRoutes } from './routes/activities';
+import type { BillRoutes } from './routes/bills';
+import type { ChatRoutes } from './routes/chat';
 import type { DealRoutes } from './routes/deals';
 import type { GoalRoutes } from './routes/goals';
 import type { InvoiceEditorRoutes } from './routes/invoiceEditor';
 import type { InvoiceRoutes } from './routes/invoices';
 import type { NotificationRoutes } from './routes/notifications';
+import type { ProcessRoutes } from './routes/processes';
+import type { ProductRoutes } from './routes/products';
 import type { ProjectRoutes } from './routes/projects';
+import type { QuoteRoutes } from './routes/quotes';
 import type { RateRoutes } from './routes/rates';
+import type { ReportRoutes } from './routes/reports';
+import type { ScheduleRoutes } from './routes/schedule';
+import type { SearchRoutes } from './routes/search';
 import type { SettingsRoutes } from './routes/settings';
+import type { TaskRoutes } from './routes/tasks';
 import type { TimeRoutes } from './routes/time';
 
 type AllRoutes = { Dashboard: undefined; PendingChanges: undefined } & AccountRoutes &
@@ -21,6 +30,15 @@ type AllRoutes = { Dashboard: undefined; PendingChanges: undefined } & AccountRo
   GoalRoutes &
   NotificationRoutes &
   RateRoutes &
+  QuoteRoutes &
+  ProductRoutes &
+  ProcessRoutes &
+  TaskRoutes &
+  ScheduleRoutes &
+  ChatRoutes &
+  SearchRoutes &
+  BillRoutes &
+  ReportRoutes &
   TimeRoutes;
 
 export type RouteParams = { [Name in keyof AllRoutes]: AllRoutes[Name] };

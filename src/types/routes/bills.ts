@@ -1,0 +1,3 @@
+export interface BillRoutes {
+  Bills: undefined;
+}

@@ -1,0 +1,3 @@
+export interface ChatRoutes {
+  Chat: undefined;
+}

@@ -1,0 +1,3 @@
+export interface ProcessRoutes {
+  ProcessReport: undefined;
+}

@@ -1,0 +1,4 @@
+export interface ProductRoutes {
+  Products: undefined;
+  OrderDetail: { orderId: string };
+}

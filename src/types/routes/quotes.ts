@@ -1,0 +1,4 @@
+export interface QuoteRoutes {
+  Quotes: undefined;
+  QuoteDetail: { quoteId: string };
+}

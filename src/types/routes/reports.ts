@@ -1,0 +1,3 @@
+export interface ReportRoutes {
+  Reports: undefined;
+}

@@ -1,0 +1,3 @@
+export interface ScheduleRoutes {
+  Schedule: undefined;
+}

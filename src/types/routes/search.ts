@@ -1,0 +1,3 @@
+export interface SearchRoutes {
+  Search: undefined;
+}

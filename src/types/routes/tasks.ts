@@ -1,0 +1,4 @@
+export interface TaskRoutes {
+  MyTasks: undefined;
+  TaskDetail: { taskId: string };
+}
