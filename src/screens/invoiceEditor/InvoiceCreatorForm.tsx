@@ -44,7 +44,7 @@ export function InvoiceCreatorForm(props: InvoiceCreatorFormProps): ReactElement
     if (!account) {
       const message = project
         ? `${project.name} is an internal project, so it has no account to invoice.`
-        : 'Its billable time that isn’t invoiced yet will show here.';
+        : 'Its uninvoiced time will show here.';
       return <StateMessage icon={Timer} title="Choose an account" message={message} />;
     }
     return (

@@ -59,12 +59,7 @@ export function InvoiceEditorForm(props: InvoiceEditorFormProps): ReactElement {
       <Card style={tw`p-4`}>
         <FieldRow minWidth={140}>
           <DateField name="issueDate" label="Issue date" noneLabel="When sent" />
-          <DateField
-            name="dueDate"
-            label="Due date"
-            noneLabel="By payment terms"
-            minDate={issueDate}
-          />
+          <DateField name="dueDate" label="Due date" noneLabel="As per terms" minDate={issueDate} />
           <DateField name="periodStart" label="Period from" noneLabel="None" />
           <DateField name="periodEnd" label="Period to" noneLabel="None" minDate={periodStart} />
         </FieldRow>
