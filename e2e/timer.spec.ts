@@ -40,7 +40,7 @@ async function listEntries(user) {
 test('two minutes on a task appear as an entry on its project', async ({ page }) => {
   const { manager, project } = await createProjectWithTasks();
   await page.clock.install();
-  await openApp(page, manager, `/projects/${project.id}?tab=Tasks`);
+  await openApp(page, manager, `/projects/${project.id}/Tasks`);
 
   await tapButton(page, 'Start timer on Task A');
   await expect(getButton(page, 'Stop timer')).toBeVisible();
@@ -55,7 +55,7 @@ test('two minutes on a task appear as an entry on its project', async ({ page })
 test('starting a timer on a second task saves the first', async ({ page }) => {
   const { manager, project } = await createProjectWithTasks();
   await page.clock.install();
-  await openApp(page, manager, `/projects/${project.id}?tab=Tasks`);
+  await openApp(page, manager, `/projects/${project.id}/Tasks`);
   await tapButton(page, 'Start timer on Task A');
   await expect(getButton(page, 'Stop timer')).toBeVisible();
   await page.clock.fastForward('05:00');

@@ -46,9 +46,9 @@ export function TimerPicker({ onClose }: { onClose(): void }): ReactElement {
     onClose();
   }
 
-  function openProjects(): void {
+  function openProjectForm(): void {
     onClose();
-    navigator.navigate('Projects');
+    navigator.navigate('ProjectForm');
   }
 
   return (
@@ -71,9 +71,9 @@ export function TimerPicker({ onClose }: { onClose(): void }): ReactElement {
             title: 'No active projects',
             message: 'Time is tracked on a project, so there needs to be one first.',
             action: can('projects:edit') && {
-              label: 'Go to projects',
+              label: 'Add a project',
               icon: Plus,
-              onPress: openProjects,
+              onPress: openProjectForm,
             },
           }}
           renderItem={(option, index) => (
