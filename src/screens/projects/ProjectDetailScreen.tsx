@@ -41,7 +41,7 @@ function ProjectDetail({ project, tab }: { project: Project; tab?: string }): Re
       menuActions={menuActions}
     >
       <FixedPage>
-        <ProjectTabs project={project} initialTabName={tab} />
+        <ProjectTabs project={project} tabName={tab} />
       </FixedPage>
     </Screen>
   );

@@ -1,14 +1,26 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { Project } from '../../api/projects';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useTheme } from '../../context/theme';
 import { useContributions } from '../../hooks/useContributions';
 import { useLayout } from '../../hooks/useLayout';
+import { useNavigator } from '../../hooks/useNavigator';
 
 const Tabs = createBottomTabNavigator();
 
-function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+function TabBar(props: BottomTabBarProps & { requestedTabName?: string }): ReactElement {
+  const { state, navigation, requestedTabName } = props;
+  const stackNavigator = useNavigator();
+
+  // The route's tab parameter is cleared once applied, so the navigator alone holds the open tab.
+  useEffect(() => {
+    if (requestedTabName) {
+      navigation.navigate(requestedTabName);
+      stackNavigator.setParams({ tab: undefined });
+    }
+  }, [requestedTabName, navigation, stackNavigator]);
+
   return (
     <SegmentedControl
       label="Project sections"
@@ -21,19 +33,19 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 interface ProjectTabsProps {
   project: Project;
-  initialTabName: string | undefined;
+  tabName: string | undefined;
 }
 
-export function ProjectTabs({ project, initialTabName }: ProjectTabsProps): ReactElement {
+export function ProjectTabs({ project, tabName }: ProjectTabsProps): ReactElement {
   const { tw } = useTheme();
   const { gap } = useLayout();
   const tabs = useContributions('projectTabs');
-  const initialTab = tabs.find(tab => tab.name.toLowerCase() === initialTabName?.toLowerCase());
+  const requestedTab = tabs.find(tab => tab.name.toLowerCase() === tabName?.toLowerCase());
   return (
     <Tabs.Navigator
-      initialRouteName={initialTab?.name}
+      initialRouteName={requestedTab?.name}
       backBehavior="none"
-      tabBar={renderTabBar}
+      tabBar={props => <TabBar {...props} requestedTabName={requestedTab?.name} />}
       screenOptions={{
         headerShown: false,
         tabBarPosition: 'top',
