@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 import { EXEMPTION_LABELS, formatVatPct } from './lineLabels';
 import { useIsNarrow } from './useIsNarrow';
 
-const MIN_TABLE_WIDTH = 540;
+const MIN_TABLE_WIDTH = 500;
 
 interface LineTableProps<Item extends Line> {
   lines: readonly Item[];
