@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
-import { getBillingDefaults } from './defaultsQueries.ts';
+import { findRateToBase, resolveRateToBase } from '../rates/queries.ts';
+import { getBillingDefaults, type BillingDefaults } from './defaultsQueries.ts';
 import { insertInvoiceEvent } from './eventQueries.ts';
 import { deleteInvoiceLines, insertInvoiceLines } from './lineQueries.ts';
 import {
@@ -12,13 +13,7 @@ import {
   updateDraft,
   type DraftFields,
 } from './queries.ts';
-import {
-  completeLine,
-  requireInvoiceStatus,
-  requireMatchingWork,
-  resolveRateToBase,
-  validateDates,
-} from './rules.ts';
+import { completeLine, requireInvoiceStatus, requireMatchingWork, validateDates } from './rules.ts';
 import type { Invoice, InvoiceChanges, NewInvoice } from './schemas.ts';
 import { buildWorkLines, linkWork, releaseWork } from './workService.ts';
 
@@ -31,6 +26,19 @@ const EMPTY_DRAFT_FIELDS = {
   note: '',
 };
 
+/** The entered rate, else the rate table's for the issue date, else the project's. */
+async function resolveInvoiceRate(
+  transaction: Transaction,
+  { rateToBase, issueDate }: Pick<InvoiceChanges, 'rateToBase' | 'issueDate'>,
+  { currency, projectRateToBase }: BillingDefaults,
+): Promise<string> {
+  const date = issueDate ?? transaction.today;
+  if (rateToBase || !projectRateToBase) {
+    return resolveRateToBase(transaction, { currency, date, rateToBase });
+  }
+  return (await findRateToBase(transaction, currency, date)) ?? projectRateToBase;
+}
+
 export async function createInvoice(
   transaction: Transaction,
   request: NewInvoice,
@@ -41,7 +49,7 @@ export async function createInvoice(
     ...request,
     id: request.id ?? randomUUID(),
     currency: defaults.currency,
-    rateToBase: resolveRateToBase(request.rateToBase, defaults, transaction.baseCurrency),
+    rateToBase: await resolveInvoiceRate(transaction, request, defaults),
   };
   validateDates(draft);
   const workLines = request.includeUninvoiced
@@ -66,11 +74,13 @@ export async function updateInvoice(
   requireInvoiceStatus(stored, ['draft']);
   const merged = { ...stored, ...changes };
   const defaults = await getBillingDefaults(transaction, merged);
-  const storedRate = merged.currency === stored.currency ? stored.rateToBase : undefined;
-  const enteredRate = changes.rateToBase ?? storedRate;
+  const keepsRate = merged.currency === stored.currency && merged.rateToBase === stored.rateToBase;
+  const rateRequest = { issueDate: merged.issueDate, rateToBase: changes.rateToBase };
   const draft: DraftFields = {
     ...merged,
-    rateToBase: resolveRateToBase(enteredRate, defaults, transaction.baseCurrency),
+    rateToBase: keepsRate
+      ? stored.rateToBase
+      : await resolveInvoiceRate(transaction, rateRequest, defaults),
   };
   const storedLinesById = new Map(stored.lines.map(line => [line.id, line]));
   const lines = merged.lines.map(line =>

@@ -32,22 +32,6 @@ export function validateDates({ issueDate, dueDate, periodStart, periodEnd }: Dr
   }
 }
 
-export function resolveRateToBase(
-  enteredRate: string | undefined,
-  { currency, projectRateToBase }: BillingDefaults,
-  baseCurrency: string,
-): string {
-  if (currency === baseCurrency) {
-    return '1';
-  }
-  const rate = enteredRate ?? projectRateToBase;
-  if (!rate) {
-    const message = `Expected a rate from ${currency} to ${baseCurrency}.`;
-    throw createFieldError('exchange_rate_required', 'rateToBase', message);
-  }
-  return rate;
-}
-
 /** Fills in a line's defaults. It keeps its id only when it replaces `storedLine`. */
 export function completeLine(
   input: LineInput,

@@ -6,6 +6,7 @@ import {
   createWorkspaceWithTime,
   getInvoice,
 } from '../../factories/invoices.ts';
+import { createExchangeRate } from '../../factories/rates.ts';
 import { createWorkspace, getErrorFields } from '../../support/clients.ts';
 
 test.each([
@@ -112,6 +113,17 @@ test("another account's project is refused", async () => {
   });
 
   expect(getErrorFields(response)).toEqual(['projectId']);
+});
+
+test("a foreign invoice keeps the rate table's rate of the day it was created", async () => {
+  const manager = await createWorkspace();
+  await createExchangeRate(manager, { date: '2027-01-08', rateToBase: '0.90' });
+  const invoice = await createInvoice(manager, { currency: 'USD' });
+  await createExchangeRate(manager, { date: '2027-01-11', rateToBase: '0.95' });
+
+  const response = await manager.patch(`/invoices/${invoice.id}`, { note: 'Thank you' });
+
+  expect(response.body.rateToBase).toBe('0.90');
 });
 
 test('a foreign currency without a known rate asks for one', async () => {
