@@ -42,7 +42,7 @@ export function AuthForm<Values extends FormikValues>(props: AuthFormProps<Value
           style={tw`flex-1`}
           contentContainerStyle={[
             tw`grow justify-center p-4`,
-            { paddingBottom: insets.bottom + 16 },
+            { paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 },
           ]}
         >
           <View style={tw`w-full max-w-100 gap-3.5 self-center`}>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../components/ui/Gradient';
 import { Logo } from '../../components/ui/Logo';
 import { Text } from '../../components/ui/Text';
@@ -39,12 +38,11 @@ export function BrandPanel(): ReactElement {
   );
 }
 
-/** Above the form in a narrow window. It starts below the status bar, whose style follows the theme. */
+/** Above the form in a narrow window. */
 export function BrandBanner(): ReactElement {
   const { tw } = useTheme();
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[tw`overflow-hidden rounded-card`, { marginTop: insets.top }]}>
+    <View style={tw`overflow-hidden rounded-card`}>
       <Gradient />
       <View style={tw`gap-3 p-5`}>
         <Wordmark />

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { FixedPage } from '../../components/layout/Page';
-import { SplitView } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { NotAllowedMessage } from '../../components/states/QueryView';
 import { useSession } from '../../context/session';
+import { useTheme } from '../../context/theme';
 import { useContributions } from '../../hooks/useContributions';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../types/navigation';
@@ -11,11 +12,13 @@ import { SettingsList } from './SettingsList';
 
 export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>): ReactElement {
   const { workspace } = useSession();
-  const { isWide } = useLayout();
+  const { tw } = useTheme();
+  const { isWide, gap } = useLayout();
   const items = useContributions('settingsItems');
   const selectedKey = route.params?.page ?? (isWide ? items[0]?.key : undefined);
   const selectedItem = items.find(item => item.key === selectedKey);
   const SelectedPage = selectedItem?.component ?? NotAllowedMessage;
+  const showsList = isWide || selectedKey === undefined;
 
   function openPage(page: string): void {
     if (isWide) {
@@ -25,22 +28,22 @@ export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>): 
     }
   }
 
-  if (selectedKey && !isWide) {
-    return (
-      <Screen title={selectedItem?.label ?? 'Settings'}>
-        <FixedPage>
-          <SelectedPage />
-        </FixedPage>
-      </Screen>
-    );
-  }
+  // One tree for both layouts, so that rotating a tablet keeps an open form's input.
   return (
-    <Screen title="Settings" subtitle={workspace.name}>
+    <Screen title={showsList ? 'Settings' : (selectedItem?.label ?? 'Settings')} subtitle={workspace.name}>
       <FixedPage>
-        <SplitView
-          list={<SettingsList items={items} selectedKey={selectedKey} onOpen={openPage} />}
-          detail={<SelectedPage />}
-        />
+        <View style={[tw`flex-1 flex-row`, { gap }]}>
+          {showsList && (
+            <View style={{ flex: 2 }}>
+              <SettingsList items={items} selectedKey={selectedKey} onOpen={openPage} />
+            </View>
+          )}
+          {selectedKey !== undefined && (
+            <View style={{ flex: 3 }}>
+              <SelectedPage />
+            </View>
+          )}
+        </View>
       </FixedPage>
     </Screen>
   );
