@@ -42,7 +42,11 @@ test('deactivating a member hands their open task to a colleague', async ({ page
   const manager = await createWorkspace();
   const { member } = await addMember(manager, 'member', 'Elias Varga');
   const project = await manager.post('/projects', { name: 'Website', billingType: 'internal' });
-  const task = await manager.post('/tasks', { projectId: project.id, title: 'Wireframes', assigneeId: member.id });
+  const task = await manager.post('/tasks', {
+    projectId: project.id,
+    title: 'Wireframes',
+    assigneeId: member.id,
+  });
   await openApp(page, manager, '/settings/members');
 
   await tapButton(page, 'Actions for Elias Varga');

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 import { createWorkspace, generateEmail, waitForMail } from './support/api';
-import { chooseOption, fillField, getButton, getVisibleText, openApp, tapButton } from './support/app';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getVisibleText,
+  openApp,
+  tapButton,
+} from './support/app';
 import { PREVIEW_URL } from './support/environment';
 
 async function receiveCode(email) {

@@ -15,7 +15,10 @@ export function getMemberListQuery(filter: ListFilter<'/members'>): PagedQueryDe
 }
 
 export function getOpenWorkQuery(id: string): QueryDefinition<Schemas['OpenWork']> {
-  return defineQuery(createRequest('get', '/members/{id}/open-work', { path: { id } }), ['tasks']);
+  return defineQuery(createRequest('get', '/members/{id}/open-work', { path: { id } }), [
+    'tasks',
+    'deals',
+  ]);
 }
 
 export function updateMember(

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { signIn } from '../factories/auth.ts';
+import { createDeal } from '../factories/deals.ts';
 import { createProject, createTask } from '../factories/projects.ts';
 import { createTimeEntry, startTimer } from '../factories/timeEntries.ts';
 import { addMember, createWorkspace, getBody, getErrorFields } from '../support/clients.ts';
@@ -129,6 +130,25 @@ test.each([
 
   const { body } = await manager.get(`/tasks/${task.id}`);
   expect(body.assigneeId).toBe(team[expectedAssignee].member.id);
+});
+
+test('on deactivation an open deal moves to the successor', async () => {
+  const { manager, colleague, colleaguePath } = await createTeam('sales');
+  const deal = await createDeal(colleague);
+
+  await manager.patch(colleaguePath, { active: false, reassignToId: manager.member.id });
+
+  expect((await manager.get(`/deals/${deal.id}`)).body.ownerId).toBe(manager.member.id);
+});
+
+test('reassigning deals to a project member is refused by field name', async () => {
+  const { manager, colleague, colleaguePath } = await createTeam('sales');
+  const { member } = await addMember(manager, 'member');
+  await createDeal(colleague);
+
+  const response = await manager.patch(colleaguePath, { active: false, reassignToId: member.id });
+
+  expect(getErrorFields(response)).toEqual(['reassignToId']);
 });
 
 test('reassigning work to the deactivated member is refused and changes nothing', async () => {

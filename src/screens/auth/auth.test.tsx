@@ -14,11 +14,18 @@ async function fillField(label, text) {
 }
 
 function openInvitationLink(code, handlers = {}) {
-  return renderApp({ isSignedIn: false, path: `invitations?server=https%3A%2F%2Fother.example&code=${code}`, handlers });
+  return renderApp({
+    isSignedIn: false,
+    path: `invitations?server=https%3A%2F%2Fother.example&code=${code}`,
+    handlers,
+  });
 }
 
 test('a refused sign-in shows the reason and keeps the address', async () => {
-  await renderApp({ isSignedIn: false, handlers: { 'POST /auth/login': createRefusal(401, 'invalid_credentials') } });
+  await renderApp({
+    isSignedIn: false,
+    handlers: { 'POST /auth/login': createRefusal(401, 'invalid_credentials') },
+  });
 
   await fillField('E-mail', 'maria@firm.example');
   await fillField('Password', 'incorrect');
@@ -29,7 +36,10 @@ test('a refused sign-in shows the reason and keeps the address', async () => {
 });
 
 test('an address without a Millrace server is not stored', async () => {
-  const { device } = await renderApp({ isSignedIn: false, handlers: { 'GET /auth/options': '<html></html>' } });
+  const { device } = await renderApp({
+    isSignedIn: false,
+    handlers: { 'GET /auth/options': '<html></html>' },
+  });
 
   await pressButton(`Server: ${new URL(SERVER_URL).host}`);
   await fillField('Server address', 'www.firm.example');
@@ -57,5 +67,7 @@ test('accepting a linked invitation stores a session of the linked server', asyn
   await fillField('Password', 'a long enough password');
   await pressButton('Join workspace');
 
-  await waitFor(() => expect(device.storage.items.get('session')).toContain('https://other.example'));
+  await waitFor(() =>
+    expect(device.storage.items.get('session')).toContain('https://other.example'),
+  );
 });

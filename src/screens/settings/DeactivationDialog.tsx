@@ -10,7 +10,19 @@ import { useFeedback } from '../../context/feedback';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useForm } from '../../hooks/useForm';
 import { useSendRequest } from '../../hooks/useSendRequest';
+import type { Schemas } from '../../types/api';
 import { formatCount } from '../../utils/numbers';
+import { joinParts } from '../../utils/text';
+
+function describeOpenWork({ dealCount, taskCount }: Schemas['OpenWork']): string {
+  return joinParts(
+    [
+      dealCount > 0 && formatCount(dealCount, 'open deal'),
+      taskCount > 0 && formatCount(taskCount, 'open task'),
+    ],
+    ' and ',
+  );
+}
 
 interface DeactivationDialogProps {
   member: Member;
@@ -49,11 +61,12 @@ export function DeactivationDialog({ member, onClose }: DeactivationDialogProps)
         you can reactivate them later.
       </Text>
       <QueryView query={openWork} subject="their open work" skeletonRowCount={1}>
-        {({ taskCount }) =>
-          taskCount > 0 && (
+        {work =>
+          work.dealCount + work.taskCount > 0 && (
             <MemberField
               name="successor"
-              label={`Hand ${formatCount(taskCount, 'open task')} to`}
+              label={`Hand ${describeOpenWork(work)} to`}
+              hint={work.dealCount > 0 ? 'Deals need a manager or a salesperson.' : undefined}
               noneLabel="Leave with them"
             />
           )

@@ -36,7 +36,7 @@ export function RegionFormDialog({ onClose }: { onClose(): void }): ReactElement
       <SelectField
         name="baseCurrency"
         label="Base currency"
-        hint="Can change only until you enter a rate, a project or an invoice."
+        hint="Can change only until you enter a rate, a deal, a project or an invoice."
         options={CURRENCY_OPTIONS}
       />
       <SelectField

@@ -30,7 +30,10 @@ export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>): 
 
   // One tree for both layouts, so that rotating a tablet keeps an open form's input.
   return (
-    <Screen title={showsList ? 'Settings' : (selectedItem?.label ?? 'Settings')} subtitle={workspace.name}>
+    <Screen
+      title={showsList ? 'Settings' : (selectedItem?.label ?? 'Settings')}
+      subtitle={workspace.name}
+    >
       <FixedPage>
         <View style={[tw`flex-1 flex-row`, { gap }]}>
           {showsList && (

@@ -2,7 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage, createRefusal, NO_RESPONSE } from '../../testing/fakeServer';
 import { renderApp } from '../../testing/renderApp';
 
-const MEMBER = { id: 'member-2', name: 'Elias Varga', email: 'elias@firm.example', role: 'member', jobTitle: null, billRate: '80.00', hourlyCost: null, hoursPerDay: '8', active: true };
+const MEMBER = {
+  id: 'member-2',
+  name: 'Elias Varga',
+  email: 'elias@firm.example',
+  role: 'member',
+  jobTitle: null,
+  billRate: '80.00',
+  hourlyCost: null,
+  hoursPerDay: '8',
+  active: true,
+};
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -52,7 +62,10 @@ test('an incorrect current password is named as the reason', async () => {
 });
 
 test('signing out without a server removes the token', async () => {
-  const { device } = await renderApp({ path: 'settings', handlers: { 'POST /auth/logout': NO_RESPONSE } });
+  const { device } = await renderApp({
+    path: 'settings',
+    handlers: { 'POST /auth/logout': NO_RESPONSE },
+  });
 
   await pressButton(/^Sign out, /);
   fireEvent.press(await screen.findByLabelText('Sign out'));

@@ -99,7 +99,9 @@ export async function requireActiveManager(transaction: Transaction): Promise<vo
 
 export async function getOpenWork(transaction: Transaction, memberId: string): Promise<OpenWork> {
   const openWork = await transaction.queryOptionalRow<OpenWork>(sql`
-    SELECT (SELECT count(*) FROM tasks WHERE assignee_id = members.id AND NOT done) AS task_count
+    SELECT
+      (SELECT count(*) FROM deals WHERE owner_id = members.id AND status = 'open') AS deal_count,
+      (SELECT count(*) FROM tasks WHERE assignee_id = members.id AND NOT done) AS task_count
     FROM members
     WHERE id = ${memberId}`);
   return requireRow(openWork, 'Member', memberId);
@@ -110,6 +112,9 @@ export async function reassignOpenWork(
   memberId: string,
   successorId: string,
 ): Promise<void> {
+  await transaction.execute(
+    sql`UPDATE deals SET owner_id = ${successorId} WHERE owner_id = ${memberId} AND status = 'open'`,
+  );
   await transaction.execute(
     sql`UPDATE tasks SET assignee_id = ${successorId} WHERE assignee_id = ${memberId} AND NOT done`,
   );

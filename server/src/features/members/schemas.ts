@@ -52,7 +52,9 @@ export const memberChangesSchema = profileChangesSchema
   })
   .partial();
 
-export const openWorkSchema = z.object({ taskCount: z.int() }).meta({ id: 'OpenWork' });
+export const openWorkSchema = z
+  .object({ dealCount: z.int(), taskCount: z.int() })
+  .meta({ id: 'OpenWork' });
 
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 export type MemberChanges = z.infer<typeof memberChangesSchema>;

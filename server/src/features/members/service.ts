@@ -1,9 +1,16 @@
 import type { Transaction } from '../../database/transaction.ts';
+import { hasPermission } from '../../domain/permissions.ts';
 import { InvalidFieldError } from '../../errors.ts';
 import { deleteMemberSessions } from '../auth/sessionQueries.ts';
 import { fillMissingRates } from '../timeEntries/rateQueries.ts';
 import { stopRunningTimer } from '../timeEntries/timerQueries.ts';
-import { getMember, reassignOpenWork, requireActiveManager, updateMember } from './queries.ts';
+import {
+  getMember,
+  getOpenWork,
+  reassignOpenWork,
+  requireActiveManager,
+  updateMember,
+} from './queries.ts';
 import type { Member, MemberChanges } from './schemas.ts';
 
 async function validateSuccessor(
@@ -17,6 +24,10 @@ async function validateSuccessor(
   }
   if (!successor.active) {
     throw new InvalidFieldError('reassignToId', 'Expected the id of another active member.');
+  }
+  const { dealCount } = await getOpenWork(transaction, member.id);
+  if (dealCount > 0 && !hasPermission(successor.role, 'sales:edit')) {
+    throw new InvalidFieldError('reassignToId', `Role "${successor.role}" cannot own deals.`);
   }
 }
 

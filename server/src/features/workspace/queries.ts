@@ -46,6 +46,9 @@ export async function updateWorkspace(
 export async function hasStoredAmounts(transaction: Transaction): Promise<boolean> {
   const { hasAmounts } = await transaction.queryRow<{ hasAmounts: boolean }>(sql`
     SELECT EXISTS (SELECT FROM members WHERE bill_rate IS NOT NULL OR hourly_cost IS NOT NULL)
+      OR EXISTS (SELECT FROM exchange_rates)
+      OR EXISTS (SELECT FROM deals)
+      OR EXISTS (SELECT FROM goals WHERE metric = 'wonValue')
       OR EXISTS (SELECT FROM projects)
       OR EXISTS (SELECT FROM invoices) AS has_amounts`);
   return hasAmounts;

@@ -2,7 +2,9 @@ import { readdir } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { createContact } from '../../factories/accounts.ts';
 import { createInvitation } from '../../factories/auth.ts';
+import { createDeal } from '../../factories/deals.ts';
 import { uploadFile } from '../../factories/files.ts';
+import { createPayment, createSentInvoice } from '../../factories/invoices.ts';
 import { createTask } from '../../factories/projects.ts';
 import { createTimeEntry } from '../../factories/timeEntries.ts';
 import { addMember, createWorkspace, getBody, getErrorFields } from '../../support/clients.ts';
@@ -61,6 +63,8 @@ test('deleting a workspace removes all its rows and stored files', async () => {
   await createContact(manager);
   const task = await createTask(manager, { assigneeId: manager.member.id });
   await createTimeEntry(manager, { projectId: task.projectId, taskId: task.id });
+  await createDeal(manager);
+  await createPayment(manager, await createSentInvoice(manager));
   await createInvitation(manager);
 
   await manager.post('/workspace/delete', { currentPassword: manager.password });
