@@ -6,6 +6,7 @@ import { InvalidFieldError } from '../../errors.ts';
 import { createFieldError } from '../../fieldErrors.ts';
 import { listAccountsByIds } from '../accounts/queries.ts';
 import { resolveStage } from '../pipelines/queries.ts';
+import { resolveRateToBase } from '../rates/queries.ts';
 import { fillMissingRates } from '../timeEntries/rateQueries.ts';
 import { insertDefaultBoardColumns } from './boardColumnQueries.ts';
 import {
@@ -72,20 +73,6 @@ async function protectHistory(
   }
 }
 
-function resolveRateToBase(transaction: Transaction, currency: string, rate?: string): string {
-  if (currency === transaction.baseCurrency) {
-    return '1';
-  }
-  if (!rate) {
-    throw createFieldError(
-      'exchange_rate_required',
-      'rateToBase',
-      `Required for currency ${currency}.`,
-    );
-  }
-  return rate;
-}
-
 async function getDefaultCurrency(
   transaction: Transaction,
   accountId?: string | null,
@@ -115,7 +102,11 @@ export async function createProject(transaction: Transaction, input: NewProject)
     stageId,
     order: await allocateProjectPosition(transaction, id, { stageId }),
     currency,
-    rateToBase: resolveRateToBase(transaction, currency, input.rateToBase),
+    rateToBase: await resolveRateToBase(transaction, {
+      ...input,
+      currency,
+      date: transaction.today,
+    }),
   };
   validateProject(project);
 
@@ -139,8 +130,10 @@ export async function changeProject(
   validateProject(project);
   await protectHistory(transaction, stored, project);
 
-  const rate = project.currency === stored.currency ? project.rateToBase : changes.rateToBase;
-  project.rateToBase = resolveRateToBase(transaction, project.currency, rate);
+  if (project.currency !== stored.currency || changes.rateToBase) {
+    const rateRequest = { ...changes, currency: project.currency, date: transaction.today };
+    project.rateToBase = await resolveRateToBase(transaction, rateRequest);
+  }
   if (changes.stageId ?? changes.pipelineId) {
     project.stageId = (await resolveStage(transaction, 'project', changes)).id;
   }
