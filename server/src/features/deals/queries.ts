@@ -21,9 +21,15 @@ function selectDeals(sortKey = sql`deals.position`): Sql {
       (SELECT name FROM accounts WHERE id = deals.account_id) AS account_name,
       (SELECT name FROM members WHERE id = deals.owner_id) AS owner_name,
       (SELECT name FROM members WHERE id = deals.updated_by_id) AS updated_by_name,
-      NULL AS next_activity_type, NULL AS next_activity_due_at
+      next_activity.type AS next_activity_type, next_activity.due_at AS next_activity_due_at
     FROM deals
-    JOIN stages ON stages.id = deals.stage_id`;
+    JOIN stages ON stages.id = deals.stage_id
+    LEFT JOIN LATERAL (
+      SELECT type, due_at
+      FROM activities
+      WHERE deal_id = deals.id AND NOT done
+      ORDER BY due_at
+      LIMIT 1) AS next_activity ON true`;
 }
 
 interface ListOrder {
