@@ -109,3 +109,16 @@ test('the open tab survives a reload', async ({ page }) => {
 
   await expect(getButton(page, 'Add first task')).toBeVisible();
 });
+
+test("a new project takes its account's foreign currency", async ({ page }) => {
+  const manager = await createWorkspace();
+  await manager.post('/accounts', { name: 'Westbrook Labs', currency: 'USD' });
+  await openApp(page, manager, '/project-form');
+
+  await fillField(page, 'Name', 'Research portal');
+  await chooseOption(page, 'Account', 'Westbrook Labs');
+  await fillField(page, 'Exchange rate (EUR for 1 USD)', '0.8');
+  await tapButton(page, 'Create project');
+
+  await expect(getVisibleText(page, '1 USD = 0.8 EUR')).toBeVisible();
+});

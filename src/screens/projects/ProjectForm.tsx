@@ -14,7 +14,6 @@ import { Card, CardHeader } from '../../components/ui/Card';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { BillingFields } from './BillingFields';
-import { getCurrencyValues } from './projectFormValues';
 import { TeamField } from './TeamField';
 import { useProjectForm, type ProjectFormSubject } from './useProjectForm';
 
@@ -31,13 +30,11 @@ export function ProjectForm({ project, account }: ProjectFormSubject): ReactElem
   const { tw } = useTheme();
   const { can, workspace } = useSession();
   const form = useProjectForm({ project, account });
-  const { billingType, currency, start } = form.values;
+  const { billingType, start } = form.values;
 
   function adoptCurrency(chosenAccount: Account | null): void {
-    if (!project && chosenAccount && chosenAccount.currency !== currency) {
-      const { id, name } = chosenAccount;
-      const currencyValues = getCurrencyValues(chosenAccount.currency, workspace.baseCurrency);
-      void form.setValues({ ...form.values, account: { id, name }, ...currencyValues });
+    if (!project && chosenAccount) {
+      void form.setFieldValue('currency', chosenAccount.currency);
     }
   }
 

@@ -9,6 +9,7 @@ import {
 } from '../../components/forms/RecordField';
 import { createEndDateRule } from '../../components/projects/endDateRule';
 import { createHoursRule } from '../../components/projects/hours';
+import { createRateRule } from '../../components/rates/rateRules';
 import type { Session } from '../../context/session';
 import { formatDecimalInput } from '../../utils/numbers';
 import {
@@ -56,27 +57,18 @@ export const projectFormSchema = object({
     billingType === 'fixed' ? rule.required('Enter the agreed price.') : rule.optional().strip(),
   ),
   currency: createChoiceRule().required(),
-  rateToBase: createDecimalRule({ fractionDigits: 12 })
-    .required('Enter the exchange rate.')
-    .test('positive', 'Enter a rate above zero.', rate => Number(rate) !== 0),
+  rateToBase: createRateRule().required('Enter the exchange rate.'),
   repriceFrom: createChoiceRule(),
 });
 
 type ParsedProjectForm = InferType<typeof projectFormSchema>;
-
-/** The currency with the exchange rate that the form starts from. */
-export function getCurrencyValues(
-  currency: string,
-  baseCurrency: string,
-): Pick<ProjectFormValues, 'currency' | 'rateToBase'> {
-  return { currency, rateToBase: currency === baseCurrency ? '1' : '' };
-}
 
 export function getNewProjectValues(
   { workspace }: Session,
   account: Account | undefined,
   today: string,
 ): ProjectFormValues {
+  const currency = account?.currency ?? workspace.baseCurrency;
   return {
     name: '',
     billingType: 'hourly',
@@ -89,7 +81,8 @@ export function getNewProjectValues(
     budgetCost: '',
     billRate: '',
     fixedPrice: '',
-    ...getCurrencyValues(account?.currency ?? workspace.baseCurrency, workspace.baseCurrency),
+    currency,
+    rateToBase: currency === workspace.baseCurrency ? '1' : '',
     repriceFrom: null,
   };
 }
