@@ -23,9 +23,9 @@ export interface DocumentField {
   value: string | null;
 }
 
-/** The content of a quote, an invoice or a credit note. */
+/** The content of a quote, an order, an invoice or a credit note. */
 export interface SalesDocument {
-  title: 'Quote' | 'Invoice' | 'Credit note';
+  title: 'Quote' | 'Order' | 'Invoice' | 'Credit note';
   number: string | null;
   currency: string;
   logoDataUri: string | null;

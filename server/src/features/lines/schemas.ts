@@ -6,6 +6,7 @@ import { idField, noteField, percentField, quantityField } from '../../http/fiel
 export const lineInputSchema = z
   .strictObject({
     id: idField.optional().describe('The id of the stored line that this line replaces.'),
+    productId: idField.nullable().optional(),
     description: noteField.min(1),
     qty: quantityField,
     unit: z.enum(LINE_UNITS).default('piece'),
@@ -41,3 +42,11 @@ export const lineSchema = z
   })
   .meta({ id: 'Line' });
 export type Line = z.infer<typeof lineSchema>;
+
+export const productLineSchema = lineSchema
+  .extend({ productId: z.string().nullable() })
+  .meta({ id: 'ProductLine' });
+export type ProductLine = z.infer<typeof productLineSchema>;
+
+/** A line without its derived amounts. */
+export type LineRecord = Omit<ProductLine, 'net' | 'vat'>;
