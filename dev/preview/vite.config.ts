@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
@@ -7,8 +8,16 @@ const address = {
   strictPort: true,
 };
 
+const WORKLET_SOURCE = /worklet|reanimated|gesture-handler|useAnimated/;
+
+// Babel takes most of the build time, so it runs only on files that can contain a worklet.
+function getBabelOptions(moduleId: string): { plugins: string[] } {
+  const source = readFileSync(moduleId.replace(/\?.*/, ''), 'utf8');
+  return { plugins: WORKLET_SOURCE.test(source) ? ['react-native-worklets/plugin'] : [] };
+}
+
 export default defineConfig({
-  plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  plugins: [rnw({ babel: getBabelOptions })],
   define: { SERVER_PORT: JSON.stringify(process.env.PORT ?? '4000') },
   cacheDir: '../../.cache/vite',
   clearScreen: false,
