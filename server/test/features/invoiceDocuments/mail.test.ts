@@ -10,6 +10,17 @@ async function getMailStatus({ manager, invoicePath }) {
   return invoice.latestMail.status;
 }
 
+/** graphile-worker records a failed attempt asynchronously, so `runJobs` can return before it. */
+function waitForRecordedFailure() {
+  const countFailedJobs = async () => {
+    const result = await dependencies.pool.query(
+      'SELECT FROM graphile_worker.jobs WHERE last_error IS NOT NULL',
+    );
+    return result.rowCount;
+  };
+  return expect.poll(countFailedJobs, { timeout: 10_000 }).toBe(1);
+}
+
 afterEach(() => {
   vi.restoreAllMocks();
 });
@@ -58,6 +69,7 @@ test('a waiting mail is delivered once when SMTP returns', async () => {
   const mailedDocument = await createMailedDocument();
   smtp.isAvailable = false;
   await runJobs();
+  await waitForRecordedFailure();
 
   smtp.isAvailable = true;
   await runJobs();
