@@ -1,0 +1,5 @@
+import { createProduct } from '../factories/products.ts';
+
+export const samples = {
+  product: ({ manager }) => createProduct(manager, { stock: 10 }),
+};

@@ -1,0 +1,59 @@
+import Big from 'big.js';
+import Package from 'lucide-react-native/icons/package';
+import { useState, type ReactElement } from 'react';
+import { roundAmount } from '../../../server/src/domain/money.ts';
+import { getProductListQuery, type Product } from '../../api/products';
+import { useSession } from '../../context/session';
+import { formatDecimalInput } from '../../utils/numbers';
+import { joinParts } from '../../utils/text';
+import { RecordPicker, type RecordSource } from '../forms/RecordPicker';
+import type { LineValues } from '../lines/lineForm';
+import { Button } from '../ui/Button';
+import { formatProductPrice, getStockBadge } from './productLabels';
+
+function createProductSource(baseCurrency: string): RecordSource<Product> {
+  return {
+    subject: 'products',
+    getQuery: search => getProductListQuery({ search }),
+    getLabel: product => product.name,
+    getDescription: product =>
+      joinParts([
+        product.sku,
+        formatProductPrice(product, baseCurrency),
+        getStockBadge(product).label,
+      ]),
+  };
+}
+
+interface ProductPickerProps {
+  /** The document's currency and rate, into which the product's price is converted. */
+  currency: string;
+  rateToBase: string;
+  onAdd(fields: Partial<LineValues> & { productId: string }): void;
+}
+
+/** The "Add product" button of a `LineEditor`. */
+export function ProductPicker({ currency, rateToBase, onAdd }: ProductPickerProps): ReactElement {
+  const { baseCurrency } = useSession().workspace;
+  const [isOpen, setIsOpen] = useState(false);
+
+  function addProduct({ id, name, unit, price }: Product): void {
+    const unitPrice =
+      currency === baseCurrency ? price : roundAmount(new Big(price).div(rateToBase), currency);
+    onAdd({ productId: id, description: name, unit, unitPrice: formatDecimalInput(unitPrice) });
+  }
+
+  return (
+    <>
+      <Button label="Add product" icon={Package} variant="link" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <RecordPicker
+          title="Add product"
+          source={createProductSource(baseCurrency)}
+          onSelect={product => product && addProduct(product)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
