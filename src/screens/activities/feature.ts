@@ -1,3 +1,28 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { getWeekRange } from '../../../server/src/domain/periods.ts';
+import { hasPermission } from '../../../server/src/domain/permissions.ts';
+import { getAgendaQuery, getOpenActivityQuery } from '../../api/activities';
+import { ActivityFormDialog } from '../../components/activities/ActivityFormDialog';
+import { OPEN_DEAL_SOURCE } from '../../components/activities/ActivityLinkFields';
 import type { AppFeature } from '../../types/feature';
+import { convertToDate } from '../../utils/dates';
+import { ActivitiesScreen } from './ActivitiesScreen';
+import { AccountActivitiesSection, DealActivitiesSection } from './ActivitySections';
 
-export const activitiesFeature: AppFeature = {};
+export const activitiesFeature: AppFeature = {
+  screens: [{ name: 'Activities', component: ActivitiesScreen, path: 'activities' }],
+  sidebarItems: [
+    { route: 'Activities', label: 'Activities', icon: CalendarCheck, section: 'Sales', order: 30 },
+  ],
+  createActions: [
+    { label: 'Activity', icon: CalendarCheck, dialog: ActivityFormDialog, order: 15 },
+  ],
+  dealSections: [{ component: DealActivitiesSection, order: 10 }],
+  accountSections: [{ component: AccountActivitiesSection, order: 25 }],
+  rowEditors: { activities: ActivityFormDialog },
+  getPrefetchQueries: ({ member }) => [
+    getOpenActivityQuery(member.id),
+    getAgendaQuery(member.id, getWeekRange(convertToDate(new Date()))),
+    ...(hasPermission(member.role, 'sales:read') ? [OPEN_DEAL_SOURCE.getQuery('')] : []),
+  ],
+};

@@ -1,3 +1,4 @@
 export interface ActivityRoutes {
-  Activities: undefined;
+  /** `activityId` opens that activity's form. */
+  Activities: { activityId?: string } | undefined;
 }

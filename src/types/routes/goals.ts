@@ -1,3 +1,3 @@
 export interface GoalRoutes {
-  Goals: { month?: string } | undefined;
+  Goals: { month?: string; goalId?: string } | undefined;
 }

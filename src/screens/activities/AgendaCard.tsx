@@ -1,0 +1,68 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactElement } from 'react';
+import { getWeekRange, listDates } from '../../../server/src/domain/periods.ts';
+import { getAgendaQuery } from '../../api/activities';
+import type { ActivityRowHandlers } from '../../components/activities/ActivityRow';
+import { Card } from '../../components/ui/Card';
+import { PeriodStepper } from '../../components/ui/PeriodStepper';
+import { useTheme } from '../../context/theme';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { formatDate, formatShortDate, shiftDate } from '../../utils/dates';
+import { GroupedActivityList } from './GroupedActivityList';
+import { WeekStrip } from './WeekStrip';
+
+const DAY_COUNTS = { day: 1, week: 7 };
+
+interface AgendaCardProps {
+  /** Without it, everyone's activities. */
+  ownerId: string | undefined;
+  span: 'day' | 'week';
+  date: string;
+  today: string;
+  rowProps: ActivityRowHandlers;
+  onChangeDate(date: string): void;
+  onOpenDay(date: string): void;
+}
+
+export function AgendaCard(props: AgendaCardProps): ReactElement {
+  const { ownerId, span, date, today, rowProps, onChangeDate, onOpenDay } = props;
+  const { tw } = useTheme();
+  const week = getWeekRange(date);
+  const range = span === 'day' ? { from: date, to: date } : week;
+  const weekActivities = usePagedQuery(getAgendaQuery(ownerId, week));
+  const activities = usePagedQuery(getAgendaQuery(ownerId, range));
+  const title =
+    span === 'day'
+      ? `${formatDate(date, 'EEEE')} ${formatShortDate(date, today)}`
+      : `${formatDate(week.from, 'd MMM')} – ${formatShortDate(week.to, today)}`;
+  const includesToday = range.from <= today && today <= range.to;
+
+  return (
+    <Card style={tw`flex-1`}>
+      <PeriodStepper
+        title={title}
+        unit={span}
+        resetAction={!includesToday && { label: 'Today', onPress: () => onChangeDate(today) }}
+        onStep={direction => onChangeDate(shiftDate(date, direction * DAY_COUNTS[span]))}
+      />
+      <WeekStrip
+        dates={listDates(week)}
+        today={today}
+        selectedDate={span === 'day' ? date : undefined}
+        activities={weekActivities.data ?? []}
+        onSelect={onOpenDay}
+      />
+      <GroupedActivityList
+        key={range.from + span}
+        query={activities}
+        rowProps={rowProps}
+        empty={{
+          icon: CalendarDays,
+          tone: 'neutral',
+          title: 'Nothing planned',
+          message: `There are no activities this ${span}. Add one with New activity.`,
+        }}
+      />
+    </Card>
+  );
+}
