@@ -1,14 +1,5 @@
-import { getBody } from '../support/clients.ts';
+import { createActivity } from '../factories/activities.ts';
 
 export const samples = {
-  activity: ({ manager }) => getBody(manager.post('/activities', { type: 'call', title: 'Demo' })),
-  goal: async ({ manager, getId }) =>
-    getBody(
-      manager.post('/goals', {
-        memberId: await getId('member'),
-        period: '2027-01',
-        metric: 'wonValue',
-        targetValue: '1000',
-      }),
-    ),
+  activity: ({ manager }) => createActivity(manager),
 };

@@ -1,20 +1,12 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
-import { getDealListQuery, type Deal } from '../../api/deals';
+import type { Deal } from '../../api/deals';
 import { useSession } from '../../context/session';
-import { joinParts } from '../../utils/text';
 import { AccountField } from '../accounts/AccountField';
+import { DealField } from '../deals/DealField';
 import { FieldRow } from '../forms/Field';
-import { createReference, RecordField } from '../forms/RecordField';
-import type { RecordSource } from '../forms/RecordPicker';
+import { createReference } from '../forms/RecordField';
 import type { ActivityFormValues } from './activityForm';
-
-export const OPEN_DEAL_SOURCE: RecordSource<Deal> = {
-  subject: 'deals',
-  getQuery: search => getDealListQuery({ status: 'open', search }),
-  getLabel: deal => deal.title,
-  getDescription: deal => joinParts([deal.accountName, deal.stageName]),
-};
 
 /** The deal and the account. A deal brings its account; another account drops the deal. */
 export function ActivityLinkFields(): ReactElement {
@@ -36,13 +28,7 @@ export function ActivityLinkFields(): ReactElement {
   return (
     <FieldRow>
       {can('sales:read') && (
-        <RecordField
-          name="deal"
-          label="Deal"
-          noneLabel="No deal"
-          source={OPEN_DEAL_SOURCE}
-          onChange={applyDeal}
-        />
+        <DealField name="deal" label="Deal" noneLabel="No deal" onChange={applyDeal} />
       )}
       <AccountField name="account" label="Account" noneLabel="No account" onChange={applyAccount} />
     </FieldRow>

@@ -3,7 +3,7 @@ import { getWeekRange } from '../../../server/src/domain/periods.ts';
 import { hasPermission } from '../../../server/src/domain/permissions.ts';
 import { getAgendaQuery, getOpenActivityQuery } from '../../api/activities';
 import { ActivityFormDialog } from '../../components/activities/ActivityFormDialog';
-import { OPEN_DEAL_SOURCE } from '../../components/activities/ActivityLinkFields';
+import { DEAL_SOURCE } from '../../components/deals/DealField';
 import type { AppFeature } from '../../types/feature';
 import { convertToDate } from '../../utils/dates';
 import { ActivitiesScreen } from './ActivitiesScreen';
@@ -23,6 +23,6 @@ export const activitiesFeature: AppFeature = {
   getPrefetchQueries: ({ member }) => [
     getOpenActivityQuery(member.id),
     getAgendaQuery(member.id, getWeekRange(convertToDate(new Date()))),
-    ...(hasPermission(member.role, 'sales:read') ? [OPEN_DEAL_SOURCE.getQuery('')] : []),
+    ...(hasPermission(member.role, 'sales:read') ? [DEAL_SOURCE.getQuery('')] : []),
   ],
 };

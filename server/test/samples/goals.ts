@@ -1,0 +1,5 @@
+import { createGoal } from '../factories/goals.ts';
+
+export const samples = {
+  goal: ({ manager }) => createGoal(manager),
+};
