@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runOnce } from 'graphile-worker';
-import { afterAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createApp } from '../../src/app.ts';
 import { parseConfiguration } from '../../src/configuration.ts';
 import { createDependencies } from '../../src/dependencies.ts';
@@ -47,10 +47,19 @@ export const dependencies = createDependencies(
 httpServer.on('request', createApp(dependencies));
 const closeSocketServer = await attachSocketServer(httpServer, dependencies);
 
+async function countLockedJobs() {
+  const { rowCount } = await dependencies.pool.query(
+    'SELECT FROM graphile_worker._private_jobs WHERE locked_at IS NOT NULL',
+  );
+  return rowCount;
+}
+
 /** Runs every queued job once, including those that wait for a retry. */
 export async function runJobs() {
   await dependencies.pool.query('UPDATE graphile_worker._private_jobs SET run_at = now()');
   await runOnce({ ...createWorkerOptions(dependencies, jobs), concurrency: 1 });
+  // The worker records a job's outcome after runOnce has resolved.
+  await vi.waitUntil(async () => (await countLockedJobs()) === 0, { timeout: 10_000, interval: 5 });
 }
 
 beforeEach(async () => {

@@ -3,6 +3,7 @@ import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useLayout } from '../../hooks/useLayout';
 import { useSyncEngine } from '../../sync/SyncProvider';
+import { BottomFade, FADE_HEIGHT } from './BottomFade';
 
 /** Page padding for content that fills the screen and scrolls inside, such as a list. */
 export function FixedPage({ children }: PropsWithChildren): ReactElement {
@@ -22,9 +23,7 @@ export function ScrollPage({
   const { pagePadding, gap } = useLayout();
   const { pullChanges } = useSyncEngine();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const padding = isPane
-    ? {}
-    : { paddingHorizontal: pagePadding, paddingTop: gap, paddingBottom: 4 };
+  const padding = isPane ? {} : { paddingHorizontal: pagePadding, paddingTop: gap };
 
   function refreshPage(): void {
     setIsRefreshing(true);
@@ -32,13 +31,16 @@ export function ScrollPage({
   }
 
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={32}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshPage} />}
-      contentContainerStyle={{ flexGrow: 1, gap, ...padding }}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+    <View style={{ flex: 1 }}>
+      <KeyboardAwareScrollView
+        bottomOffset={32}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshPage} />}
+        contentContainerStyle={{ flexGrow: 1, gap, paddingBottom: FADE_HEIGHT, ...padding }}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <BottomFade />
+    </View>
   );
 }
