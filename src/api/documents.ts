@@ -2,7 +2,7 @@ import type { Schemas } from '../types/api';
 import type { ApiRequest } from './request';
 
 /** The fields that the lines of every document have. */
-export type Line = Omit<Schemas['InvoiceLine'], 'projectId' | 'timeEntryCount'>;
+export type Line = Omit<Schemas['ProductLine'], 'productId'> & { productId?: string | null };
 
 // `recordPath` is the API path of a record that has a document, such as `/invoices/<id>`.
 

@@ -18,6 +18,11 @@ const LAYOUT_STYLE = `
   .banner.success strong { color: #2F6F43; }
   .banner.danger strong { color: #B03A20; }
   .response-form { margin-top: 16px; }
+  .response-form form { display: grid; gap: 14px; }
+  .response-form label { display: grid; gap: 6px; font-weight: 600; }
+  .response-form input, .response-form textarea { font-weight: 400; }
+  .response-form .error { color: #B03A20; }
+  .response-form .actions { display: flex; flex-wrap: wrap; gap: 12px; }
 
   .masthead { display: flex; gap: 24px; align-items: center; justify-content: space-between;
     padding-bottom: 24px; border-bottom: 2px solid #A5661A; }
@@ -68,7 +73,7 @@ const PHONE_STYLE = `
   @media screen and (max-width: 640px) {
     .document { padding: 16px 12px 32px; }
     .sheet, .document .card { padding: 20px; }
-    .banner .button { width: 100%; text-align: center; }
+    .banner .button, .response-form .button { width: 100%; text-align: center; }
     .masthead h1 { font-size: 22px; }
     .masthead .seller-name { font-size: 17px; }
     .parties { grid-template-columns: 1fr; }

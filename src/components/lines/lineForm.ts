@@ -24,6 +24,7 @@ export interface LineValues {
   /** The React key, which a line needs before the server gives it an `id`. */
   key: string;
   id?: string;
+  productId?: string | null;
   description: string;
   /** Read-only text below the description, such as `18 time entries`. */
   caption?: string;
@@ -57,6 +58,7 @@ const SIGNED_DECIMAL_RULE = createDecimalRule({ fractionDigits: 6, allowsNegativ
 export const LINES_RULE = array(
   object({
     id: string(),
+    productId: string().nullable(),
     description: createNoteRule().required('Enter a description.'),
     unit: string<LineUnit>().required(),
     qty: SIGNED_DECIMAL_RULE.required('Enter a quantity.').when('unit', {
@@ -69,10 +71,11 @@ export const LINES_RULE = array(
   }),
 ).required();
 
-export function createLineValues(line: Line): LineValues {
+export function createLineValues(line: Omit<Line, 'net' | 'vat'>): LineValues {
   return {
     key: line.id,
     id: line.id,
+    productId: line.productId,
     description: line.description,
     qty: formatQuantityInput(line.qty, line.unit),
     unit: line.unit,

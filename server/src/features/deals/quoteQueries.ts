@@ -10,9 +10,24 @@ export interface SoldScope {
   rateToBase: string;
 }
 
+/** From the newest accepted quote, else the newest approved or sent one, else the deal itself. */
 export function getSoldScope(transaction: Transaction, dealId: string): Promise<SoldScope> {
   return transaction.queryRow(sql`
-    SELECT NULL AS hours, value AS price, currency, rate_to_base
+    SELECT
+      (SELECT round(sum(qty), 2)
+        FROM quote_lines
+        WHERE quote_id = quote.id AND unit = 'hour' AND qty > 0 AND unit_price >= 0) AS hours,
+      greatest(coalesce(quote.net, deals.value), 0) AS price,
+      coalesce(quote.currency, deals.currency) AS currency,
+      coalesce(quote.rate_to_base, deals.rate_to_base) AS rate_to_base
     FROM deals
-    WHERE id = ${dealId}`);
+    LEFT JOIN LATERAL (
+      SELECT id, net, currency, rate_to_base
+      FROM quotes
+      WHERE deal_id = deals.id
+        AND status IN ('approved', 'sent')
+        AND customer_response IS DISTINCT FROM 'declined'
+      ORDER BY customer_response IS NULL, sequence_number DESC
+      LIMIT 1) AS quote ON true
+    WHERE deals.id = ${dealId}`);
 }
