@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { addMember, createWorkspace } from './support/api';
 import { getButton, openApp, tapButton } from './support/app';
 
-test('an assignment rings the bell, and opening it marks it as read', async ({ page }) => {
+test('an assignment raises the unread count, and opening it marks it as read', async ({ page }) => {
   const manager = await createWorkspace();
   const salesperson = await addMember(manager, 'sales');
   await openApp(page, salesperson, '/accounts');

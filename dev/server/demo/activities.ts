@@ -63,7 +63,7 @@ export async function seedActivities(context: DemoContext): Promise<void> {
       title,
       accountId: getId(`account:${accountName}`),
       ownerId: clients[owner].memberId,
-      dueAt: `${getDate(index + 2)}T10:00:00Z`,
+      dueAt: `${getDate(index + 1)}T10:00:00Z`,
     });
   }
 }

@@ -10,6 +10,7 @@ import { useDeviceServices } from '../../context/deviceServices';
 import { useFeedback } from '../../context/feedback';
 import { useSession } from '../../context/session';
 import { useForm } from '../../hooks/useForm';
+import { useLayout } from '../../hooks/useLayout';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { convertToDate } from '../../utils/dates';
 import { ChipField } from '../forms/ChipField';
@@ -29,6 +30,9 @@ import {
 import { ActivityLinkFields } from './ActivityLinkFields';
 import { ACTIVITY_TYPE_OPTIONS } from './activityTypes';
 import { suggestDueInstant } from './dueTimes';
+
+// With their icons the four chips do not fit a phone's width.
+const COMPACT_TYPE_OPTIONS = ACTIVITY_TYPE_OPTIONS.map(({ value, label }) => ({ value, label }));
 
 export interface ActivityDeal {
   id: string;
@@ -65,6 +69,7 @@ export function ActivityFormDialog(props: ActivityFormDialogProps): ReactElement
   const { member, can } = useSession();
   const { createUuid } = useDeviceServices();
   const { askConfirmation } = useFeedback();
+  const { isCompact } = useLayout();
   const saveChange = useSaveChange();
   const now = new Date();
   const blankFields: ActivityFields = {
@@ -123,7 +128,11 @@ export function ActivityFormDialog(props: ActivityFormDialogProps): ReactElement
       onDelete={row && (() => confirmDeletion(row))}
       onClose={onClose}
     >
-      <ChipField name="type" label="Type" options={ACTIVITY_TYPE_OPTIONS} />
+      <ChipField
+        name="type"
+        label="Type"
+        options={isCompact ? COMPACT_TYPE_OPTIONS : ACTIVITY_TYPE_OPTIONS}
+      />
       <TextField name="title" label="Subject" placeholder="Optional" />
       <FieldRow minWidth={140}>
         <DateField name="date" label="Date" />

@@ -57,8 +57,8 @@ export function CurrencyFields({ date, children }: CurrencyFieldsProps): ReactEl
     const isUntouched = rateToBase === previous.current.suggestedRate;
     if (hasOtherCurrency || (hasOtherSuggestion && isUntouched)) {
       void setFieldValue('rateToBase', suggestedRate);
-      previous.current = { currency, suggestedRate };
     }
+    previous.current = { currency, suggestedRate };
   }, [currency, isForeign, rateToBase, suggestedRate, setFieldValue]);
 
   return (

@@ -42,8 +42,8 @@ export function ActivitiesScreen({ navigation, route }: ScreenProps<'Activities'
   const [chosenDate, setChosenDate] = useState<string>();
   useLinkedActivity(route.params?.activityId, rowProps.onOpen);
 
-  // A wide layout always shows the to-do list, beside the agenda.
-  const view = isWide && chosenView === 'todo' ? 'week' : chosenView;
+  // A wide layout shows the to-do list beside the day's agenda.
+  const view = isWide && chosenView === 'todo' ? 'day' : chosenView;
   const date = chosenDate ?? today;
   const ownerId = scope === 'mine' ? member.id : undefined;
   const createAction = {
@@ -77,7 +77,7 @@ export function ActivitiesScreen({ navigation, route }: ScreenProps<'Activities'
           {can('activities:editAll') && (
             <ChipGroup label="Owner" options={SCOPES} value={scope} onChange={setScope} />
           )}
-          {can('sales:edit') && (
+          {can('sales:read') && (
             <Button
               label="Goals"
               icon={Target}
@@ -99,7 +99,7 @@ export function ActivitiesScreen({ navigation, route }: ScreenProps<'Activities'
               onOpenDay={openDay}
             />
           )}
-          {(isWide || view === 'todo') && (
+          {view === (isWide ? 'day' : 'todo') && (
             <TodoCard ownerId={ownerId} rowProps={rowProps} createAction={createAction} />
           )}
         </View>

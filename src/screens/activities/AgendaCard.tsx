@@ -6,9 +6,11 @@ import type { ActivityRowHandlers } from '../../components/activities/ActivityRo
 import { Card } from '../../components/ui/Card';
 import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { useTheme } from '../../context/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { formatDate, formatShortDate, shiftDate } from '../../utils/dates';
 import { GroupedActivityList } from './GroupedActivityList';
+import { WeekColumns } from './WeekColumns';
 import { WeekStrip } from './WeekStrip';
 
 const DAY_COUNTS = { day: 1, week: 7 };
@@ -27,7 +29,9 @@ interface AgendaCardProps {
 export function AgendaCard(props: AgendaCardProps): ReactElement {
   const { ownerId, span, date, today, rowProps, onChangeDate, onOpenDay } = props;
   const { tw } = useTheme();
+  const { isWide } = useLayout();
   const week = getWeekRange(date);
+  const dates = listDates(week);
   const range = span === 'day' ? { from: date, to: date } : week;
   const weekActivities = usePagedQuery(getAgendaQuery(ownerId, week));
   const activities = usePagedQuery(getAgendaQuery(ownerId, range));
@@ -35,6 +39,7 @@ export function AgendaCard(props: AgendaCardProps): ReactElement {
     span === 'day'
       ? `${formatDate(date, 'EEEE')} ${formatShortDate(date, today)}`
       : `${formatDate(week.from, 'd MMM')} – ${formatShortDate(week.to, today)}`;
+  const showsColumns = isWide && span === 'week' && Boolean(activities.data?.length);
   const includesToday = range.from <= today && today <= range.to;
 
   return (
@@ -46,23 +51,27 @@ export function AgendaCard(props: AgendaCardProps): ReactElement {
         onStep={direction => onChangeDate(shiftDate(date, direction * DAY_COUNTS[span]))}
       />
       <WeekStrip
-        dates={listDates(week)}
+        dates={dates}
         today={today}
         selectedDate={span === 'day' ? date : undefined}
         activities={weekActivities.data ?? []}
         onSelect={onOpenDay}
       />
-      <GroupedActivityList
-        key={range.from + span}
-        query={activities}
-        rowProps={rowProps}
-        empty={{
-          icon: CalendarDays,
-          tone: 'neutral',
-          title: 'Nothing planned',
-          message: `There are no activities this ${span}. Add one with New activity.`,
-        }}
-      />
+      {showsColumns ? (
+        <WeekColumns dates={dates} query={activities} rowProps={rowProps} />
+      ) : (
+        <GroupedActivityList
+          key={range.from + span}
+          query={activities}
+          rowProps={rowProps}
+          empty={{
+            icon: CalendarDays,
+            tone: 'neutral',
+            title: 'Nothing planned',
+            message: `There are no activities this ${span}. Add one with New activity.`,
+          }}
+        />
+      )}
     </Card>
   );
 }

@@ -20,9 +20,13 @@ export const activitiesFeature: AppFeature = {
   dealSections: [{ component: DealActivitiesSection, order: 10 }],
   accountSections: [{ component: AccountActivitiesSection, order: 25 }],
   rowEditors: { activities: ActivityFormDialog },
-  getPrefetchQueries: ({ member }) => [
-    getOpenActivityQuery(member.id),
-    getAgendaQuery(member.id, getWeekRange(convertToDate(new Date()))),
-    ...(hasPermission(member.role, 'sales:read') ? [DEAL_SOURCE.getQuery('')] : []),
-  ],
+  getPrefetchQueries: ({ member }) => {
+    const today = convertToDate(new Date());
+    return [
+      getOpenActivityQuery(member.id),
+      getAgendaQuery(member.id, { from: today, to: today }),
+      getAgendaQuery(member.id, getWeekRange(today)),
+      ...(hasPermission(member.role, 'sales:read') ? [DEAL_SOURCE.getQuery('')] : []),
+    ];
+  },
 };
