@@ -7,7 +7,10 @@ export type Task = Schemas['Task'];
 export type TaskChanges = RequestBody<'patch', '/tasks/{id}'>;
 
 /** The fields of a new task that the server does not derive. */
-export type TaskDraft = Omit<Task, 'columnId' | 'columnName' | 'order' | 'trackedMinutes'>;
+export type TaskDraft = Omit<
+  Task,
+  'columnId' | 'columnName' | 'done' | 'order' | 'trackedMinutes' | 'commentCount' | 'fileCount'
+>;
 
 const LATEST_DATE = '9999-12-31';
 
@@ -35,15 +38,25 @@ export function getTaskListQuery(filter: ListFilter<'/tasks'>): PagedQueryDefini
   );
 }
 
-export function createTask(draft: TaskDraft): Change {
-  const { id, projectId, title, description, assigneeId, start, end, plannedHours, done } = draft;
-  const body = { id, projectId, title, description, assigneeId, start, end, plannedHours, done };
-  // The server chooses the column and appends the task to it.
-  const derivedFields = { columnId: '', columnName: '', order: Number.MAX_SAFE_INTEGER };
+/** Appends the task to `column`; without it the server chooses the first one. */
+export function createTask(draft: TaskDraft, column?: Schemas['BoardColumn']): Change {
+  const { id, projectId, title, description, assigneeId, start, end, plannedHours } = draft;
+  const fields = { id, projectId, title, description, assigneeId, start, end, plannedHours };
+  const body = { ...fields, shared: draft.shared, columnId: column?.id };
+  const row = {
+    ...draft,
+    columnId: column?.id ?? '',
+    columnName: column?.name ?? '',
+    order: Number.MAX_SAFE_INTEGER,
+    done: column?.marksDone ?? false,
+    trackedMinutes: 0,
+    commentCount: 0,
+    fileCount: 0,
+  };
   return {
     label: `New task ${title}`,
     request: createRequest('post', '/tasks', { body }),
-    effects: [createInsertEffect('tasks', { ...draft, ...derivedFields, trackedMinutes: 0 })],
+    effects: [createInsertEffect('tasks', row)],
   };
 }
 

@@ -66,7 +66,7 @@ export function TaskFormDialog(props: TaskFormDialogProps): ReactElement {
         await saveChange(change, 'Task saved');
       } else {
         const references = { projectId: project.id, projectName: project.name, assigneeId };
-        const draft = { ...fields, ...references, assigneeName, id: createUuid(), done: false };
+        const draft = { ...fields, ...references, assigneeName, id: createUuid(), shared: false };
         await saveChange(createTask(draft), 'Task added');
       }
       onClose();

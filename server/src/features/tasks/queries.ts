@@ -13,7 +13,10 @@ function selectTasks(sortColumn = sql`tasks.due_order`): Sql {
     SELECT tasks.id, tasks.project_id, projects.name AS project_name, tasks.column_id,
       board_columns.name AS column_name, tasks.position AS order, tasks.title, tasks.description,
       tasks.assignee_id, members.name AS assignee_name, tasks.start_date AS start,
-      tasks.end_date AS end, tasks.planned_hours, tasks.done, ${sortColumn} AS sort_key,
+      tasks.end_date AS end, tasks.planned_hours, tasks.done, tasks.shared,
+      ${sortColumn} AS sort_key,
+      (SELECT count(*) FROM task_comments WHERE task_id = tasks.id) AS comment_count,
+      (SELECT count(*) FROM task_files WHERE task_id = tasks.id) AS file_count,
       (SELECT coalesce(sum(minutes), 0) FROM time_entries WHERE task_id = tasks.id)
         AS tracked_minutes
     FROM tasks
@@ -57,10 +60,10 @@ export async function getTask(transaction: Transaction, taskId: string): Promise
 export async function insertTask(transaction: Transaction, task: TaskRecord): Promise<void> {
   await transaction.execute(sql`
     INSERT INTO tasks (id, project_id, column_id, position, title, description, assignee_id,
-      start_date, end_date, planned_hours, done, created_at)
+      start_date, end_date, planned_hours, done, shared, created_at)
     VALUES (${task.id}, ${task.projectId}, ${task.columnId}, ${task.order}, ${task.title},
       ${task.description}, ${task.assigneeId}, ${task.start}, ${task.end}, ${task.plannedHours},
-      ${task.done}, ${transaction.now})`);
+      ${task.done}, ${task.shared}, ${transaction.now})`);
 }
 
 export async function updateTask(transaction: Transaction, task: TaskRecord): Promise<void> {
@@ -74,7 +77,8 @@ export async function updateTask(transaction: Transaction, task: TaskRecord): Pr
       start_date = ${task.start},
       end_date = ${task.end},
       planned_hours = ${task.plannedHours},
-      done = ${task.done}
+      done = ${task.done},
+      shared = ${task.shared}
     WHERE id = ${task.id}`);
 }
 

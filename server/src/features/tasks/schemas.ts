@@ -27,6 +27,9 @@ export const taskSchema = z
     plannedHours: z.string().nullable(),
     trackedMinutes: z.int(),
     done: z.boolean(),
+    shared: z.boolean(),
+    commentCount: z.int(),
+    fileCount: z.int(),
   })
   .meta({ id: 'Task' });
 
@@ -40,6 +43,7 @@ export const taskChangesSchema = z
     end: dateField.nullable(),
     plannedHours: hoursField.nullable(),
     done: z.boolean(),
+    shared: z.boolean().describe("Shows the task and its comments on the customer's board page."),
   })
   .partial();
 
@@ -59,6 +63,38 @@ export const taskListQuerySchema = listQuerySchema.extend({
   done: booleanParameter.optional(),
 });
 
+export const taskCommentSchema = z
+  .object({
+    id: z.string(),
+    taskId: z.string(),
+    authorId: z.string().nullable().describe("Null on a customer's comment."),
+    authorName: z.string(),
+    body: z.string(),
+    createdAt: z.string(),
+  })
+  .meta({ id: 'TaskComment' });
+
+export const commentInputSchema = z.strictObject({ body: noteField.min(1) });
+
+export const commentListQuerySchema = listQuerySchema.omit({ search: true });
+
+export const taskFileSchema = z
+  .object({
+    id: z.string(),
+    taskId: z.string(),
+    fileId: z.string(),
+    name: z.string(),
+    size: z.int(),
+    contentType: z.string(),
+    uploaderName: z.string(),
+    createdAt: z.string(),
+  })
+  .meta({ id: 'TaskFile' });
+
+export const newTaskFileSchema = z.strictObject({ fileId: idField });
+
+export type TaskComment = z.infer<typeof taskCommentSchema>;
+export type TaskFile = z.infer<typeof taskFileSchema>;
 export type Task = z.infer<typeof taskSchema>;
 export type TaskChanges = z.infer<typeof taskChangesSchema>;
 export type NewTask = z.infer<typeof newTaskSchema>;
@@ -68,5 +104,5 @@ export type TaskListQuery = z.infer<typeof taskListQuerySchema>;
 /** The stored columns. */
 export type TaskRecord = Omit<
   Task,
-  'projectName' | 'columnName' | 'assigneeName' | 'trackedMinutes'
+  'projectName' | 'columnName' | 'assigneeName' | 'trackedMinutes' | 'commentCount' | 'fileCount'
 >;

@@ -4,6 +4,8 @@ import type { Transaction } from '../../database/transaction.ts';
 import { isValidDateRange } from '../../domain/projects.ts';
 import { InvalidFieldError } from '../../errors.ts';
 import { createFieldError } from '../../fieldErrors.ts';
+import { getMember } from '../members/queries.ts';
+import { createNotification } from '../notifications/queries.ts';
 import { listBoardColumns } from '../projects/boardColumnQueries.ts';
 import type { BoardColumn } from '../projects/schemas.ts';
 import { getTask, insertTask, TASK_CARDS, updateTask } from './queries.ts';
@@ -17,6 +19,7 @@ const TASK_DEFAULTS = {
   start: null,
   end: null,
   plannedHours: null,
+  shared: false,
 };
 
 function validateDates({ start, end }: TaskChanges): void {
@@ -61,6 +64,20 @@ function allocateTaskPosition(
   return allocateCardPosition(transaction, TASK_CARDS, destination);
 }
 
+async function notifyAssignee(transaction: Transaction, task: Task): Promise<void> {
+  if (!task.assigneeId || !transaction.memberId || task.done) {
+    return;
+  }
+  const assigner = await getMember(transaction, transaction.memberId);
+  await createNotification(transaction, task.assigneeId, {
+    kind: 'assignment',
+    title: `${assigner.name} assigned you ${task.title}`,
+    body: task.projectName,
+    targetType: 'task',
+    targetId: task.id,
+  });
+}
+
 export async function createTask(transaction: Transaction, input: NewTask): Promise<Task> {
   validateDates(input);
   const columns = await listBoardColumns(transaction, input.projectId);
@@ -73,7 +90,9 @@ export async function createTask(transaction: Transaction, input: NewTask): Prom
   const progress = resolveProgress(columns, { columnId: firstColumn.id, done: false }, input);
   const order = await allocateTaskPosition(transaction, id, progress);
   await insertTask(transaction, { ...TASK_DEFAULTS, ...input, ...progress, id, order });
-  return getTask(transaction, id);
+  const task = await getTask(transaction, id);
+  await notifyAssignee(transaction, task);
+  return task;
 }
 
 export async function changeTask(
@@ -90,6 +109,9 @@ export async function changeTask(
     task.order = await allocateTaskPosition(transaction, taskId, task);
   }
   await updateTask(transaction, task);
+  if (task.assigneeId !== stored.assigneeId) {
+    await notifyAssignee(transaction, task);
+  }
   return getTask(transaction, taskId);
 }
 

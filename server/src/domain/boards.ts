@@ -1,0 +1,1 @@
+export const MAX_BOARD_COLUMN_COUNT = 20;
