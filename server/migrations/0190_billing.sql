@@ -53,7 +53,6 @@ CREATE TABLE credit_notes (
 CREATE INDEX ON credit_notes (workspace_id, invoice_id);
 CREATE INDEX ON credit_notes (workspace_id, date, id);
 CALL isolate_table('credit_notes');
-CALL track_table('credit_notes');
 
 CREATE TABLE credit_note_lines (
   workspace_id uuid NOT NULL,
