@@ -104,7 +104,10 @@ export async function seedDeals(context: DemoContext): Promise<void> {
   for (const [index, plan] of [...OPEN_DEALS, ...LEADS].entries()) {
     const isLead = index >= OPEN_DEALS.length;
     const fields = { isLead, expectedClose: isLead ? null : context.getDate(70 - 6 * index) };
-    const id = await seedDeal(context, pipeline, plan, { lastDayOffset: -2 - (index % 7), fields });
+    const id = await seedDeal(context, pipeline, plan, {
+      lastDayOffset: -16 - (index % 7),
+      fields,
+    });
     context.setId(`deal:${plan[0]}`, id);
   }
 }
