@@ -4,10 +4,11 @@ import {
   convertMinutesToQuantity,
   convertQuantityToMinutes,
 } from '../../../server/src/domain/quantity.ts';
-import type {
-  LineUnit,
-  PricedLine,
-  VatExemptionReason,
+import {
+  calculateLineAmounts,
+  type LineUnit,
+  type PricedLine,
+  type VatExemptionReason,
 } from '../../../server/src/domain/totals.ts';
 import type { Line } from '../../api/documents';
 import { parseDuration } from '../../utils/durations';
@@ -109,5 +110,17 @@ export function parsePricedLine(line: LineValues): PricedLine {
     qty: parseQuantity(line) ?? '0',
     unitPrice: parseDecimal(line.unitPrice) ?? '0',
     vatPct: parseDecimal(line.vatPct) ?? '0',
+  };
+}
+
+/** A typed line as a read-only one, for a preview. */
+export function parseLine(line: LineValues, currency: string): Line {
+  const pricedLine = parsePricedLine(line);
+  return {
+    ...line,
+    ...pricedLine,
+    ...calculateLineAmounts(pricedLine, currency),
+    id: line.key,
+    vatExemptionReason: pricedLine.vatPct === '0' ? line.vatExemptionReason : null,
   };
 }

@@ -13,7 +13,7 @@ import { defineJob } from '../../jobs/job.ts';
 import { attemptDelivery, type DeliveryOutcome } from '../../mail/deliveryAttempt.ts';
 import { createDocumentAttachments } from '../../mail/documentAttachments.ts';
 import { renderMailBody } from '../../mail/mailBody.ts';
-import { findReplyAddress, recordMailOutcome, recordWaitingMail } from './queries.ts';
+import { findSentQuoteOwner, recordMailOutcome, recordWaitingMail } from './queries.ts';
 import { describeQuoteState } from './quoteContent.ts';
 import { createQuoteLink, loadQuote } from './service.ts';
 
@@ -28,10 +28,10 @@ async function deliverMail(
   actor: Actor,
   { quoteId, recipientEmails }: z.infer<typeof payloadSchema>,
 ): Promise<DeliveryOutcome> {
-  const replyTo = await runReadTransaction(dependencies, actor, transaction =>
-    findReplyAddress(transaction, quoteId),
+  const owner = await runReadTransaction(dependencies, actor, transaction =>
+    findSentQuoteOwner(transaction, quoteId),
   );
-  if (!replyTo) {
+  if (!owner) {
     return 'failed';
   }
 
@@ -44,7 +44,7 @@ async function deliverMail(
   await dependencies.mailer.send({
     to: recipientEmails,
     senderName: quote.seller.name,
-    replyTo,
+    replyTo: owner.email ?? quote.seller.billingEmail ?? undefined,
     subject,
     ...renderMailBody({
       heading: subject,

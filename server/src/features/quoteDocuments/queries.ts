@@ -2,7 +2,6 @@ import type pg from 'pg';
 import sql from 'sql-template-tag';
 import { createQueryRunner } from '../../database/queryRunner.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { getMember } from '../members/queries.ts';
 
 export async function insertQuoteLink(
   transaction: Transaction,
@@ -46,15 +45,15 @@ export async function recordMailOutcome(
     WHERE id = ${quoteId} AND recipient_emails = ${recipientEmails}`);
 }
 
-/** The address of the deal's owner. Null when the quote has been deleted or withdrawn. */
-export async function findReplyAddress(
+/** The deal's owner. Undefined when the quote has been deleted or withdrawn. */
+export function findSentQuoteOwner(
   transaction: Transaction,
   quoteId: string,
-): Promise<string | null> {
-  const deal = await transaction.queryOptionalRow<{ ownerId: string }>(sql`
-    SELECT deals.owner_id
+): Promise<{ email: string | null } | undefined> {
+  return transaction.queryOptionalRow(sql`
+    SELECT users.email
     FROM quotes
     JOIN deals ON deals.id = quotes.deal_id
+    LEFT JOIN users ON users.member_id = deals.owner_id
     WHERE quotes.id = ${quoteId} AND quotes.status = 'sent'`);
-  return deal ? (await getMember(transaction, deal.ownerId)).email : null;
 }
