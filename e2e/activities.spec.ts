@@ -27,3 +27,19 @@ test('finishing an overdue call offline plans the next step, and both sync', asy
       { type: 'demo', done: false, accountId: account.id },
     ]);
 });
+
+test('a call is logged from its deal with two taps', async ({ page }) => {
+  const manager = await createWorkspace();
+  const account = await manager.post('/accounts', { name: 'Halden Foods' });
+  const [pipeline] = (await manager.get('/pipelines?kind=sales')).items;
+  const stageId = pipeline.stages[0].id;
+  const deal = await manager.post('/deals', { title: 'Webshop', accountId: account.id, stageId });
+  await openApp(page, manager, `/deals/${deal.id}`);
+
+  await tapButton(page, 'Log call');
+  await tapButton(page, 'Save');
+
+  await expect(getVisibleText(page, 'Next step with Halden Foods?')).toBeVisible();
+  const { items } = await manager.get(`/activities?dealId=${deal.id}`);
+  expect(items).toMatchObject([{ type: 'call', done: true }]);
+});
