@@ -10,9 +10,12 @@ import {
   timeEntrySchema,
   timeSummaryQuerySchema,
   timeSummarySchema,
+  timesheetQuerySchema,
+  timesheetSchema,
 } from './schemas.ts';
 import { createTimeEntry, editTimeEntry, removeTimeEntry, repriceTime } from './service.ts';
 import { getTimeSummary } from './summaryQueries.ts';
+import { listTimesheets } from './timesheetQueries.ts';
 
 export const timeEntryRoutes = [
   defineRoute({
@@ -87,5 +90,15 @@ export const timeEntryRoutes = [
     permission: 'workspace:use',
     params: idParamsSchema,
     handler: ({ transaction, params }) => removeTimeEntry(transaction, params.id),
+  }),
+  defineRoute({
+    operationId: 'listTimesheets',
+    summary: "List members with a week's minutes per day and their time off",
+    method: 'get',
+    path: '/timesheets',
+    permission: 'workspace:use',
+    query: timesheetQuerySchema,
+    response: createPageSchema(timesheetSchema),
+    handler: ({ transaction, query }) => listTimesheets(transaction, query),
   }),
 ];

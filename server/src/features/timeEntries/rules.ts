@@ -4,7 +4,11 @@ import { ApiError, InvalidFieldError } from '../../errors.ts';
 import { findTimeEntry, findTimeTarget, type TimeTarget } from './queries.ts';
 import type { TimeEntry } from './schemas.ts';
 
-export function requireOwnerOrManager(transaction: MemberTransaction, memberId: string): void {
+/** A record without a member, such as a holiday, needs a manager. */
+export function requireOwnerOrManager(
+  transaction: MemberTransaction,
+  memberId: string | null,
+): void {
   if (memberId !== transaction.memberId) {
     requirePermission(transaction, 'time:editAll');
   }

@@ -8,6 +8,7 @@ import {
   listQuerySchema,
   noteField,
 } from '../../http/fields.ts';
+import { timeOffSchema } from '../timeOff/schemas.ts';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -122,6 +123,23 @@ export const timeSummaryQuerySchema = timeEntryFilterSchema.extend({
   groupBy: z.enum(['day', 'project', 'member', 'task']).default('project'),
 });
 
+export const timesheetSchema = z
+  .object({
+    id: z.string().describe("The member's id."),
+    name: z.string(),
+    hoursPerDay: z.string(),
+    timeOff: z.array(timeOffSchema),
+    days: z.array(z.object({ date: z.string(), minutes: z.int() })),
+  })
+  .meta({ id: 'Timesheet' });
+
+export const timesheetQuerySchema = listQuerySchema.extend({
+  ...timeEntryFilterSchema.pick({ memberId: true, projectId: true, billable: true }).shape,
+  week: dateField.describe('Any date of the week.'),
+});
+
+export type Timesheet = z.infer<typeof timesheetSchema>;
+export type TimesheetQuery = z.infer<typeof timesheetQuerySchema>;
 export type TimeEntry = z.infer<typeof timeEntrySchema>;
 export type Timer = z.infer<typeof timerSchema>;
 export type TimeSummary = z.infer<typeof timeSummarySchema>;
