@@ -1,5 +1,5 @@
 import type { QuoteState } from '../../../server/src/domain/quotes.ts';
-import type { DemoClient, DemoContext } from './context.ts';
+import type { DemoContext } from './context.ts';
 import { buildLines, seedQuoteTemplates, type LinePlan } from './quoteTemplates.ts';
 
 interface QuotePlan {
@@ -75,31 +75,6 @@ const QUOTES: QuotePlan[] = [
   },
 ];
 
-const CUSTOMER_FORMS: Partial<Record<QuoteState, Record<string, string>>> = {
-  accepted: { response: 'accepted', name: 'Saara Niemi', comment: 'Let’s start next month.' },
-  declined: {
-    response: 'declined',
-    name: 'Henrik Dahl',
-    comment: 'Could we do this in two phases?',
-  },
-};
-
-async function answerAsCustomer(
-  client: DemoClient,
-  quotePath: string,
-  form: Record<string, string>,
-): Promise<void> {
-  const { url } = await client.post<{ url: string }>(`${quotePath}/link`);
-  const response = await fetch(url, {
-    method: 'POST',
-    body: new URLSearchParams(form),
-    redirect: 'manual',
-  });
-  if (response.status !== 303) {
-    throw new Error(`The page of ${quotePath} answered ${response.status}; expected 303.`);
-  }
-}
-
 async function seedQuote(context: DemoContext, plan: QuotePlan): Promise<void> {
   const { clients, getId, getDate, setClock } = context;
   const { dealTitle, state, dayOffset, template = 'Fixed-scope project' } = plan;
@@ -135,10 +110,7 @@ async function seedQuote(context: DemoContext, plan: QuotePlan): Promise<void> {
 
   await client.post(`${quotePath}/send`, { recipientEmails: [] });
   setClock(`${getDate(dayOffset + 3)}T13:40:00Z`);
-  const customerForm = CUSTOMER_FORMS[state];
-  if (customerForm) {
-    await answerAsCustomer(client, quotePath, customerForm);
-  } else if (state === 'withdrawn') {
+  if (state === 'withdrawn') {
     await client.post(`${quotePath}/withdraw`);
   }
 }
