@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { searchRoutes } from './routes.ts';
 
-export const searchFeature: Feature = { routes: [] };
+export const searchFeature: Feature = { routes: searchRoutes };
