@@ -67,7 +67,7 @@ export const messageSchema = z
     mentions: z.array(z.object({ id: z.string(), name: z.string() })),
     fileId: z.string().nullable(),
     fileUrl: z.string().nullable().describe('Relative to the server; needs the session token.'),
-    file: fileSchema.nullable(),
+    file: z.union([fileSchema, z.null()]),
     sentAt: z.string(),
     editedAt: z.string().nullable(),
   })
