@@ -1,3 +1,30 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { getChannelListQuery, getChatSummaryQuery } from '../../api/chat';
+import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AppFeature } from '../../types/feature';
+import { ChannelScreen } from './ChannelScreen';
+import { ChatScreen } from './ChatScreen';
+import { ProjectChatTab } from './ProjectChatTab';
 
-export const chatFeature: AppFeature = {};
+function useUnreadCount(): number {
+  return useApiQuery(getChatSummaryQuery()).data?.unreadCount ?? 0;
+}
+
+export const chatFeature: AppFeature = {
+  screens: [
+    { name: 'Chat', component: ChatScreen, path: 'chat' },
+    { name: 'Channel', component: ChannelScreen, path: 'chat/:channelId' },
+  ],
+  sidebarItems: [
+    {
+      route: 'Chat',
+      label: 'Chat',
+      icon: MessageSquare,
+      section: 'top',
+      order: 20,
+      useBadgeCount: useUnreadCount,
+    },
+  ],
+  projectTabs: [{ name: 'Chat', component: ProjectChatTab, order: 60 }],
+  getPrefetchQueries: () => [getChannelListQuery({})],
+};

@@ -1,3 +1,8 @@
 import type { AppFeature } from '../../types/feature';
+import { SearchButton } from './SearchButton';
+import { SearchScreen } from './SearchScreen';
 
-export const searchFeature: AppFeature = {};
+export const searchFeature: AppFeature = {
+  screens: [{ name: 'Search', component: SearchScreen, path: 'search' }],
+  topBarButtons: [{ component: SearchButton, order: 10 }],
+};

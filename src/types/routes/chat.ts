@@ -1,3 +1,4 @@
 export interface ChatRoutes {
   Chat: undefined;
+  Channel: { channelId: string };
 }

@@ -1,0 +1,12 @@
+const MENTION_FRAGMENT = /(?:^|\s)@([^@\n]*)$/;
+
+/** Whether `text` ends with `@` and the start of one of the words of `name`. */
+export function isMentionPrefix(text: string, name: string): boolean {
+  const fragment = MENTION_FRAGMENT.exec(text)?.[1];
+  return fragment !== undefined && ` ${name.toLowerCase()}`.includes(` ${fragment.toLowerCase()}`);
+}
+
+/** Replaces the fragment after the last `@` of `text` with `name`. */
+export function completeMention(text: string, name: string): string {
+  return `${text.slice(0, text.lastIndexOf('@'))}@${name} `;
+}
