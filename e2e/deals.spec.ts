@@ -120,3 +120,29 @@ test('deleting a stage in the settings moves its deals to the chosen stage', asy
   await expect(getVisibleText(page, 'Contacted deleted')).toBeVisible();
   expect((await manager.get(`/deals/${deal.id}`)).stageName).toBe('Proposal');
 });
+
+test('a stage that is added and moved up in the settings takes that position', async ({ page }) => {
+  const manager = await createWorkspace();
+  await openApp(page, manager, '/settings');
+
+  await tapButton(page, /^Project statuses, /);
+  await tapButton(page, 'Add status');
+  await fillField(page, 'Name', 'On hold');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Move On hold up');
+
+  await expect
+    .poll(async () => (await manager.get('/pipelines?kind=project')).items[0].stages.at(-2).name)
+    .toBe('On hold');
+});
+
+test('a finance user reads a deal without controls that change it', async ({ page }) => {
+  const manager = await createWorkspace();
+  await createDeals(manager, ['Webshop']);
+  await openApp(page, await addMember(manager, 'finance'), '/pipelines');
+
+  await getDealCard(page, 'Webshop').tap();
+
+  await expect(getVisibleText(page, '€1,000.00')).toBeVisible();
+  await expect(getButton(page, /^(Edit|Mark won|Mark lost)$/)).toHaveCount(0);
+});

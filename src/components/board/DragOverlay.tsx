@@ -8,8 +8,9 @@ import type { LiftedCard } from './dragSession';
 import type { BoardItem, BoardProps } from './types';
 import type { BoardDrag } from './useBoardDrag';
 
-// Without a slot the card shrinks, so that the stage tile beneath it stays visible.
-const SCALE_WITHOUT_SLOT = 0.4;
+// Without a slot the card shrinks and trails the pointer, so that a stage tile stays visible.
+const SCALE_WITHOUT_SLOT = 0.55;
+const OFFSET_WITHOUT_SLOT = 76;
 
 interface DragOverlayProps<Item extends BoardItem> {
   board: BoardProps<Item>;
@@ -31,8 +32,10 @@ export function DragOverlay<Item extends BoardItem>({
     return { transform: [{ translateX: x }, { translateY: y }] };
   }, [translation]);
   const liftStyle = useAnimatedStyle(() => {
-    const scale = withTiming(layout.get()?.targetSlot === null ? SCALE_WITHOUT_SLOT : 1);
-    return { transform: [{ scale }, { rotate: '-2deg' }] };
+    const hasSlot = layout.get()?.targetSlot !== null;
+    const translateY = withTiming(hasSlot ? 0 : OFFSET_WITHOUT_SLOT);
+    const scale = withTiming(hasSlot ? 1 : SCALE_WITHOUT_SLOT);
+    return { transform: [{ translateY }, { scale }, { rotate: '-2deg' }] };
   }, [layout]);
 
   if (!card) {

@@ -1,7 +1,7 @@
 import type { SharedValue } from 'react-native-reanimated';
 import { findListSlot, findNearestZone, type DropZone, type MeasuredZone } from './dropZones';
 import {
-  getEdgeScrollStep,
+  getEdgeScrollSpeed,
   getInsertPosition,
   type DragLayout,
   type Point,
@@ -11,6 +11,8 @@ import type { BoardItem, CardMove } from './types';
 
 // A card that is lifted near an edge must not scroll the board until it moves.
 const MIN_SCROLL_TRANSLATION = 16;
+// Limits the scroll distance after a slow frame.
+const MAX_FRAME_MS = 64;
 
 /** Captured when the drag starts, because the list may recycle the card's cell during it. */
 export interface LiftedCard<Item> {
@@ -42,6 +44,7 @@ export interface DragSession {
 export function startDragSession(card: LiftedCard<BoardItem>, surface: DragSurface): DragSession {
   const { item, bounds, boardBounds, grabPoint } = card;
   let isActive = true;
+  let shownLayoutJson = '';
 
   function getPointer(): Point {
     const translation = surface.translation.get();
@@ -65,35 +68,38 @@ export function startDragSession(card: LiftedCard<BoardItem>, surface: DragSurfa
     };
   }
 
-  function scrollAtEdges({ list, bounds: zoneBounds }: MeasuredZone, pointer: Point): void {
+  function scrollAtEdges(zone: MeasuredZone, pointer: Point, elapsedMs: number): void {
+    const { list, bounds: zoneBounds } = zone;
     const { x, y } = surface.translation.get();
     if (Math.hypot(x, y) < MIN_SCROLL_TRANSLATION) {
       return;
     }
-    const horizontalStep = getEdgeScrollStep(pointer.x, boardBounds.x, boardBounds.width);
-    const verticalStep = getEdgeScrollStep(pointer.y, zoneBounds.y, zoneBounds.height);
-    if (horizontalStep !== 0) {
-      surface.scrollBoardBy(horizontalStep);
+    const horizontalSpeed = getEdgeScrollSpeed(pointer.x, boardBounds.x, boardBounds.width);
+    const verticalSpeed = getEdgeScrollSpeed(pointer.y, zoneBounds.y, zoneBounds.height);
+    if (horizontalSpeed !== 0) {
+      surface.scrollBoardBy(horizontalSpeed * elapsedMs);
     }
-    if (verticalStep !== 0) {
-      list?.scrollBy(verticalStep);
+    if (verticalSpeed !== 0) {
+      list?.scrollBy(verticalSpeed * elapsedMs);
     }
   }
 
-  async function runFrame(): Promise<void> {
+  async function runFrame(previousFrameTime: number): Promise<void> {
+    const frameTime = Date.now();
     const pointer = getPointer();
     const zone = await findNearestZone([...surface.zones], pointer);
     if (!isActive) {
       return;
     }
     const layout = getLayout(zone, pointer);
-    if (JSON.stringify(layout) !== JSON.stringify(surface.layout.get())) {
+    if (JSON.stringify(layout) !== shownLayoutJson) {
+      shownLayoutJson = JSON.stringify(layout);
       surface.layout.set(layout);
     }
     if (zone) {
-      scrollAtEdges(zone, pointer);
+      scrollAtEdges(zone, pointer, Math.min(frameTime - previousFrameTime, MAX_FRAME_MS));
     }
-    requestAnimationFrame(() => void runFrame());
+    requestAnimationFrame(() => void runFrame(frameTime));
   }
 
   async function stop(): Promise<Drop | null> {
@@ -109,6 +115,6 @@ export function startDragSession(card: LiftedCard<BoardItem>, surface: DragSurfa
     return { columnId: zone.columnId, ...getInsertPosition(otherItems, index ?? 0) };
   }
 
-  void runFrame();
+  void runFrame(Date.now());
   return { stop };
 }

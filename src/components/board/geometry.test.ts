@@ -1,4 +1,4 @@
-import { findSlot, getCardShift, getEdgeScrollStep, getInsertPosition } from './geometry';
+import { findSlot, getCardShift, getEdgeScrollSpeed, getInsertPosition } from './geometry';
 
 const ITEMS = [
   { id: 'a', order: 1 },
@@ -37,7 +37,7 @@ test('dragging a card down shifts up only the cards that it has passed', () => {
 });
 
 test('a pointer scrolls backwards at the start, forwards at the end and not between', () => {
-  const steps = [10, 300, 590].map(position => getEdgeScrollStep(position, 0, 600));
+  const speeds = [10, 300, 590].map(position => getEdgeScrollSpeed(position, 0, 600));
 
-  expect(steps.map(Math.sign)).toEqual([-1, 0, 1]);
+  expect(speeds.map(Math.sign)).toEqual([-1, 0, 1]);
 });

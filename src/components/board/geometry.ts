@@ -29,8 +29,8 @@ export interface DragLayout {
 }
 
 const EDGE_WIDTH = 56;
-// In points per frame.
-const MAX_SCROLL_STEP = 14;
+// In points per millisecond.
+const MAX_SCROLL_SPEED = 1;
 
 export function getDistance(point: Point, { x, y, width, height }: Rectangle): number {
   return Math.hypot(
@@ -51,11 +51,11 @@ export function findSlot(heights: number[], cardTop: number): Slot {
   return { index: heights.length, top };
 }
 
-/** The signed scroll distance for a pointer at `position`; it grows towards either edge. */
-export function getEdgeScrollStep(position: number, start: number, length: number): number {
+/** The signed scroll speed for a pointer at `position`; it grows towards either edge. */
+export function getEdgeScrollSpeed(position: number, start: number, length: number): number {
   const getDepth = (distance: number): number =>
     Math.min(1, Math.max(0, 1 - distance / EDGE_WIDTH));
-  return MAX_SCROLL_STEP * (getDepth(start + length - position) - getDepth(position - start));
+  return MAX_SCROLL_SPEED * (getDepth(start + length - position) - getDepth(position - start));
 }
 
 /** How far a card shifts to close the dragged card's gap and to open the placeholder's. */

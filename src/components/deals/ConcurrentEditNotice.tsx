@@ -3,6 +3,7 @@ import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { getDealQuery, type Deal } from '../../api/deals';
 import { hasErrorCode } from '../../api/errors';
+import { useFeedback } from '../../context/feedback';
 import { useRecordQuery } from '../../hooks/useRecordQuery';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -22,6 +23,7 @@ export function ConcurrentEditNotice({ dealId }: { dealId: string }): ReactEleme
   const { data: deal, error } = useRecordQuery(getDealQuery(dealId));
   const { values, initialValues, isSubmitting, resetForm, setValues } =
     useFormikContext<DealFormValues>();
+  const { showToast } = useFeedback();
   const [edits, setEdits] = useState<ConcurrentEdit[]>([]);
   const previousRef = useRef<Deal>(undefined);
 
@@ -43,7 +45,9 @@ export function ConcurrentEditNotice({ dealId }: { dealId: string }): ReactEleme
     void setValues({ ...rebasedValues, ...getChangedValues(initialValues, values) });
     const editorName = deal.updatedByName ?? 'Someone';
     setEdits(earlierEdits => [...earlierEdits, { editorName, differences }]);
-  }, [deal, isSubmitting, values, initialValues, resetForm, setValues]);
+    // On a phone the notice may be scrolled out of view.
+    showToast(`${editorName} just changed this deal`, 'error');
+  }, [deal, isSubmitting, values, initialValues, resetForm, setValues, showToast]);
 
   if (!deal && hasErrorCode(error, 'not_found')) {
     return <Notice title="This deal has been deleted" message="It can no longer be saved." />;

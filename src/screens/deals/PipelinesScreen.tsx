@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../types/navigation';
 import type { PipelinesParams } from '../../types/routes/deals';
 import { DealBoard } from './DealBoard';
 import { DealList } from './DealList';
+import { FirstDealPrompt } from './FirstDealPrompt';
 import { PipelineToolbar } from './PipelineToolbar';
 import { describeSummary, getViewFilter, PIPELINE_VIEWS } from './pipelineViews';
 
@@ -52,6 +53,9 @@ function PipelinePage({ pipelines, pipeline, params, onChange }: PipelinePagePro
           onChange={onChange}
         />
         {isCompact && <Text variant="caption">{summaryText}</Text>}
+        {view === 'deals' && summary?.dealCount === 0 && !params.ownerId && createAction && (
+          <FirstDealPrompt onCreate={createAction.onPress} />
+        )}
         {view === 'deals' ? (
           <DealBoard
             key={`${pipeline.id} ${params.stageId}`}

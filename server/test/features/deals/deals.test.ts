@@ -84,6 +84,26 @@ test('a deactivated member cannot become the owner', async () => {
   expect(getErrorFields(response)).toEqual(['ownerId']);
 });
 
+test("a deal's next activity is its earliest one that is not done", async () => {
+  const manager = await createWorkspace();
+  const { id: dealId } = await createDeal(manager);
+  const activities = [
+    { type: 'call', dueAt: '2027-03-01T09:00:00.000Z', done: true },
+    { type: 'meeting', dueAt: '2027-03-09T09:00:00.000Z' },
+    { type: 'demo', dueAt: '2027-03-05T09:00:00.000Z' },
+  ];
+  for (const activity of activities) {
+    await getBody(manager.post('/activities', { ...activity, dealId }));
+  }
+
+  const response = await manager.get(`/deals/${dealId}`);
+
+  expect(response.body).toMatchObject({
+    nextActivityType: 'demo',
+    nextActivityDueAt: '2027-03-05T09:00:00.000Z',
+  });
+});
+
 test('a search finds deals by the name of their account', async () => {
   const manager = await createWorkspace();
   const account = await createAccount(manager, { name: 'Kivi Lifts' });
