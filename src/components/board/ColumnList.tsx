@@ -45,7 +45,10 @@ export function ColumnList<Item extends BoardItem>(
         getCardHeight: index => listRef.current?.getLayout(index)?.height ?? 0,
         getScrollOffset,
         scrollBy: distance =>
-          listRef.current?.scrollToOffset({ offset: getScrollOffset() + distance }),
+          listRef.current?.scrollToOffset({
+            offset: getScrollOffset() + distance,
+            animated: false,
+          }),
       },
     });
   }, [drag, column.id, items]);
@@ -89,6 +92,7 @@ export function ColumnList<Item extends BoardItem>(
           renderItem={({ item, index }) => renderCard(item, index)}
           ListHeaderComponent={<DropPlaceholder columnId={column.id} layout={drag.layout} />}
           ListFooterComponent={renderFooter()}
+          scrollEventThrottle={16}
           onEndReached={query.loadMore}
           onEndReachedThreshold={1}
           refreshing={isRefreshing && !query.isPaused}

@@ -2,6 +2,7 @@ import Building from 'lucide-react-native/icons/building-complex';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { deleteDeal, getDealQuery, type Deal } from '../../api/deals';
+import { hasErrorCode, UserFacingError } from '../../api/errors';
 import { DealFormDialog } from '../../components/deals/DealFormDialog';
 import { ScrollPage } from '../../components/layout/Page';
 import { Columns } from '../../components/layout/Panes';
@@ -55,7 +56,11 @@ export function DealDetailScreen({ route }: ScreenProps<'DealDetail'>): ReactEle
       isDestructive: true,
     });
     if (isConfirmed) {
-      await sendRequest(deleteDeal(id));
+      await sendRequest(deleteDeal(id)).catch(error => {
+        throw hasErrorCode(error, 'record_in_use')
+          ? new UserFacingError('A deal with orders can’t be deleted. You can mark it as lost.')
+          : error;
+      });
       showToast('Deal deleted');
       leaveScreen(navigator);
     }
