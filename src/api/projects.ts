@@ -1,4 +1,5 @@
 import type { Schemas, TableName } from '../types/api';
+import { createUpdateEffect, type Change } from './changes';
 import {
   compareByName,
   definePagedQuery,
@@ -54,6 +55,19 @@ export function createProject(body: RequestBody<'post', '/projects'>): ApiReques
 
 export function updateProject(id: string, changes: ProjectChanges): ApiRequest<Project> {
   return createRequest('patch', '/projects/{id}', { path: { id }, body: changes });
+}
+
+export function moveProject(
+  project: Project,
+  destination: Pick<Project, 'stageId' | 'stageName' | 'order'> & { beforeId: string | null },
+): Change {
+  const { beforeId, ...fields } = destination;
+  const body = { stageId: fields.stageId, beforeId };
+  return {
+    label: `Move of project ${project.name} to ${fields.stageName}`,
+    request: createRequest('post', '/projects/{id}/move', { path: { id: project.id }, body }),
+    effects: [createUpdateEffect('projects', project, fields)],
+  };
 }
 
 export function getProjectUsage(id: string): ApiRequest<Schemas['ProjectUsage']> {

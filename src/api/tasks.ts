@@ -1,6 +1,11 @@
-import type { Schemas } from '../types/api';
+import type { Schemas, TableName } from '../types/api';
 import { createDeleteEffect, createInsertEffect, createUpdateEffect, type Change } from './changes';
-import { definePagedQuery, type PagedQueryDefinition } from './queries';
+import {
+  definePagedQuery,
+  defineRecordQuery,
+  type PagedQueryDefinition,
+  type RecordQueryDefinition,
+} from './queries';
 import { createRequest, type ListFilter, type RequestBody } from './request';
 
 export type Task = Schemas['Task'];
@@ -12,7 +17,24 @@ export type TaskDraft = Omit<
   'columnId' | 'columnName' | 'done' | 'order' | 'trackedMinutes' | 'commentCount' | 'fileCount'
 >;
 
+interface CardPosition {
+  beforeId: string | null;
+  /** Shows the card at its destination until the server confirms. */
+  order: number;
+}
+
+const TASK_TABLES: [TableName, ...TableName[]] = [
+  'tasks',
+  'projects',
+  'boardColumns',
+  'members',
+  'timeEntries',
+  'taskComments',
+  'taskFiles',
+];
+
 const LATEST_DATE = '9999-12-31';
+const LAST_POSITION: CardPosition = { beforeId: null, order: Number.MAX_SAFE_INTEGER };
 
 function compareByEndDate(first: Task, second: Task): number {
   const dateOrder = (first.end ?? LATEST_DATE).localeCompare(second.end ?? LATEST_DATE);
@@ -31,11 +53,14 @@ function matchesFilter(task: Task, filter: ListFilter<'/tasks'>): boolean {
 
 export function getTaskListQuery(filter: ListFilter<'/tasks'>): PagedQueryDefinition<Task> {
   const query = { limit: 200, ...filter };
-  return definePagedQuery(
-    createRequest('get', '/tasks', { query }),
-    ['tasks', 'projects', 'boardColumns', 'members', 'timeEntries'],
-    { matchesRow: task => matchesFilter(task, filter), compareRows: compareByEndDate },
-  );
+  return definePagedQuery(createRequest('get', '/tasks', { query }), TASK_TABLES, {
+    matchesRow: task => matchesFilter(task, filter),
+    compareRows: compareByEndDate,
+  });
+}
+
+export function getTaskQuery(id: string): RecordQueryDefinition<Task> {
+  return defineRecordQuery(createRequest('get', '/tasks/{id}', { path: { id } }), TASK_TABLES);
 }
 
 /** Appends the task to `column`; without it the server chooses the first one. */
@@ -47,7 +72,7 @@ export function createTask(draft: TaskDraft, column?: Schemas['BoardColumn']): C
     ...draft,
     columnId: column?.id ?? '',
     columnName: column?.name ?? '',
-    order: Number.MAX_SAFE_INTEGER,
+    order: LAST_POSITION.order,
     done: column?.marksDone ?? false,
     trackedMinutes: 0,
     commentCount: 0,
@@ -70,6 +95,20 @@ export function updateTask(
     label: `Edit of task ${task.title}`,
     request: createRequest('patch', '/tasks/{id}', { path: { id: task.id }, body: changes }),
     effects: [createUpdateEffect('tasks', task, { ...changes, ...displayFields })],
+  };
+}
+
+export function moveTask(
+  task: Task,
+  column: Schemas['BoardColumn'],
+  { beforeId, order } = LAST_POSITION,
+): Change {
+  const { id: columnId, name: columnName, marksDone: done } = column;
+  const body = { columnId, beforeId };
+  return {
+    label: `Move of task ${task.title} to ${columnName}`,
+    request: createRequest('post', '/tasks/{id}/move', { path: { id: task.id }, body }),
+    effects: [createUpdateEffect('tasks', task, { columnId, columnName, order, done })],
   };
 }
 

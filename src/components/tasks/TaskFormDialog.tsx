@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { object } from 'yup';
-import { createTask, deleteTask, updateTask, type Task } from '../../api/tasks';
+import { boolean, object } from 'yup';
+import type { BoardColumn } from '../../api/boards';
+import { createTask, updateTask, type Task } from '../../api/tasks';
 import { useDeviceServices } from '../../context/deviceServices';
-import { useFeedback } from '../../context/feedback';
 import { useForm } from '../../hooks/useForm';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { formatDecimalInput } from '../../utils/numbers';
@@ -11,11 +11,14 @@ import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/Field';
 import { FormDialog } from '../forms/FormDialog';
 import { createReference, createReferenceRule, type Reference } from '../forms/RecordField';
+import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
 import { MemberField } from '../members/MemberField';
 import { createEndDateRule } from '../projects/endDateRule';
 import { createHoursRule } from '../projects/hours';
 import { ProjectField } from '../projects/ProjectField';
+import { SHARING_HINT, SHARING_LABEL } from './taskLabels';
+import { useTaskDeletion } from './useTaskDeletion';
 
 const taskFormSchema = object({
   title: createTextRule().required('Enter what needs to be done.'),
@@ -25,22 +28,27 @@ const taskFormSchema = object({
   start: createChoiceRule(),
   end: createEndDateRule(),
   description: createNoteRule(),
+  shared: boolean().required(),
 });
 
 interface TaskFormDialogProps {
   /** The task to edit; without it the form adds one. */
   row?: Task;
   /** The project of a new task; without it the form asks for one. */
-  project?: Reference;
+  project?: Reference & { accountId?: string | null };
+  /** The board column of a new task. */
+  column?: BoardColumn;
   /** The initial assignee of a new task. */
   assignee?: Reference;
+  /** Called instead of `onClose` after a deletion. */
+  onDeleted?(): void;
   onClose(): void;
 }
 
 export function TaskFormDialog(props: TaskFormDialogProps): ReactElement {
   const { row, onClose } = props;
   const { createUuid } = useDeviceServices();
-  const { askConfirmation } = useFeedback();
+  const confirmDeletion = useTaskDeletion(props.onDeleted ?? onClose);
   const saveChange = useSaveChange();
   const fixedProject = row ? createReference(row.projectId, row.projectName) : props.project;
 
@@ -53,6 +61,7 @@ export function TaskFormDialog(props: TaskFormDialogProps): ReactElement {
       start: row?.start ?? null,
       end: row?.end ?? null,
       description: row?.description ?? '',
+      shared: row?.shared ?? false,
     },
     schema: taskFormSchema,
     async onSubmit({ project, assignee, ...fields }, { assignee: changedAssignee, ...changes }) {
@@ -66,25 +75,12 @@ export function TaskFormDialog(props: TaskFormDialogProps): ReactElement {
         await saveChange(change, 'Task saved');
       } else {
         const references = { projectId: project.id, projectName: project.name, assigneeId };
-        const draft = { ...fields, ...references, assigneeName, id: createUuid(), shared: false };
-        await saveChange(createTask(draft), 'Task added');
+        const draft = { ...fields, ...references, assigneeName, id: createUuid() };
+        await saveChange(createTask(draft, props.column), 'Task added');
       }
       onClose();
     },
   });
-
-  async function confirmDeletion(task: Task): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: `Delete ${task.title}?`,
-      message: 'The task is removed for everyone. Time tracked on it stays on the project.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveChange(deleteTask(task), 'Task deleted');
-      onClose();
-    }
-  }
 
   return (
     <FormDialog
@@ -110,6 +106,9 @@ export function TaskFormDialog(props: TaskFormDialogProps): ReactElement {
         <DateField name="end" label="Due" noneLabel="No date" minDate={form.values.start} />
       </FieldRow>
       <TextField name="description" label="Description" multiline />
+      {!row && props.project?.accountId !== null && (
+        <SwitchField name="shared" label={SHARING_LABEL} hint={SHARING_HINT} />
+      )}
     </FormDialog>
   );
 }

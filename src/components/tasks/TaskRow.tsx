@@ -16,6 +16,7 @@ import type { TimerProject } from '../timer/timerTarget';
 import { Badge, PendingBadge } from '../ui/Badge';
 import { Checkbox } from '../ui/Checkbox';
 import { ListRow } from '../ui/ListRow';
+import { isTaskOverdue } from './taskLabels';
 
 interface TaskRowProps {
   task: LocalRow<Task>;
@@ -40,7 +41,7 @@ export function TaskRow({
   const { queue } = useSyncEngine();
   const { showToast } = useFeedback();
   const today = useToday();
-  const isOverdue = !done && end !== null && end < today;
+  const isOverdue = isTaskOverdue(task, today);
   const hasHours = trackedMinutes > 0 || plannedHours !== null;
 
   async function setDone(isDone: boolean): Promise<void> {

@@ -1,3 +1,6 @@
 import type { AppFeature } from '../../types/feature';
+import { BoardTab } from './BoardTab';
 
-export const boardsFeature: AppFeature = {};
+export const boardsFeature: AppFeature = {
+  projectTabs: [{ name: 'Board', component: BoardTab, order: 30 }],
+};

@@ -1,33 +1,23 @@
-import Receipt from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { getProjectQuery, type Project } from '../../api/projects';
 import { FixedPage } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
 import { formatProjectDates, getProjectBadge } from '../../components/projects/projectLabels';
 import { MissingDataView } from '../../components/states/QueryView';
-import { useSession } from '../../context/session';
 import { useLayout } from '../../hooks/useLayout';
-import { useNavigator } from '../../hooks/useNavigator';
 import { useRecordQuery } from '../../hooks/useRecordQuery';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../types/navigation';
 import { joinParts } from '../../utils/text';
 import { ProjectTabs } from './ProjectTabs';
+import { useInvoiceAction } from './useInvoiceAction';
 import { useProjectActions } from './useProjectActions';
 
 function ProjectDetail({ project, tab }: { project: Project; tab?: string }): ReactElement {
-  const { id: projectId, accountId } = project;
-  const { can } = useSession();
-  const navigator = useNavigator();
   const { isCompact } = useLayout();
   const today = useToday();
   const menuActions = useProjectActions(project);
-  const canInvoice = can('invoices:edit') && accountId !== null;
-  const invoiceAction = canInvoice && {
-    label: 'Invoice',
-    icon: Receipt,
-    onPress: () => navigator.navigate('InvoiceCreator', { accountId, projectId }),
-  };
+  const invoiceAction = useInvoiceAction(project);
 
   return (
     <Screen

@@ -3,10 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getProjectListQuery } from '../../api/projects';
+import type { ListFilter } from '../../api/request';
 import { FixedPage } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
 import { ChipGroup } from '../../components/ui/Chip';
 import { SearchInput } from '../../components/ui/Input';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
@@ -14,6 +16,12 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSearch } from '../../hooks/useSearch';
 import type { ScreenProps } from '../../types/navigation';
 import { ProjectList } from './ProjectList';
+import { ProjectPipeline } from './ProjectPipeline';
+
+const LAYOUTS = [
+  { value: 'list', label: 'List' },
+  { value: 'pipeline', label: 'Pipeline' },
+] as const;
 
 const VIEWS = [
   { value: 'active', label: 'Active' },
@@ -38,20 +46,19 @@ const EMPTY_TEXTS = {
   },
 };
 
-export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactElement {
+export function ProjectsScreen({ navigation, route }: ScreenProps<'Projects'>): ReactElement {
   const { tw } = useTheme();
   const { isCompact } = useLayout();
   const { can, member } = useSession();
   const { inputProps, search } = useSearch();
   const [view, setView] = useState<keyof typeof EMPTY_TEXTS>('active');
-  const projects = usePagedQuery(
-    getProjectListQuery(
-      view === 'mine'
-        ? { search, status: 'active', memberId: member.id }
-        : { search, status: view },
-    ),
-    { keepsPreviousData: true },
-  );
+  const layout = route.params?.layout === 'pipeline' ? 'pipeline' : 'list';
+  const filter: ListFilter<'/projects'> =
+    view === 'mine' ? { search, status: 'active', memberId: member.id } : { search, status: view };
+  const projects = usePagedQuery(getProjectListQuery(filter), {
+    enabled: layout === 'list',
+    keepsPreviousData: true,
+  });
   const createAction = can('projects:edit') && {
     label: 'New project',
     icon: Plus,
@@ -64,19 +71,31 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
       <FixedPage>
         <View style={isCompact ? tw`gap-2` : tw`flex-row items-center justify-between gap-4`}>
           <ChipGroup label="Projects shown" options={VIEWS} value={view} onChange={setView} />
-          <View style={!isCompact && tw`w-70 shrink`}>
-            <SearchInput placeholder="Search projects" {...inputProps} />
+          <View style={tw`shrink flex-row items-center gap-2`}>
+            <View style={tw.style(isCompact ? 'flex-1' : 'w-64 shrink')}>
+              <SearchInput placeholder="Search projects" {...inputProps} />
+            </View>
+            <SegmentedControl
+              label="Layout"
+              options={LAYOUTS}
+              value={layout}
+              onChange={value => navigation.setParams({ layout: value })}
+            />
           </View>
         </View>
-        <ProjectList
-          query={projects}
-          search={search}
-          empty={{
-            icon: FolderKanban,
-            ...EMPTY_TEXTS[view],
-            action: emptyAction && { ...emptyAction, label: 'Add a project' },
-          }}
-        />
+        {layout === 'pipeline' ? (
+          <ProjectPipeline filter={filter} />
+        ) : (
+          <ProjectList
+            query={projects}
+            search={search}
+            empty={{
+              icon: FolderKanban,
+              ...EMPTY_TEXTS[view],
+              action: emptyAction && { ...emptyAction, label: 'Add a project' },
+            }}
+          />
+        )}
       </FixedPage>
     </Screen>
   );

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Project } from '../../api/projects';
-import { getTaskListQuery, type Task } from '../../api/tasks';
+import { getTaskListQuery } from '../../api/tasks';
 import { PagedList } from '../../components/states/PagedList';
 import { TaskFormDialog } from '../../components/tasks/TaskFormDialog';
 import { TaskRow } from '../../components/tasks/TaskRow';
@@ -13,6 +13,7 @@ import { ChipGroup } from '../../components/ui/Chip';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
+import { useNavigator } from '../../hooks/useNavigator';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 
 const VIEWS = [
@@ -33,9 +34,10 @@ const EMPTY_TEXTS = {
 export function TasksTab({ project }: { project: Project }): ReactElement {
   const { tw } = useTheme();
   const { isCompact } = useLayout();
+  const navigator = useNavigator();
   const { member } = useSession();
   const [view, setView] = useState<keyof typeof EMPTY_TEXTS>('open');
-  const [openForm, setOpenForm] = useState<{ row?: Task } | null>(null);
+  const [isFormOpen, setIsFormOpen] = useState(false);
   const tasks = usePagedQuery(
     getTaskListQuery({
       projectId: project.id,
@@ -43,7 +45,7 @@ export function TasksTab({ project }: { project: Project }): ReactElement {
       done: String(view === 'done'),
     }),
   );
-  const addAction = { label: 'Add task', icon: Plus, onPress: () => setOpenForm({}) };
+  const addAction = { label: 'Add task', icon: Plus, onPress: () => setIsFormOpen(true) };
   const firstAction = project.taskCount === 0 && { ...addAction, label: 'Add first task' };
 
   return (
@@ -63,17 +65,16 @@ export function TasksTab({ project }: { project: Project }): ReactElement {
               context={task.assigneeName ?? 'Unassigned'}
               timerProject={project.status === 'active' ? project : undefined}
               isFirst={index === 0}
-              onPress={() => setOpenForm({ row: task })}
+              onPress={() => navigator.navigate('TaskDetail', { taskId: task.id })}
             />
           )}
         />
       </Card>
-      {openForm && (
+      {isFormOpen && (
         <TaskFormDialog
-          row={openForm.row}
           project={project}
-          assignee={view === 'mine' && !openForm.row ? member : undefined}
-          onClose={() => setOpenForm(null)}
+          assignee={view === 'mine' ? member : undefined}
+          onClose={() => setIsFormOpen(false)}
         />
       )}
     </View>

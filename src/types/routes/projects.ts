@@ -1,5 +1,5 @@
 export interface ProjectRoutes {
-  Projects: undefined;
+  Projects: { layout?: 'list' | 'pipeline' } | undefined;
   /** `tab` is the name of a project tab, such as `Tasks`. */
   ProjectDetail: { projectId: string; tab?: string };
   /** Edits `projectId`; without it, creates a project, by default for `accountId`. */

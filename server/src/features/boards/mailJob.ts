@@ -9,7 +9,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
 import { OUTGOING_MAIL_LIMIT } from '../../http/rateLimiter.ts';
 import { defineJob } from '../../jobs/job.ts';
-import { isFinalDeliveryFailure } from '../../mail/deliveryFailure.ts';
+import { attemptDelivery, type DeliveryOutcome } from '../../mail/deliveryAttempt.ts';
 import { renderMailBody } from '../../mail/mailBody.ts';
 import type { Mail } from '../../mail/mailer.ts';
 import { getMember } from '../members/queries.ts';
@@ -50,7 +50,7 @@ async function deliverLinkMail(
   dependencies: Dependencies,
   actor: Actor,
   linkId: string,
-): Promise<BoardLink['mailStatus']> {
+): Promise<DeliveryOutcome> {
   await dependencies.rateLimiter.consume(OUTGOING_MAIL_LIMIT, actor.workspaceId);
   const mail = await runWriteTransaction(dependencies, actor, transaction =>
     prepareLinkMail(dependencies, transaction, linkId),
@@ -67,16 +67,9 @@ export const boardLinkMailJob = defineJob({
   payload: z.object({ workspaceId: z.string(), linkId: z.string() }),
   async run({ workspaceId, linkId }, dependencies, helpers) {
     const actor = await getSystemActor(dependencies, workspaceId);
-    let status: BoardLink['mailStatus'];
-    try {
-      status = await deliverLinkMail(dependencies, actor, linkId);
-    } catch (error) {
-      if (!isFinalDeliveryFailure(error, helpers)) {
-        throw error;
-      }
-      dependencies.logger.warn({ err: error, linkId }, 'Board link mail is undeliverable.');
-      status = 'failed';
-    }
+    const status = await attemptDelivery(dependencies, helpers, () =>
+      deliverLinkMail(dependencies, actor, linkId),
+    );
     await runWriteTransaction(dependencies, actor, transaction =>
       updateLinkMailStatus(transaction, linkId, status),
     );

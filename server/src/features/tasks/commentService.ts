@@ -1,4 +1,5 @@
 import type { MemberTransaction } from '../../database/transaction.ts';
+import { hasPermission } from '../../domain/permissions.ts';
 import { ApiError } from '../../errors.ts';
 import {
   deleteTaskComment,
@@ -41,7 +42,7 @@ export async function removeTaskComment(
   commentId: string,
 ): Promise<void> {
   const comment = await getTaskComment(transaction, commentId);
-  if (transaction.role !== 'manager') {
+  if (!hasPermission(transaction.role, 'settings:edit')) {
     requireAuthor(transaction, comment);
   }
   await deleteTaskComment(transaction, commentId);
