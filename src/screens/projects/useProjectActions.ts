@@ -35,7 +35,7 @@ export function useProjectActions({ id, name, status, accountId }: Project): Opt
     const isConfirmed = await askConfirmation({
       title: `${name} can only be archived`,
       message:
-        'It has tracked work or invoices. Archiving keeps that history and hides the project from lists.',
+        'It has tracked work, bills or invoices. Archiving keeps that history and hides the project from lists.',
       confirmLabel: 'Archive',
     });
     if (isConfirmed) {

@@ -97,8 +97,10 @@ export async function getProjectUsage(
       EXISTS (SELECT FROM invoices WHERE project_id = projects.id)
         OR EXISTS (
           SELECT FROM time_entries WHERE project_id = projects.id AND invoice_id IS NOT NULL)
+        OR EXISTS (SELECT FROM splits WHERE project_id = projects.id AND invoice_id IS NOT NULL)
         AS has_invoices,
       NOT EXISTS (SELECT FROM invoices WHERE project_id = projects.id)
+        AND NOT EXISTS (SELECT FROM splits WHERE project_id = projects.id)
         AND NOT EXISTS (SELECT FROM time_entries WHERE project_id = projects.id) AS is_deletable
     FROM projects
     WHERE id = ${projectId}`);
@@ -144,7 +146,7 @@ export async function updateProject(
     WHERE id = ${project.id}`);
 }
 
-/** Foreign keys refuse with `record_in_use` when the project has time or invoices. */
+/** Foreign keys refuse with `record_in_use` when the project has time, splits or invoices. */
 export async function deleteProject(transaction: Transaction, projectId: string): Promise<void> {
   await getProjectRecord(transaction, projectId);
   await transaction.execute(sql`DELETE FROM projects WHERE id = ${projectId}`);

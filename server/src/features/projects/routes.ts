@@ -98,7 +98,7 @@ export const projectRoutes = [
   }),
   defineRoute({
     operationId: 'deleteProject',
-    summary: 'Delete a project that has no time entries or invoices',
+    summary: 'Delete a project that has no time entries, splits or invoices',
     method: 'delete',
     path: '/projects/{id}',
     permission: 'projects:edit',

@@ -68,7 +68,7 @@ async function protectHistory(
     throw createFieldError(
       'record_in_use',
       field,
-      'Time entries or invoices depend on the stored value.',
+      'Time entries, splits or invoices depend on the stored value.',
     );
   }
 }
