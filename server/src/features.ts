@@ -9,10 +9,15 @@ import { chatFeature } from './features/chat/feature.ts';
 import { contactsFeature } from './features/contacts/feature.ts';
 import { dashboardFeature } from './features/dashboard/feature.ts';
 import { dealsFeature } from './features/deals/feature.ts';
+import { eInvoicesFeature } from './features/eInvoices/feature.ts';
+import { exportsFeature } from './features/exports/feature.ts';
 import { createFileRoutes } from './features/files/routes.ts';
 import { goalsFeature } from './features/goals/feature.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { importsFeature } from './features/imports/feature.ts';
+import { integrationsFeature } from './features/integrations/feature.ts';
 import { invoicesFeature } from './features/invoices/feature.ts';
+import { maintenanceFeature } from './features/maintenance/feature.ts';
 import { membersFeature } from './features/members/feature.ts';
 import { notificationsFeature } from './features/notifications/feature.ts';
 import { ordersFeature } from './features/orders/feature.ts';
@@ -58,6 +63,11 @@ const businessFeatures: Feature[] = [
   searchFeature,
   billsFeature,
   reportsFeature,
+  importsFeature,
+  exportsFeature,
+  eInvoicesFeature,
+  integrationsFeature,
+  maintenanceFeature,
   dashboardFeature,
 ];
 

@@ -5,7 +5,11 @@ import { boardsFeature } from '../screens/boards/feature';
 import { chatFeature } from '../screens/chat/feature';
 import { dashboardFeature } from '../screens/dashboard/feature';
 import { dealsFeature } from '../screens/deals/feature';
+import { deviceNotificationsFeature } from '../screens/deviceNotifications/feature';
+import { exportsFeature } from '../screens/exports/feature';
 import { goalsFeature } from '../screens/goals/feature';
+import { importsFeature } from '../screens/imports/feature';
+import { integrationsFeature } from '../screens/integrations/feature';
 import { invoiceEditorFeature } from '../screens/invoiceEditor/feature';
 import { invoicesFeature } from '../screens/invoices/feature';
 import { notificationsFeature } from '../screens/notifications/feature';
@@ -48,6 +52,10 @@ export const FEATURES: AppFeature[] = [
   billsFeature,
   projectFinancesFeature,
   reportsFeature,
+  importsFeature,
+  exportsFeature,
+  integrationsFeature,
+  deviceNotificationsFeature,
   settingsFeature,
   pendingChangesFeature,
 ];

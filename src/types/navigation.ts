@@ -5,6 +5,7 @@ import type { BillRoutes } from './routes/bills';
 import type { ChatRoutes } from './routes/chat';
 import type { DealRoutes } from './routes/deals';
 import type { GoalRoutes } from './routes/goals';
+import type { ImportRoutes } from './routes/imports';
 import type { InvoiceEditorRoutes } from './routes/invoiceEditor';
 import type { InvoiceRoutes } from './routes/invoices';
 import type { NotificationRoutes } from './routes/notifications';
@@ -39,6 +40,7 @@ type AllRoutes = { Dashboard: undefined; PendingChanges: undefined } & AccountRo
   SearchRoutes &
   BillRoutes &
   ReportRoutes &
+  ImportRoutes &
   TimeRoutes;
 
 export type RouteParams = { [Name in keyof AllRoutes]: AllRoutes[Name] };

@@ -8,6 +8,7 @@ import { seedCompany } from './company.ts';
 import type { DemoContext } from './context.ts';
 import { seedDeals } from './deals.ts';
 import { seedGoals } from './goals.ts';
+import { seedIntegrations } from './integrations.ts';
 import { seedInvoices } from './invoices.ts';
 import { seedOrders } from './orders.ts';
 import { seedProcesses } from './processes.ts';
@@ -40,4 +41,5 @@ export const SEED_STEPS: ((context: DemoContext) => Promise<void>)[] = [
   seedBills,
   seedBilling,
   seedReports,
+  seedIntegrations,
 ];

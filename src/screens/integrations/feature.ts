@@ -1,0 +1,3 @@
+import type { AppFeature } from '../../types/feature';
+
+export const integrationsFeature: AppFeature = {};

@@ -1,0 +1,3 @@
+export interface ImportRoutes {
+  Import: { kind?: string } | undefined;
+}
