@@ -29,4 +29,5 @@ export const aliases = {
 export const overrides = {
   approveQuote: () => ({ body: { revision: 1 } }),
   rejectQuote: () => ({ body: { revision: 1 } }),
+  sendQuote: () => ({ body: { recipientEmails: [] } }),
 };

@@ -55,9 +55,7 @@ export function QuoteDetail({ quoteId, onInteraction, onDeleted }: QuoteDetailPr
             { label: 'Template', value: quote.templateName },
           ]}
         />
-        {quote.status === 'pending' && can('quotes:approve') && (
-          <ReviewPanel quote={quote} onStarted={onInteraction} />
-        )}
+        {can('quotes:approve') && <ReviewPanel quote={quote} onStarted={onInteraction} />}
         <QuoteNotices quote={quote} />
         <QuoteContent {...quote} />
       </Card>

@@ -67,7 +67,7 @@ export function QuoteEditorForm(props: QuoteEditorFormProps): ReactElement {
 
   const detailsCard = (
     <Card style={tw`grow gap-3.5 p-4`}>
-      <FieldRow minWidth={150}>
+      <FieldRow minWidth={200}>
         <TemplateField
           templates={templates}
           isNewQuote={!quote}
@@ -80,7 +80,7 @@ export function QuoteEditorForm(props: QuoteEditorFormProps): ReactElement {
         label="Cover letter"
         placeholder="Shown above the lines and in the e-mail"
         multiline
-        style={tw.style(isWide ? 'min-h-60' : 'min-h-44')}
+        style={tw.style(isWide ? 'min-h-60' : 'min-h-52')}
       />
     </Card>
   );

@@ -18,13 +18,18 @@ interface ReviewPanelProps {
   onStarted?(): void;
 }
 
-/** A manager's decision on a pending quote. */
-export function ReviewPanel({ quote, onStarted }: ReviewPanelProps): ReactElement {
+/** A manager's decision. Renders nothing unless the quote is pending, but keeps the revision. */
+export function ReviewPanel({ quote, onStarted }: ReviewPanelProps): ReactElement | null {
   const { tw } = useTheme();
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();
-  // Fixed at mount: a background refetch must not swap in a revision that the manager has not read.
-  const [revision, setRevision] = useState(quote.revision);
+  const isPending = quote.status === 'pending';
+  // Fixed when first shown: a background refetch must not swap in an unread revision.
+  const [openedRevision, setOpenedRevision] = useState<number | null>(null);
+  if (isPending && openedRevision === null) {
+    setOpenedRevision(quote.revision);
+  }
+  const revision = openedRevision ?? quote.revision;
   const [comment, setComment] = useState('');
   const [wasRejectPressed, setWasRejectPressed] = useState(false);
   const isCommentMissing = comment.trim() === '';
@@ -45,6 +50,9 @@ export function ReviewPanel({ quote, onStarted }: ReviewPanelProps): ReactElemen
     }
   }
 
+  if (!isPending) {
+    return null;
+  }
   if (revision !== quote.revision) {
     return (
       <Notice
@@ -54,7 +62,7 @@ export function ReviewPanel({ quote, onStarted }: ReviewPanelProps): ReactElemen
       >
         <Button
           label="Review again"
-          onPress={() => setRevision(quote.revision)}
+          onPress={() => setOpenedRevision(quote.revision)}
           style={tw`self-start`}
         />
       </Notice>

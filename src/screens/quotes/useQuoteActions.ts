@@ -17,12 +17,14 @@ import {
   type QuoteState,
 } from '../../../server/src/domain/quotes.ts';
 import { describeFailureCode } from '../../api/errorMessages';
+import { getOrderListQuery } from '../../api/orders';
 import type { Quote } from '../../api/quotes';
 import { getQuoteTitle } from '../../components/quotes/quoteLabels';
 import type { OptionalActions } from '../../components/ui/ActionMenu';
 import { useSession } from '../../context/session';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { useNavigator } from '../../hooks/useNavigator';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useToday } from '../../hooks/useToday';
 import type { Action } from '../../types/action';
 import { useQuoteCommands } from './useQuoteCommands';
@@ -66,6 +68,8 @@ export function useQuoteActions(options: QuoteActionOptions): QuoteActions {
   const canEdit = can('sales:edit');
   const isEditable = canEdit && EDITABLE_STATUSES.includes(quote.status);
   const isBillable = isQuoteBillable(quote);
+  const orders = usePagedQuery(getOrderListQuery({ quoteId: quote.id }), { enabled: isBillable });
+  const existingOrder = orders.data?.find(({ status }) => status !== 'cancelled');
   const disabledReason = describeObstacle(quote, today);
   const outputRestriction = UNAPPROVED_STATUSES.includes(quote.status) && {
     disabledReason: 'Needs approval first',
@@ -79,7 +83,13 @@ export function useQuoteActions(options: QuoteActionOptions): QuoteActions {
   };
   const send = { label: 'Send', icon: Send, disabledReason, onPress: () => onOpenDialog('send') };
   const copy = { label: 'Copy to new draft', icon: Copy, onPress: commands.copyToDraft };
-  const order = { label: 'Create order', icon: Package, onPress: commands.startOrder };
+  const order = existingOrder
+    ? {
+        label: 'Open order',
+        icon: Package,
+        onPress: () => navigator.navigate('OrderDetail', { orderId: existingOrder.id }),
+      }
+    : { label: 'Create order', icon: Package, onPress: commands.startOrder };
   const mainActionsByState: Record<QuoteState, Action> = {
     draft: submit,
     rejected: submit,
