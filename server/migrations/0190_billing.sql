@@ -17,9 +17,16 @@ ALTER TABLE invoices
   ADD credited_total numeric NOT NULL DEFAULT 0,
   -- Set when credit notes cancel the whole invoice, which releases its work.
   ADD is_credited boolean NOT NULL DEFAULT false,
+  -- The document whose lines the invoice started from.
+  ADD quote_id uuid,
+  ADD order_id uuid,
+  ADD FOREIGN KEY (workspace_id, quote_id) REFERENCES quotes ON DELETE SET NULL (quote_id),
+  ADD FOREIGN KEY (workspace_id, order_id) REFERENCES orders ON DELETE SET NULL (order_id),
   ADD FOREIGN KEY (workspace_id, recurrence_source_id) REFERENCES invoices
     ON DELETE SET NULL (recurrence_source_id),
   ADD CHECK ((recurrence = 'none') = (next_run IS NULL));
+CREATE INDEX ON invoices (workspace_id, quote_id) WHERE quote_id IS NOT NULL;
+CREATE INDEX ON invoices (workspace_id, order_id) WHERE order_id IS NOT NULL;
 CREATE INDEX ON invoices (workspace_id, next_run) WHERE next_run IS NOT NULL;
 CREATE INDEX ON invoices (workspace_id, issue_date) WHERE status = 'scheduled';
 CREATE INDEX ON invoices (workspace_id, recurrence_source_id)
@@ -53,6 +60,7 @@ CREATE TABLE credit_notes (
 CREATE INDEX ON credit_notes (workspace_id, invoice_id);
 CREATE INDEX ON credit_notes (workspace_id, date, id);
 CALL isolate_table('credit_notes');
+CALL track_table('credit_notes');
 
 CREATE TABLE credit_note_lines (
   workspace_id uuid NOT NULL,
@@ -82,13 +90,15 @@ ALTER TABLE invoice_mails
 -- A line without a project of its own belongs to the invoice's. The scale of invoices.net is the
 -- number of fraction digits of the currency.
 CREATE VIEW billed_lines WITH (security_invoker) AS
-  SELECT invoices.id AS invoice_id, invoices.status, invoices.is_credited, invoices.currency,
+  SELECT invoices.id AS invoice_id, invoices.account_id, invoices.status,
+    invoices.is_credited, invoices.currency,
     invoices.rate_to_base, coalesce(lines.project_id, invoices.project_id) AS project_id,
     lines.kind, lines.vat_pct, round(lines.qty * lines.unit_price, scale(invoices.net)) AS net
   FROM invoice_lines AS lines
   JOIN invoices ON invoices.id = lines.invoice_id
   UNION ALL
-  SELECT invoices.id, invoices.status, invoices.is_credited, invoices.currency,
+  SELECT invoices.id, invoices.account_id, invoices.status,
+    invoices.is_credited, invoices.currency,
     invoices.rate_to_base, coalesce(lines.project_id, invoices.project_id),
     'credit', lines.vat_pct, -round(lines.qty * lines.unit_price, scale(invoices.net))
   FROM credit_note_lines AS lines

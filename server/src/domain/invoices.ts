@@ -4,8 +4,11 @@ import { roundAmount } from './money.ts';
 export const INVOICE_STATUSES = ['draft', 'scheduled', 'sent', 'paid', 'void'] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
-/** What a list can be narrowed to. `overdue` is the part of `sent` that is past its due date. */
-export const INVOICE_STATUS_FILTERS = [...INVOICE_STATUSES, 'overdue'] as const;
+/**
+ * What a list can be narrowed to. `overdue` is the part of `sent` that is past its due date, and
+ * `recurring` are the invoices of any status that have a next run.
+ */
+export const INVOICE_STATUS_FILTERS = [...INVOICE_STATUSES, 'overdue', 'recurring'] as const;
 export type InvoiceStatusFilter = (typeof INVOICE_STATUS_FILTERS)[number];
 
 export const MAX_RECIPIENT_COUNT = 10;

@@ -1,4 +1,6 @@
+import { runScheduler } from '../../src/features/scheduler/service.ts';
 import { createWorkspace, getBody } from '../support/clients.ts';
+import { dependencies } from '../support/testServer.ts';
 import { createAccount } from './accounts.ts';
 import { createTimeEntry } from './timeEntries.ts';
 
@@ -27,6 +29,36 @@ export async function createSentInvoice(client, { recipientEmails, ...fields } =
 export function createPayment(client, invoice, fields = {}) {
   return getBody(
     client.post(`/invoices/${invoice.id}/payments`, { amount: invoice.total, ...fields }),
+  );
+}
+
+export function createCreditNote(client, invoice, fields = {}) {
+  return getBody(client.post(`/invoices/${invoice.id}/credit-notes`, fields));
+}
+
+export function scheduleInvoice(client, invoice, issueDate, recipientEmails = []) {
+  return getBody(client.post(`/invoices/${invoice.id}/schedule`, { issueDate, recipientEmails }));
+}
+
+/** A sent invoice that repeats monthly, by default from 1 February. */
+export function createRecurringInvoice(client, fields = {}) {
+  return createSentInvoice(client, { recurrence: 'monthly', nextRun: '2027-02-01', ...fields });
+}
+
+/** Newest first. */
+export async function listDrafts(client) {
+  const { items } = await getBody(client.get('/invoices?status=draft'));
+  return items;
+}
+
+/** The draft that a new recurrence creates on the day of `START_TIME`. */
+export async function createRecurringDraft(client, fields = {}) {
+  const { accountId } = await createRecurringInvoice(client, { nextRun: '2027-01-11', ...fields });
+  await runScheduler(dependencies);
+  const drafts = await listDrafts(client);
+  return getInvoice(
+    client,
+    drafts.find(draft => draft.accountId === accountId),
   );
 }
 

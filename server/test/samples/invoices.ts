@@ -1,4 +1,12 @@
-import { createInvoice, createPayment, sendInvoice } from '../factories/invoices.ts';
+import { createProject } from '../factories/projects.ts';
+import {
+  createCreditNote,
+  createInvoice,
+  createPayment,
+  createRecurringDraft,
+  scheduleInvoice,
+  sendInvoice,
+} from '../factories/invoices.ts';
 
 export const samples = {
   invoice: async ({ manager, getId }) =>
@@ -6,9 +14,31 @@ export const samples = {
   sentInvoice: async ({ manager, getSample }) => sendInvoice(manager, await getSample('invoice')),
   payment: async ({ manager, getSample }) =>
     createPayment(manager, await getSample('sentInvoice'), { amount: '10' }),
+  creditNote: async ({ manager, getSample }) =>
+    createCreditNote(manager, await getSample('sentInvoice')),
+  scheduledInvoice: async ({ manager, getSample }) =>
+    scheduleInvoice(manager, await getSample('invoice'), '2027-02-01'),
+  recurringDraft: ({ manager }) => createRecurringDraft(manager),
+  fixedPriceProject: async ({ manager, getId }) =>
+    createProject(manager, {
+      accountId: await getId('account'),
+      billingType: 'fixed',
+      fixedPrice: '1000',
+    }),
+};
+
+export const overrides = {
+  createInvoice: async ({ getId }) => ({ body: { accountId: await getId('account') } }),
 };
 
 export const aliases = {
+  'createInvoice.quoteId': 'approvedQuote',
+  'createInvoice.orderId': 'confirmedOrder',
+  'createInvoice.projectId': 'fixedPriceProject',
+  'createCreditNote.{id}': 'sentInvoice',
+  'sendInvoiceReminder.{id}': 'sentInvoice',
+  'unscheduleInvoice.{id}': 'scheduledInvoice',
+  'replaceRecurrenceSource.{id}': 'recurringDraft',
   excludedTimeEntry: 'timeEntry',
   'mailInvoice.{id}': 'sentInvoice',
   'voidInvoice.{id}': 'sentInvoice',

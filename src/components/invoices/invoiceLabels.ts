@@ -40,3 +40,14 @@ export function describeInvoiceProgress(invoice: InvoiceListItem, today: string)
     isPartlyPaid(invoice) && `total\u00a0${formatMoney(total, currency)}`,
   ]);
 }
+
+/** `45 time entries and 1 cost`; empty when both counts are 0. */
+export function describeWorkCounts(timeEntryCount: number, splitCount: number): string {
+  return joinParts(
+    [
+      timeEntryCount > 0 && formatCount(timeEntryCount, 'time entry', 'time entries'),
+      splitCount > 0 && formatCount(splitCount, 'cost'),
+    ],
+    ' and ',
+  );
+}

@@ -26,6 +26,10 @@ const EMPTY_STATES = {
   sent: { title: 'Nothing outstanding', message: 'Sent invoices stay here until they are paid.' },
   overdue: { title: 'Nothing overdue', message: 'No invoice is past its due date.' },
   paid: { title: 'No paid invoices', message: 'An invoice moves here once its payments cover it.' },
+  recurring: {
+    title: 'No recurring invoices',
+    message: 'Open an invoice and choose Repeat to get a new draft every month or quarter.',
+  },
   void: { title: 'No void invoices', message: 'An invoice that you cancel is kept here.' },
 };
 

@@ -1,7 +1,8 @@
 import Big from 'big.js';
 import type { DocumentBanner } from '../../documents/documentTemplate.ts';
 import { formatDate, formatIban, formatMoney } from '../../documents/formatting.ts';
-import type { DocumentField, SalesDocument } from '../../documents/salesDocument.ts';
+import type { DocumentField, DocumentLine, SalesDocument } from '../../documents/salesDocument.ts';
+import type { CreditNote } from '../creditNotes/schemas.ts';
 import type { Invoice } from '../invoices/schemas.ts';
 
 const WATERMARKS_BY_STATUS: Record<Invoice['status'], string | null> = {
@@ -22,12 +23,20 @@ function formatPeriod({ periodStart, periodEnd }: Invoice): string | null {
   return periodEnd && `Until ${formatDate(periodEnd)}`;
 }
 
-function buildSettlementFields({ status, total, balance, currency }: Invoice): DocumentField[] {
-  if (status === 'void' || new Big(balance).eq(total)) {
+function buildSettlementFields(invoice: Invoice): DocumentField[] {
+  const { status, total, balance, creditedTotal, currency } = invoice;
+  const reductions = [
+    { label: 'Credited', amount: new Big(creditedTotal) },
+    { label: 'Paid', amount: new Big(total).minus(creditedTotal).minus(balance) },
+  ].filter(({ amount }) => !amount.eq(0));
+  if (status === 'void' || reductions.length === 0) {
     return [];
   }
   return [
-    { label: 'Paid', value: formatMoney(new Big(balance).minus(total).toFixed(), currency) },
+    ...reductions.map(({ label, amount }) => ({
+      label,
+      value: formatMoney(amount.neg().toFixed(), currency),
+    })),
     { label: 'Balance due', value: formatMoney(balance, currency) },
   ];
 }
@@ -70,12 +79,39 @@ export function buildInvoiceDocument(invoice: Invoice, logoDataUri: string | nul
   };
 }
 
+/** Takes the parties from `invoiceDocument`, so both documents name the same ones. */
+export function buildCreditNoteDocument(
+  creditNote: CreditNote & { lines: DocumentLine[] },
+  { currency, logoDataUri, seller, buyer }: SalesDocument,
+): SalesDocument {
+  const total = formatMoney(creditNote.total, currency);
+  return {
+    title: 'Credit note',
+    number: creditNote.number,
+    currency,
+    logoDataUri,
+    seller,
+    buyer,
+    fields: [
+      { label: 'Issue date', value: formatDate(creditNote.date) },
+      { label: 'Credits invoice', value: creditNote.invoiceNumber },
+    ],
+    coverLetter: `We have credited ${total} on invoice ${creditNote.invoiceNumber}.`,
+    lines: creditNote.lines,
+    note: creditNote.reason,
+  };
+}
+
 /** What the customer needs to know first: whether to pay, how much and when. */
 export function describeInvoiceState(invoice: Invoice): Omit<DocumentBanner, 'pdfUrl'> {
   const { status, seller, dueDate, paidDate } = invoice;
   if (status === 'void') {
     const message = `${seller.name} has cancelled this invoice. There is nothing to pay.`;
     return { tone: 'danger', heading: 'Void', message };
+  }
+  if (invoice.isCredited && status === 'paid') {
+    const message = `${seller.name} has credited this invoice in full. There is nothing to pay.`;
+    return { tone: 'neutral', heading: 'Credited', message };
   }
   if (status === 'paid') {
     const message = paidDate ? `Settled on ${formatDate(paidDate)}. Thank you.` : 'Thank you.';

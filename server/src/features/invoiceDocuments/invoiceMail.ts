@@ -7,15 +7,21 @@ import type { LoadedInvoice } from './service.ts';
 export function buildInvoiceMail(
   { invoice, document }: LoadedInvoice,
   url: string,
+  isReminder = false,
 ): Omit<Mail, 'to' | 'attachments'> {
   const { seller } = invoice;
-  const subject = `${getDocumentName(document)} from ${seller.name}`;
+  const subject = `${isReminder ? 'Reminder: ' : ''}${getDocumentName(document)} from ${seller.name}`;
   const state = describeInvoiceState(invoice);
   const paymentText = document.paymentFields
     ?.filter(field => field.value)
     .map(field => `${field.label}: ${field.value}`)
     .join('\n');
-  const paragraphs = [`${state.heading}. ${state.message}`, paymentText, invoice.note];
+  const paragraphs = [
+    document.coverLetter,
+    `${state.heading}. ${state.message}`,
+    paymentText,
+    isReminder ? 'If you have already paid, please ignore this reminder.' : document.note,
+  ];
   return {
     senderName: seller.name,
     replyTo: seller.billingEmail ?? undefined,

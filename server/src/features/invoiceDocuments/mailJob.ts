@@ -9,7 +9,7 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import { OUTGOING_MAIL_LIMIT } from '../../http/rateLimiter.ts';
 import { defineJob } from '../../jobs/job.ts';
-import { isFinalDeliveryFailure } from '../../mail/deliveryFailure.ts';
+import { attemptDelivery } from '../../mail/deliveryAttempt.ts';
 import { createDocumentAttachments } from '../../mail/documentAttachments.ts';
 import { buildInvoiceMail } from './invoiceMail.ts';
 import {
@@ -19,14 +19,16 @@ import {
   type FinalMailStatus,
   type WaitingMail,
 } from './queries.ts';
-import { createInvoiceLink, loadInvoice } from './service.ts';
+import { createInvoiceLink, loadCreditNote, loadInvoice } from './service.ts';
 
 async function deliverMail(
   dependencies: Dependencies,
   actor: Actor,
-  { invoiceId, recipientEmails }: WaitingMail,
+  { invoiceId, recipientEmails, isReminder, creditNoteId }: WaitingMail,
 ): Promise<FinalMailStatus> {
-  const loadedInvoice = await loadInvoice(dependencies, actor, invoiceId);
+  const loadedInvoice = creditNoteId
+    ? await loadCreditNote(dependencies, actor, creditNoteId)
+    : await loadInvoice(dependencies, actor, invoiceId);
   // The invoice was voided while its mail was waiting.
   if (loadedInvoice.invoice.status === 'void') {
     return 'failed';
@@ -36,7 +38,7 @@ async function deliverMail(
   const attachments = await createDocumentAttachments(dependencies, loadedInvoice.document);
   const url = await createInvoiceLink(dependencies, actor, invoiceId);
   await dependencies.mailer.send({
-    ...buildInvoiceMail(loadedInvoice, url),
+    ...buildInvoiceMail(loadedInvoice, url, isReminder),
     to: recipientEmails,
     attachments,
   });
@@ -55,28 +57,22 @@ export const invoiceMailJob = defineJob({
       return;
     }
 
-    let status: FinalMailStatus;
-    try {
-      status = await deliverMail(dependencies, actor, mail);
-    } catch (error) {
-      if (!isFinalDeliveryFailure(error, helpers)) {
-        throw error;
-      }
-      dependencies.logger.warn({ err: error, mailId }, 'Invoice mail is undeliverable.');
-      status = 'failed';
-    }
+    const status = await attemptDelivery(dependencies, helpers, () =>
+      deliverMail(dependencies, actor, mail),
+    );
     await runWriteTransaction(dependencies, actor, transaction =>
       updateMailStatus(transaction, mailId, status),
     );
   },
 });
 
-/** Records a waiting mail of a sent invoice. Delivery starts when `transaction` commits. */
+/** Records a waiting mail, unless it has no recipient. Delivery starts when `transaction` commits. */
 export async function enqueueInvoiceMail(
   transaction: Transaction,
-  invoiceId: string,
-  recipientEmails: string[],
+  mail: WaitingMail,
 ): Promise<void> {
-  const mailId = await insertInvoiceMail(transaction, invoiceId, [...new Set(recipientEmails)]);
-  await invoiceMailJob.enqueue(transaction, { workspaceId: transaction.workspaceId, mailId });
+  if (mail.recipientEmails.length > 0) {
+    const mailId = await insertInvoiceMail(transaction, mail);
+    await invoiceMailJob.enqueue(transaction, { workspaceId: transaction.workspaceId, mailId });
+  }
 }

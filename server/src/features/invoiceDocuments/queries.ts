@@ -14,6 +14,9 @@ export type FinalMailStatus = 'delivered' | 'failed';
 export interface WaitingMail {
   invoiceId: string;
   recipientEmails: string[];
+  isReminder?: boolean;
+  /** Set when the mail carries this credit note instead of the invoice. */
+  creditNoteId?: string | null;
 }
 
 export async function insertInvoiceLink(
@@ -38,13 +41,14 @@ export function findInvoiceLink(
 /** Returns the id of the new mail. */
 export async function insertInvoiceMail(
   transaction: Transaction,
-  invoiceId: string,
-  recipientEmails: string[],
+  { invoiceId, recipientEmails, isReminder = false, creditNoteId }: WaitingMail,
 ): Promise<string> {
   const mailId = randomUUID();
   await transaction.execute(sql`
-    INSERT INTO invoice_mails (id, invoice_id, recipient_emails, created_at)
-    VALUES (${mailId}, ${invoiceId}, ${recipientEmails}, ${transaction.now})`);
+    INSERT INTO invoice_mails (id, invoice_id, recipient_emails, is_reminder, credit_note_id,
+      created_at)
+    VALUES (${mailId}, ${invoiceId}, ${[...new Set(recipientEmails)]}, ${isReminder},
+      ${creditNoteId}, ${transaction.now})`);
   return mailId;
 }
 
@@ -53,7 +57,7 @@ export function findWaitingMail(
   mailId: string,
 ): Promise<WaitingMail | undefined> {
   return transaction.queryOptionalRow(sql`
-    SELECT invoice_id, recipient_emails
+    SELECT invoice_id, recipient_emails, is_reminder, credit_note_id
     FROM invoice_mails
     WHERE id = ${mailId} AND status = 'waiting'`);
 }

@@ -1,21 +1,19 @@
 import { renderSalesDocument } from '../../documents/documentTemplate.ts';
 import { serveLinkPage } from '../../documents/linkPage.ts';
 import { sendPage } from '../../documents/page.ts';
-import { renderDocumentPdf } from '../../documents/pdfQueue.ts';
-import { getPdfFileName } from '../../documents/salesDocument.ts';
+import { sendDocumentPdf } from '../../documents/pdfDownload.ts';
 import { idParamsSchema } from '../../http/fields.ts';
-import { LINK_PAGE_LIMIT, type RateLimit } from '../../http/rateLimiter.ts';
+import { LINK_PAGE_LIMIT } from '../../http/rateLimiter.ts';
 import { defineManualRoute, definePublicRoute, type Route } from '../../http/route.ts';
 import { describeInvoiceState } from './invoiceContent.ts';
 import { documentLinkSchema, linkParamsSchema } from './schemas.ts';
-import { createInvoiceLink, getInvoiceUrl, loadInvoice, loadLinkedInvoice } from './service.ts';
-
-/** Per invoice, so one customer's downloads cannot block another's. */
-export const PDF_DOWNLOAD_LIMIT: RateLimit = {
-  name: 'pdf_download',
-  maxCount: 10,
-  windowSeconds: 60,
-};
+import {
+  createInvoiceLink,
+  getInvoiceUrl,
+  loadCreditNote,
+  loadInvoice,
+  loadLinkedInvoice,
+} from './service.ts';
 
 export const invoiceDocumentRoutes: Route[] = [
   defineManualRoute({
@@ -28,6 +26,19 @@ export const invoiceDocumentRoutes: Route[] = [
     contentType: 'text/html',
     handler: async ({ dependencies, actor, params, response }) => {
       const { document } = await loadInvoice(dependencies, actor, params.id);
+      sendPage(response, renderSalesDocument(document));
+    },
+  }),
+  defineManualRoute({
+    operationId: 'getCreditNoteDocument',
+    summary: 'Get a credit note as printable HTML',
+    method: 'get',
+    path: '/credit-notes/{id}/document',
+    permission: 'invoices:read',
+    params: idParamsSchema,
+    contentType: 'text/html',
+    handler: async ({ dependencies, actor, params, response }) => {
+      const { document } = await loadCreditNote(dependencies, actor, params.id);
       sendPage(response, renderSalesDocument(document));
     },
   }),
@@ -71,16 +82,10 @@ export const invoiceDocumentRoutes: Route[] = [
     contentType: 'application/pdf',
     handler: ({ dependencies, params, request, response }) =>
       serveLinkPage(response, async () => {
-        const { pdfRenderer, rateLimiter } = dependencies;
-        await rateLimiter.consume(LINK_PAGE_LIMIT, request.ip ?? '');
+        await dependencies.rateLimiter.consume(LINK_PAGE_LIMIT, request.ip ?? '');
         const { invoice, document } = await loadLinkedInvoice(dependencies, params.token);
-        if (!pdfRenderer) {
-          response.redirect(getInvoiceUrl(dependencies, params.token));
-          return;
-        }
-        await rateLimiter.consume(PDF_DOWNLOAD_LIMIT, invoice.id);
-        const pdf = await renderDocumentPdf(pdfRenderer, document);
-        response.attachment(getPdfFileName(document)).send(pdf);
+        const pageUrl = getInvoiceUrl(dependencies, params.token);
+        await sendDocumentPdf(dependencies, response, { id: invoice.id, document, pageUrl });
       }),
   }),
 ];

@@ -9,10 +9,11 @@ import { readLogoDataUri } from '../../documents/logo.ts';
 import type { SalesDocument } from '../../documents/salesDocument.ts';
 import { ApiError } from '../../errors.ts';
 import { generateToken, hashToken } from '../../secrets.ts';
+import { getCreditNote, listCreditNoteLines } from '../creditNotes/queries.ts';
 import { getFile } from '../files/queries.ts';
 import { getInvoice, getInvoiceHeader } from '../invoices/queries.ts';
 import type { Invoice } from '../invoices/schemas.ts';
-import { buildInvoiceDocument } from './invoiceContent.ts';
+import { buildCreditNoteDocument, buildInvoiceDocument } from './invoiceContent.ts';
 import { findInvoiceLink, insertInvoiceLink } from './queries.ts';
 
 export interface LoadedInvoice {
@@ -36,6 +37,20 @@ export async function loadInvoice(
   });
   const logoDataUri = logoFile && (await readLogoDataUri(dependencies, logoFile));
   return { invoice, document: buildInvoiceDocument(invoice, logoDataUri) };
+}
+
+/** The credit note's document, with the invoice that it credits. */
+export async function loadCreditNote(
+  dependencies: Dependencies,
+  actor: Actor,
+  creditNoteId: string,
+): Promise<LoadedInvoice> {
+  const creditNote = await runReadTransaction(dependencies, actor, async transaction => ({
+    ...(await getCreditNote(transaction, creditNoteId)),
+    lines: await listCreditNoteLines(transaction, creditNoteId),
+  }));
+  const { invoice, document } = await loadInvoice(dependencies, actor, creditNote.invoiceId);
+  return { invoice, document: buildCreditNoteDocument(creditNote, document) };
 }
 
 export async function loadLinkedInvoice(

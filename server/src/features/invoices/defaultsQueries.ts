@@ -2,6 +2,8 @@ import sql from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction.ts';
 import type { VatExemptionReason } from '../../domain/totals.ts';
 import { InvalidFieldError, requireRow } from '../../errors.ts';
+import { findRateToBase, resolveRateToBase } from '../rates/queries.ts';
+import type { InvoiceChanges } from './schemas.ts';
 
 export interface BillingTarget {
   accountId: string;
@@ -52,4 +54,17 @@ export async function getBillingDefaults(
     throw new InvalidFieldError('projectId', `Expected a project of account ${accountId}.`);
   }
   return defaults;
+}
+
+/** The entered rate, else the rate table's for the issue date, else the project's. */
+export async function resolveInvoiceRate(
+  transaction: Transaction,
+  { rateToBase, issueDate }: Pick<InvoiceChanges, 'rateToBase' | 'issueDate'>,
+  { currency, projectRateToBase }: BillingDefaults,
+): Promise<string> {
+  const date = issueDate ?? transaction.today;
+  if (rateToBase || !projectRateToBase) {
+    return resolveRateToBase(transaction, { currency, date, rateToBase });
+  }
+  return (await findRateToBase(transaction, currency, date)) ?? projectRateToBase;
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction.ts';
+import { NO_RECURRENCE } from '../../domain/recurrence.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
-import { findRateToBase, resolveRateToBase } from '../rates/queries.ts';
-import { getBillingDefaults, type BillingDefaults } from './defaultsQueries.ts';
+import { getBillingDefaults, resolveInvoiceRate } from './defaultsQueries.ts';
 import { insertInvoiceEvent } from './eventQueries.ts';
+import { buildInstalmentLines } from './instalmentService.ts';
 import { deleteInvoiceLines, insertInvoiceLines } from './lineQueries.ts';
 import {
   deleteInvoiceRow,
@@ -13,36 +14,36 @@ import {
   updateDraft,
   type DraftFields,
 } from './queries.ts';
-import { completeLine, requireInvoiceStatus, requireMatchingWork, validateDates } from './rules.ts';
+import { applyRecurrenceChanges } from './recurrenceService.ts';
+import {
+  completeLine,
+  requireInvoiceStatus,
+  requireMatchingWork,
+  validateDates,
+  validateLineCount,
+} from './rules.ts';
 import type { Invoice, InvoiceChanges, NewInvoice } from './schemas.ts';
+import { applySourceDocument } from './sourceDocuments.ts';
 import { buildWorkLines, linkWork, releaseWork } from './workService.ts';
 
 const EMPTY_DRAFT_FIELDS = {
   projectId: null,
+  quoteId: null,
+  orderId: null,
   issueDate: null,
   dueDate: null,
   periodStart: null,
   periodEnd: null,
   note: '',
+  isRateRequired: false,
+  recurrenceSourceId: null,
 };
-
-/** The entered rate, else the rate table's for the issue date, else the project's. */
-async function resolveInvoiceRate(
-  transaction: Transaction,
-  { rateToBase, issueDate }: Pick<InvoiceChanges, 'rateToBase' | 'issueDate'>,
-  { currency, projectRateToBase }: BillingDefaults,
-): Promise<string> {
-  const date = issueDate ?? transaction.today;
-  if (rateToBase || !projectRateToBase) {
-    return resolveRateToBase(transaction, { currency, date, rateToBase });
-  }
-  return (await findRateToBase(transaction, currency, date)) ?? projectRateToBase;
-}
 
 export async function createInvoice(
   transaction: Transaction,
-  request: NewInvoice,
+  newInvoice: NewInvoice,
 ): Promise<Invoice> {
+  const request = await applySourceDocument(transaction, newInvoice);
   const defaults = await getBillingDefaults(transaction, request);
   const draft: DraftFields = {
     ...EMPTY_DRAFT_FIELDS,
@@ -53,24 +54,27 @@ export async function createInvoice(
   };
   validateDates(draft);
   const workLines = request.includeUninvoiced
-    ? await buildWorkLines(transaction, request, defaults)
+    ? await buildWorkLines(transaction, { ...request, ...draft }, defaults)
     : [];
   const enteredLines = (request.lines ?? []).map(line => completeLine(line, defaults));
-  const lines = [...workLines, ...enteredLines];
+  const instalmentLines = await buildInstalmentLines(transaction, request, defaults);
+  const lines = [...instalmentLines, ...workLines, ...enteredLines];
+  validateLineCount(request, lines.length);
 
   await insertDraft(transaction, draft, calculateDocumentTotals(lines, draft.currency));
   await insertInvoiceLines(transaction, draft.id, lines);
   await insertInvoiceEvent(transaction, draft.id, 'created');
   await linkWork(transaction, draft.id, workLines);
+  await applyRecurrenceChanges(transaction, { ...draft, ...NO_RECURRENCE }, request);
   return getInvoice(transaction, draft.id);
 }
 
-export async function updateInvoice(
+async function changeDraft(
   transaction: Transaction,
-  invoiceId: string,
+  stored: Invoice,
   changes: InvoiceChanges,
-): Promise<Invoice> {
-  const stored = await getInvoice(transaction, invoiceId);
+): Promise<void> {
+  const invoiceId = stored.id;
   requireInvoiceStatus(stored, ['draft']);
   const merged = { ...stored, ...changes };
   const defaults = await getBillingDefaults(transaction, merged);
@@ -81,6 +85,7 @@ export async function updateInvoice(
     rateToBase: keepsRate
       ? stored.rateToBase
       : await resolveInvoiceRate(transaction, rateRequest, defaults),
+    isRateRequired: stored.isRateRequired && keepsRate && !changes.rateToBase,
   };
   const storedLinesById = new Map(stored.lines.map(line => [line.id, line]));
   const lines = merged.lines.map(line =>
@@ -96,6 +101,26 @@ export async function updateInvoice(
     await deleteInvoiceLines(transaction, invoiceId);
     await insertInvoiceLines(transaction, invoiceId, lines);
   }
+}
+
+/** The recurrence fields can change in any status but `void`, the others only in a draft. */
+export async function updateInvoice(
+  transaction: Transaction,
+  invoiceId: string,
+  changes: InvoiceChanges,
+): Promise<Invoice> {
+  const stored = await getInvoice(transaction, invoiceId);
+  requireInvoiceStatus(stored, ['draft', 'scheduled', 'sent', 'paid']);
+  const { recurrence, nextRun, recurrenceEndDate, ...draftChanges } = changes;
+
+  if (Object.keys(draftChanges).length > 0) {
+    await changeDraft(transaction, stored, draftChanges);
+  }
+  await applyRecurrenceChanges(
+    transaction,
+    { ...stored, ...draftChanges },
+    { recurrence, nextRun, recurrenceEndDate },
+  );
   return getInvoice(transaction, invoiceId);
 }
 

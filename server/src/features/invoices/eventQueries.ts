@@ -6,12 +6,13 @@ export async function insertInvoiceEvent(
   transaction: Transaction,
   invoiceId: string,
   type: InvoiceEvent['type'],
-  details: { amount?: string; timeEntryCount?: number } = {},
+  details: { amount?: string; timeEntryCount?: number; splitCount?: number } = {},
 ): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO invoice_events (invoice_id, type, member_id, amount, time_entry_count, created_at)
+    INSERT INTO invoice_events (invoice_id, type, member_id, amount, time_entry_count, split_count,
+      created_at)
     VALUES (${invoiceId}, ${type}, ${transaction.memberId}, ${details.amount},
-      ${details.timeEntryCount}, ${transaction.now})`);
+      ${details.timeEntryCount}, ${details.splitCount}, ${transaction.now})`);
 }
 
 /** Newest first. */
@@ -21,7 +22,7 @@ export function listInvoiceEvents(
 ): Promise<InvoiceEvent[]> {
   return transaction.queryRows(sql`
     SELECT invoice_events.id, type, members.name AS member_name, amount, time_entry_count,
-      invoice_events.created_at
+      split_count, invoice_events.created_at
     FROM invoice_events
     LEFT JOIN members ON members.id = invoice_events.member_id
     WHERE invoice_id = ${invoiceId}

@@ -16,8 +16,8 @@ export async function listInvoiceLines(
       FROM time_entries
       WHERE invoice_id = ${invoice.id}
       GROUP BY invoice_line_id)
-    SELECT id, project_id, description, qty, unit, unit_price, vat_pct, vat_exemption_reason,
-      coalesce(linked_entries.count, 0) AS time_entry_count
+    SELECT id, kind, project_id, product_id, description, qty, unit, unit_price, vat_pct,
+      vat_exemption_reason, coalesce(linked_entries.count, 0) AS time_entry_count
     FROM invoice_lines
     LEFT JOIN linked_entries ON linked_entries.invoice_line_id = invoice_lines.id
     WHERE invoice_id = ${invoice.id}
@@ -31,12 +31,14 @@ export async function insertInvoiceLines(
   lines: StoredLine[],
 ): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO invoice_lines (invoice_id, id, project_id, description, qty, unit, unit_price,
-      vat_pct, vat_exemption_reason, position)
+    INSERT INTO invoice_lines (invoice_id, id, kind, project_id, product_id, description, qty,
+      unit, unit_price, vat_pct, vat_exemption_reason, position)
     SELECT ${invoiceId}, *
     FROM unnest(
       ${lines.map(line => line.id)}::uuid[],
+      ${lines.map(line => line.kind)}::text[],
       ${lines.map(line => line.projectId)}::uuid[],
+      ${lines.map(line => line.productId)}::uuid[],
       ${lines.map(line => line.description)}::text[],
       ${lines.map(line => line.qty)}::numeric[],
       ${lines.map(line => line.unit)}::text[],

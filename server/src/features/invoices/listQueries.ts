@@ -1,9 +1,12 @@
+import Big from 'big.js';
 import sql, { type Sql } from 'sql-template-tag';
-import { combineConditions, createSearchPattern } from '../../database/fragments.ts';
+import { combineConditions } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { InvoiceStatus, InvoiceStatusFilter } from '../../domain/invoices.ts';
 import { getFractionDigits, roundAmount, sumAmounts } from '../../domain/money.ts';
+import { sumCreditNotes } from '../creditNotes/queries.ts';
+import { buildFilterCondition, buildOverdueCondition } from './filters.ts';
 import type {
   InvoiceFilters,
   InvoiceListItem,
@@ -17,43 +20,16 @@ export const INVOICE_TABLES = sql`
   JOIN accounts ON accounts.id = invoices.account_id
   LEFT JOIN projects ON projects.id = invoices.project_id`;
 
-function buildOverdueCondition(today: string): Sql {
-  return sql`invoices.status = 'sent' AND invoices.due_date < ${today}`;
-}
-
 export function selectListColumns(today: string): Sql {
   return sql`
     invoices.id, invoices.account_id, accounts.name AS account_name, invoices.project_id,
     projects.name AS project_name, invoices.number, invoices.status, invoices.issue_date,
     invoices.due_date, invoices.paid_date, invoices.currency, invoices.rate_to_base,
-    invoices.net, invoices.vat, invoices.total, invoices.balance,
+    invoices.net, invoices.vat, invoices.total, invoices.balance, invoices.credited_total,
+    invoices.quote_id, invoices.order_id,
+    invoices.is_credited, invoices.recurrence, invoices.next_run,
     CASE WHEN ${buildOverdueCondition(today)} THEN ${today}::date - invoices.due_date ELSE 0 END
       AS overdue_day_count`;
-}
-
-function buildSearchCondition(search: string): Sql {
-  const pattern = sql`(SELECT lower(${createSearchPattern(search)}))`;
-  return sql`
-    lower(invoices.number) LIKE ${pattern}
-    OR invoices.account_id IN (SELECT id FROM accounts WHERE sort_name LIKE ${pattern})
-    OR invoices.project_id IN (SELECT id FROM projects WHERE sort_name LIKE ${pattern})`;
-}
-
-function buildFilterCondition(filters: InvoiceFilters, today: string): Sql {
-  const { status, search, accountId, projectId, issuedFrom, issuedTo, paidFrom, paidTo } = filters;
-  return combineConditions([
-    status === 'overdue' && buildOverdueCondition(today),
-    status && status !== 'overdue' && sql`invoices.status = ${status}`,
-    search && buildSearchCondition(search),
-    accountId && sql`invoices.account_id = ${accountId}`,
-    projectId &&
-      sql`invoices.project_id = ${projectId}
-        OR invoices.id IN (SELECT invoice_id FROM invoice_lines WHERE project_id = ${projectId})`,
-    issuedFrom && sql`invoices.issue_date >= ${issuedFrom}`,
-    issuedTo && sql`invoices.issue_date <= ${issuedTo}`,
-    paidFrom && sql`invoices.paid_date >= ${paidFrom}`,
-    paidTo && sql`invoices.paid_date <= ${paidTo}`,
-  ]);
 }
 
 /** Newest first, by the time of sending or, for a draft, of creation. */
@@ -83,9 +59,12 @@ export function listInvoicesByIds(
     WHERE invoices.id = ANY(${ids})`);
 }
 
+const NO_CREDIT_NOTES = { count: 0, net: '0', total: '0' };
+
 interface StatusGroup extends InvoiceSums {
   status: InvoiceStatus;
   isOverdue: boolean;
+  isRecurring: boolean;
 }
 
 function sumGroups(
@@ -94,7 +73,11 @@ function sumGroups(
   currency: string,
 ): InvoiceSums {
   const groups = allGroups.filter(
-    group => !status || group.status === status || (status === 'overdue' && group.isOverdue),
+    group =>
+      !status ||
+      group.status === status ||
+      (status === 'overdue' && group.isOverdue) ||
+      (status === 'recurring' && group.isRecurring),
   );
   return {
     count: groups.reduce((count, group) => count + group.count, 0),
@@ -104,7 +87,10 @@ function sumGroups(
   };
 }
 
-/** Sums in the base currency. Each invoice is converted and rounded before it is added. */
+/**
+ * Sums in the base currency. Each invoice is converted and rounded before it is added.
+ * With `paidFrom` or `paidTo`, `net` and `total` are the revenue of that period.
+ */
 export async function getInvoiceSummary(
   transaction: Transaction,
   { status, ...filters }: InvoiceFilters,
@@ -112,15 +98,24 @@ export async function getInvoiceSummary(
   const { baseCurrency, today } = transaction;
   const fractionDigits = getFractionDigits(baseCurrency);
   const groups = await transaction.queryRows<StatusGroup>(sql`
-    SELECT status, ${buildOverdueCondition(today)} AS is_overdue, count(*),
+    SELECT status, ${buildOverdueCondition(today)} AS is_overdue,
+      next_run IS NOT NULL AS is_recurring, count(*),
       sum(round(net * rate_to_base, ${fractionDigits})) AS net,
       sum(round(total * rate_to_base, ${fractionDigits})) AS total,
       sum(round(balance * rate_to_base, ${fractionDigits})) AS balance
     FROM invoices
     WHERE ${buildFilterCondition(filters, today)}
-    GROUP BY status, is_overdue`);
+    GROUP BY status, is_overdue, is_recurring`);
+  const sums = sumGroups(groups, status, baseCurrency);
+  const credits =
+    filters.paidFrom || filters.paidTo
+      ? await sumCreditNotes(transaction, { ...filters, status })
+      : NO_CREDIT_NOTES;
   return {
-    ...sumGroups(groups, status, baseCurrency),
+    ...sums,
+    net: roundAmount(new Big(sums.net).minus(credits.net), baseCurrency),
+    total: roundAmount(new Big(sums.total).minus(credits.total), baseCurrency),
+    creditNoteCount: credits.count,
     currency: baseCurrency,
     byStatus: {
       draft: sumGroups(groups, 'draft', baseCurrency),
@@ -129,6 +124,7 @@ export async function getInvoiceSummary(
       overdue: sumGroups(groups, 'overdue', baseCurrency),
       paid: sumGroups(groups, 'paid', baseCurrency),
       void: sumGroups(groups, 'void', baseCurrency),
+      recurring: sumGroups(groups, 'recurring', baseCurrency),
     },
   };
 }

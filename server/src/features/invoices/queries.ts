@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction.ts';
+import { CURRENT_BUYER, CURRENT_SELLER } from '../../documents/parties.ts';
 import { formatInvoiceNumber, type InvoiceStatus } from '../../domain/invoices.ts';
-import type { DocumentTotals } from '../../domain/totals.ts';
 import { requireRow } from '../../errors.ts';
 import { listInvoiceLines } from './lineQueries.ts';
 import { INVOICE_TABLES, selectListColumns } from './listQueries.ts';
@@ -9,42 +9,26 @@ import type { Invoice } from './schemas.ts';
 
 export type InvoiceHeader = Omit<Invoice, 'lines'>;
 
+type InvoiceTotals = Pick<Invoice, 'net' | 'vat' | 'total'>;
+
 /** The header fields that can change while the invoice is a draft. */
 export type DraftFields = Pick<
   Invoice,
   | 'id'
   | 'accountId'
   | 'projectId'
+  | 'quoteId'
+  | 'orderId'
   | 'issueDate'
   | 'dueDate'
   | 'periodStart'
   | 'periodEnd'
   | 'currency'
   | 'rateToBase'
+  | 'isRateRequired'
   | 'note'
+  | 'recurrenceSourceId'
 >;
-
-const CURRENT_SELLER = sql`jsonb_build_object(
-  'name', coalesce(nullif(workspaces.legal_name, ''), workspaces.name),
-  'street', workspaces.street,
-  'postalCode', workspaces.postal_code,
-  'city', workspaces.city,
-  'country', workspaces.country,
-  'vatId', workspaces.vat_id,
-  'billingEmail', workspaces.billing_email,
-  'iban', workspaces.iban,
-  'bic', workspaces.bic,
-  'logoFileId', workspaces.logo_file_id)`;
-
-const CURRENT_BUYER = sql`jsonb_build_object(
-  'name', accounts.name,
-  'street', accounts.street,
-  'postalCode', accounts.postal_code,
-  'city', accounts.city,
-  'country', accounts.country,
-  'vatId', accounts.vat_id,
-  'billingEmail', accounts.billing_email,
-  'buyerReference', accounts.buyer_reference)`;
 
 /** `seller` and `buyer` are the current details for a draft, and the frozen ones once it is sent. */
 export async function getInvoiceHeader(
@@ -54,13 +38,19 @@ export async function getInvoiceHeader(
   const header = await transaction.queryOptionalRow<InvoiceHeader>(sql`
     SELECT ${selectListColumns(transaction.today)},
       invoices.period_start, invoices.period_end, invoices.note,
+      invoices.scheduled_recipient_emails, invoices.recurrence_anchor_date,
+      invoices.recurrence_end_date, invoices.recurrence_source_id, invoices.is_rate_required,
+      invoices.status <> 'void' AND EXISTS (
+        SELECT FROM invoices AS sources
+        WHERE sources.id = invoices.recurrence_source_id AND sources.next_run IS NOT NULL)
+        AS can_replace_source,
       coalesce(invoices.due_date - invoices.issue_date, accounts.payment_term_days,
         workspaces.payment_term_days) AS payment_term_days,
       coalesce(invoices.seller, ${CURRENT_SELLER}) AS seller,
       coalesce(invoices.buyer, ${CURRENT_BUYER}) AS buyer,
       (SELECT jsonb_build_object('status', status, 'recipientEmails', recipient_emails)
         FROM invoice_mails
-        WHERE invoice_id = invoices.id
+        WHERE invoice_id = invoices.id AND credit_note_id IS NULL
         ORDER BY sequence_number DESC
         LIMIT 1) AS latest_mail
     FROM ${INVOICE_TABLES}
@@ -77,20 +67,22 @@ export async function getInvoice(transaction: Transaction, invoiceId: string): P
 export async function insertDraft(
   transaction: Transaction,
   draft: DraftFields,
-  { net, vat, total }: DocumentTotals,
+  { net, vat, total }: InvoiceTotals,
 ): Promise<void> {
   await transaction.execute(sql`
     INSERT INTO invoices (id, account_id, project_id, issue_date, due_date, period_start,
-      period_end, currency, rate_to_base, note, net, vat, total, balance, created_at)
+      period_end, currency, rate_to_base, is_rate_required, note, recurrence_source_id, net, vat,
+      total, balance, quote_id, order_id, created_at)
     VALUES (${draft.id}, ${draft.accountId}, ${draft.projectId}, ${draft.issueDate},
       ${draft.dueDate}, ${draft.periodStart}, ${draft.periodEnd}, ${draft.currency},
-      ${draft.rateToBase}, ${draft.note}, ${net}, ${vat}, ${total}, ${total}, ${transaction.now})`);
+      ${draft.rateToBase}, ${draft.isRateRequired}, ${draft.note}, ${draft.recurrenceSourceId},
+      ${net}, ${vat}, ${total}, ${total}, ${draft.quoteId}, ${draft.orderId}, ${transaction.now})`);
 }
 
 export async function updateDraft(
   transaction: Transaction,
   draft: DraftFields,
-  { net, vat, total }: DocumentTotals,
+  { net, vat, total }: InvoiceTotals,
 ): Promise<void> {
   await transaction.execute(sql`
     UPDATE invoices
@@ -102,6 +94,7 @@ export async function updateDraft(
       period_end = ${draft.periodEnd},
       currency = ${draft.currency},
       rate_to_base = ${draft.rateToBase},
+      is_rate_required = ${draft.isRateRequired},
       note = ${draft.note},
       net = ${net},
       vat = ${vat},
@@ -123,7 +116,7 @@ export async function allocateInvoiceNumber(transaction: Transaction): Promise<s
   return formatInvoiceNumber(prefix, counter);
 }
 
-/** Stores what sending fixes for good: the number, the dates and both parties' details. */
+/** Stores what sending fixes for good: the number, the dates, the rate and both parties' details. */
 export async function freezeInvoice(
   transaction: Transaction,
   invoice: InvoiceHeader & { number: string; issueDate: string },
@@ -135,6 +128,9 @@ export async function freezeInvoice(
       due_date = coalesce(due_date, ${invoice.issueDate}::date + ${invoice.paymentTermDays}::integer),
       seller = ${JSON.stringify(invoice.seller)},
       buyer = ${JSON.stringify(invoice.buyer)},
+      rate_to_base = ${invoice.rateToBase},
+      is_rate_required = false,
+      scheduled_recipient_emails = NULL,
       sent_at = ${transaction.now}
     WHERE id = ${invoice.id}`);
 }
@@ -147,5 +143,19 @@ export async function updateInvoiceStatus(
   await transaction.execute(sql`
     UPDATE invoices
     SET status = ${state.status}, balance = ${state.balance}, paid_date = ${state.paidDate}
+    WHERE id = ${invoiceId}`);
+}
+
+/** With `recipientEmails` the invoice becomes scheduled; with null it becomes a draft. */
+export async function updateSchedule(
+  transaction: Transaction,
+  invoiceId: string,
+  schedule: { issueDate: string | null; recipientEmails: string[] | null },
+): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE invoices
+    SET status = ${schedule.recipientEmails ? 'scheduled' : 'draft'},
+      issue_date = ${schedule.issueDate},
+      scheduled_recipient_emails = ${schedule.recipientEmails}
     WHERE id = ${invoiceId}`);
 }

@@ -1,12 +1,14 @@
-import { randomUUID } from 'node:crypto';
+import Big from 'big.js';
 import type { InvoiceStatus } from '../../domain/invoices.ts';
+import { MAX_LINE_COUNT } from '../../domain/limits.ts';
+import { roundAmount } from '../../domain/money.ts';
 import { ApiError, InvalidFieldError } from '../../errors.ts';
 import { createFieldError } from '../../fieldErrors.ts';
+import { buildLineRecord, type VatDefaults } from '../lines/rules.ts';
 import type { LineInput } from '../lines/schemas.ts';
-import type { BillingDefaults } from './defaultsQueries.ts';
 import type { StoredLine } from './lineQueries.ts';
 import type { DraftFields } from './queries.ts';
-import type { Invoice } from './schemas.ts';
+import type { DraftRequest, Invoice } from './schemas.ts';
 
 export function requireInvoiceStatus(
   { id, status }: Pick<Invoice, 'id' | 'status'>,
@@ -32,23 +34,40 @@ export function validateDates({ issueDate, dueDate, periodStart, periodEnd }: Dr
   }
 }
 
+export function validateLineCount(request: DraftRequest, lineCount: number): void {
+  if (request.includeUninvoiced && lineCount === 0) {
+    throw new ApiError(
+      'nothing_to_invoice',
+      `Account ${request.accountId} has no matching uninvoiced work.`,
+    );
+  }
+  if (lineCount > MAX_LINE_COUNT) {
+    throw new InvalidFieldError(
+      'groupBy',
+      `The invoice would have ${lineCount} lines; expected at most ${MAX_LINE_COUNT}.`,
+    );
+  }
+}
+
+/** Writes `amount` with the currency's fraction digits, and refuses one that needs rounding. */
+export function normalizeAmount(amount: string, currency: string): string {
+  const roundedAmount = roundAmount(amount, currency);
+  if (!new Big(amount).eq(roundedAmount)) {
+    throw new InvalidFieldError('amount', `Expected a whole amount in ${currency}.`);
+  }
+  return roundedAmount;
+}
+
 /** Fills in a line's defaults. It keeps its id only when it replaces `storedLine`. */
 export function completeLine(
   input: LineInput,
-  defaults: BillingDefaults,
+  defaults: VatDefaults,
   storedLine?: StoredLine,
 ): StoredLine {
-  const fallback = storedLine ?? defaults;
-  const { vatPct = fallback.vatPct, vatExemptionReason = fallback.vatExemptionReason } = input;
   return {
-    id: storedLine?.id ?? randomUUID(),
+    ...buildLineRecord(input, defaults, storedLine),
+    kind: storedLine?.kind ?? 'manual',
     projectId: storedLine?.projectId ?? null,
-    description: input.description,
-    qty: input.qty,
-    unit: input.unit,
-    unitPrice: input.unitPrice,
-    vatPct,
-    vatExemptionReason: Number(vatPct) === 0 ? vatExemptionReason : null,
   };
 }
 

@@ -4,8 +4,11 @@ import {
   INVOICE_STATUSES,
   MAX_RECIPIENT_COUNT,
 } from '../../domain/invoices.ts';
+import { MAX_LINE_COUNT } from '../../domain/limits.ts';
+import { RECURRENCES } from '../../domain/recurrence.ts';
 import { TIME_GROUPINGS } from '../../domain/timeLines.ts';
 import {
+  amountField,
   currencyField,
   dateField,
   emailField,
@@ -14,7 +17,7 @@ import {
   listQuerySchema,
   noteField,
 } from '../../http/fields.ts';
-import { lineSchema, linesField } from '../lines/schemas.ts';
+import { linesField, productLineSchema } from '../lines/schemas.ts';
 
 const partySchema = z.object({
   name: z.string(),
@@ -38,8 +41,12 @@ export const buyerSchema = partySchema
   .extend({ buyerReference: z.string().nullable() })
   .meta({ id: 'Buyer' });
 
-export const invoiceLineSchema = lineSchema
-  .extend({ projectId: z.string().nullable(), timeEntryCount: z.int() })
+export const invoiceLineSchema = productLineSchema
+  .extend({
+    kind: z.enum(['manual', 'time', 'split', 'instalment']),
+    projectId: z.string().nullable(),
+    timeEntryCount: z.int(),
+  })
   .meta({ id: 'InvoiceLine' });
 
 export const invoiceListItemSchema = z
@@ -49,6 +56,8 @@ export const invoiceListItemSchema = z
     accountName: z.string(),
     projectId: z.string().nullable(),
     projectName: z.string().nullable(),
+    quoteId: z.string().nullable(),
+    orderId: z.string().nullable(),
     number: z.string().nullable(),
     status: z.enum(INVOICE_STATUSES),
     issueDate: z.string().nullable(),
@@ -61,12 +70,18 @@ export const invoiceListItemSchema = z
     vat: z.string(),
     total: z.string(),
     balance: z.string(),
+    creditedTotal: z.string().describe('The sum of the credit notes, with VAT.'),
+    isCredited: z.boolean().describe('Credit notes cancel the whole invoice.'),
+    recurrence: z.enum(RECURRENCES),
+    nextRun: z.string().nullable(),
   })
   .meta({ id: 'InvoiceListItem' });
 
+export const mailStatusSchema = z.enum(['waiting', 'delivered', 'failed']);
+
 const invoiceMailSchema = z
   .object({
-    status: z.enum(['waiting', 'delivered', 'failed']),
+    status: mailStatusSchema,
     recipientEmails: z.array(z.string()),
   })
   .meta({ id: 'InvoiceMail' });
@@ -80,6 +95,12 @@ export const invoiceSchema = invoiceListItemSchema
     seller: sellerSchema,
     buyer: buyerSchema,
     latestMail: z.union([invoiceMailSchema, z.null()]),
+    scheduledRecipientEmails: z.array(z.string()).nullable(),
+    recurrenceAnchorDate: z.string().nullable(),
+    recurrenceEndDate: z.string().nullable(),
+    recurrenceSourceId: z.string().nullable().describe('The recurring invoice that created this.'),
+    canReplaceSource: z.boolean().describe('The source has further runs.'),
+    isRateRequired: z.boolean().describe('rateToBase is outdated; sending needs a current one.'),
     lines: z.array(invoiceLineSchema),
   })
   .meta({ id: 'Invoice' });
@@ -91,6 +112,9 @@ const invoiceSumsSchema = z
 export const invoiceSummarySchema = invoiceSumsSchema
   .extend({
     currency: z.string(),
+    creditNoteCount: z
+      .int()
+      .describe('With paidFrom or paidTo: the credit notes that net and total have deducted.'),
     byStatus: z
       .object({
         draft: invoiceSumsSchema,
@@ -99,6 +123,7 @@ export const invoiceSummarySchema = invoiceSumsSchema
         overdue: invoiceSumsSchema,
         paid: invoiceSumsSchema,
         void: invoiceSumsSchema,
+        recurring: invoiceSumsSchema,
       })
       .describe('Ignores the status filter. "sent" includes "overdue".'),
   })
@@ -111,7 +136,14 @@ export const invoiceEventSchema = z
       'created',
       'sent',
       'mailed',
+      'reminded',
       'voided',
+      'scheduled',
+      'unscheduled',
+      'recurrence_set',
+      'recurrence_stopped',
+      'credited',
+      'written_off',
       'time_linked',
       'time_released',
       'payment_recorded',
@@ -121,6 +153,7 @@ export const invoiceEventSchema = z
     memberName: z.string().nullable(),
     amount: z.string().nullable(),
     timeEntryCount: z.int().nullable(),
+    splitCount: z.int().nullable(),
     createdAt: z.string(),
   })
   .meta({ id: 'InvoiceEvent' });
@@ -136,22 +169,35 @@ export const invoiceChangesSchema = z
     currency: currencyField,
     rateToBase: exchangeRateField,
     note: noteField,
+    recurrence: z.enum(RECURRENCES).describe('Like the next two, also changes after sending.'),
+    nextRun: dateField.describe('Defaults to one period after the issue date.'),
+    recurrenceEndDate: dateField.nullable(),
     lines: linesField.describe(
       'Replaces all lines. A line that keeps its id keeps its time entries.',
     ),
   })
   .partial();
 
+const instalmentSchema = z.strictObject({
+  projectId: idField.describe('A fixed-price project of the account.'),
+  amount: amountField.optional().describe('Before VAT. Defaults to the rest of the fixed price.'),
+});
+
 export const newInvoiceSchema = invoiceChangesSchema.extend({
   id: idField.optional(),
-  accountId: idField,
+  accountId: idField.optional().describe('Required without quoteId and orderId.'),
+  quoteId: idField
+    .optional()
+    .describe('An approved quote that supplies account, currency and lines.'),
+  orderId: idField.optional().describe('A confirmed order that supplies the same.'),
+  instalments: z.array(instalmentSchema).max(MAX_LINE_COUNT).optional(),
   includeUninvoiced: z.boolean().optional(),
   until: dateField.optional().describe('The last work date that includeUninvoiced takes.'),
   groupBy: z.enum(TIME_GROUPINGS).optional(),
   excludedTimeEntryIds: z.array(idField).optional(),
 });
 
-const recipientEmailsField = z.array(emailField).max(MAX_RECIPIENT_COUNT);
+export const recipientEmailsField = z.array(emailField).max(MAX_RECIPIENT_COUNT);
 
 export const sendInvoiceSchema = z.strictObject({
   recipientEmails: recipientEmailsField
@@ -159,12 +205,16 @@ export const sendInvoiceSchema = z.strictObject({
     .describe("Empty issues the invoice without mail. Defaults to the account's billing address."),
 });
 
+export const scheduleInvoiceSchema = sendInvoiceSchema.extend({ issueDate: dateField });
+
 export const mailInvoiceSchema = z.strictObject({ recipientEmails: recipientEmailsField.min(1) });
 
 export const invoiceListQuerySchema = listQuerySchema.extend({
   status: z.enum(INVOICE_STATUS_FILTERS).optional(),
   accountId: idField.optional(),
   projectId: idField.optional(),
+  quoteId: idField.optional(),
+  orderId: idField.optional(),
   issuedFrom: dateField.optional(),
   issuedTo: dateField.optional(),
   paidFrom: dateField.optional(),
@@ -183,5 +233,8 @@ export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;
 export type InvoiceEvent = z.infer<typeof invoiceEventSchema>;
 export type InvoiceChanges = z.infer<typeof invoiceChangesSchema>;
 export type NewInvoice = z.infer<typeof newInvoiceSchema>;
+/** A `NewInvoice` whose account is known. */
+export type DraftRequest = NewInvoice & { accountId: string };
+export type InvoiceSchedule = z.infer<typeof scheduleInvoiceSchema>;
 export type InvoiceListQuery = z.infer<typeof invoiceListQuerySchema>;
 export type InvoiceFilters = z.infer<typeof invoiceFiltersSchema>;

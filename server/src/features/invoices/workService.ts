@@ -1,7 +1,5 @@
 import type { Transaction } from '../../database/transaction.ts';
-import { MAX_LINE_COUNT } from '../../domain/limits.ts';
 import { buildTimeLines } from '../../domain/timeLines.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
 import {
   getUninvoicedTime,
   linkTimeEntries,
@@ -11,7 +9,7 @@ import type { BillingDefaults } from './defaultsQueries.ts';
 import { insertInvoiceEvent } from './eventQueries.ts';
 import type { StoredLine } from './lineQueries.ts';
 import { completeLine } from './rules.ts';
-import type { NewInvoice } from './schemas.ts';
+import type { DraftRequest } from './schemas.ts';
 
 /** A line together with the records that it bills. */
 export interface WorkLine extends StoredLine {
@@ -21,7 +19,7 @@ export interface WorkLine extends StoredLine {
 /** The lines for the uninvoiced work that `request` selects. */
 export async function buildWorkLines(
   transaction: Transaction,
-  request: NewInvoice,
+  request: Omit<DraftRequest, 'quoteId' | 'orderId'> & { rateToBase: string },
   defaults: BillingDefaults,
 ): Promise<WorkLine[]> {
   const { currency } = defaults;
@@ -30,21 +28,9 @@ export async function buildWorkLines(
   const includedEntries = timeEntries.filter(entry => !excludedIds.has(entry.id));
   const timeLines = buildTimeLines(includedEntries, request.groupBy ?? 'project');
 
-  const lineCount = timeLines.length + (request.lines?.length ?? 0);
-  if (lineCount === 0) {
-    throw new ApiError(
-      'nothing_to_invoice',
-      `Account ${request.accountId} has no matching uninvoiced work in ${currency}.`,
-    );
-  }
-  if (lineCount > MAX_LINE_COUNT) {
-    throw new InvalidFieldError(
-      'groupBy',
-      `The grouping gives ${lineCount} lines; expected at most ${MAX_LINE_COUNT}.`,
-    );
-  }
   return timeLines.map(line => ({
     ...completeLine(line, defaults),
+    kind: 'time',
     projectId: line.projectId,
     timeEntryIds: line.timeEntryIds,
   }));

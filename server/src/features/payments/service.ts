@@ -6,7 +6,7 @@ import { InvalidFieldError } from '../../errors.ts';
 import { updateInvoiceBalance } from '../invoices/balanceQueries.ts';
 import { insertInvoiceEvent } from '../invoices/eventQueries.ts';
 import { getInvoiceHeader, type InvoiceHeader } from '../invoices/queries.ts';
-import { requireInvoiceStatus } from '../invoices/rules.ts';
+import { normalizeAmount, requireInvoiceStatus } from '../invoices/rules.ts';
 import {
   deletePaymentRow,
   getPayment,
@@ -15,15 +15,6 @@ import {
   updatePayment,
 } from './queries.ts';
 import type { NewPayment, Payment, PaymentChanges } from './schemas.ts';
-
-/** Writes `amount` with the currency's fraction digits, and refuses one that needs rounding. */
-function normalizeAmount(amount: string, currency: string): string {
-  const roundedAmount = roundAmount(amount, currency);
-  if (!new Big(amount).eq(roundedAmount)) {
-    throw new InvalidFieldError('amount', `Expected a whole amount in ${currency}.`);
-  }
-  return roundedAmount;
-}
 
 async function validateRefund(
   transaction: Transaction,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { PDF_DOWNLOAD_LIMIT } from '../../../src/features/invoiceDocuments/routes.ts';
+import { PDF_DOWNLOAD_LIMIT } from '../../../src/documents/pdfDownload.ts';
 import { buildLine, getPageText } from '../../factories/documents.ts';
 import { createDraftDocument, createLinkedDocument } from '../../factories/invoiceDocuments.ts';
 import { anonymous, createWorkspace, getBody } from '../../support/clients.ts';

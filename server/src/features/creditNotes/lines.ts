@@ -1,0 +1,52 @@
+import Big from 'big.js';
+import { roundAmount, sumAmounts } from '../../domain/money.ts';
+import { calculateDocumentTotals } from '../../domain/totals.ts';
+import type { Invoice, InvoiceLine } from '../invoices/schemas.ts';
+
+export type CreditLine = Pick<
+  InvoiceLine,
+  'projectId' | 'description' | 'qty' | 'unit' | 'unitPrice' | 'vatPct' | 'vatExemptionReason'
+>;
+
+/** The invoice's lines less the earlier credits, so that all its credit notes cancel it exactly. */
+export function buildRemainderLines(invoice: Invoice, creditedLines: CreditLine[]): CreditLine[] {
+  const reversedLines = creditedLines.map(line => ({
+    ...line,
+    description: 'Already credited',
+    qty: new Big(line.qty).neg().toFixed(),
+  }));
+  return [...invoice.lines, ...reversedLines];
+}
+
+function getGroupKey({ projectId, vatPct, vatExemptionReason }: InvoiceLine): string {
+  return `${projectId}/${Number(vatPct)}/${vatExemptionReason}`;
+}
+
+/**
+ * Lines whose total with VAT is exactly `amount`, shared between the invoice's projects and VAT
+ * rates in proportion. A total that no rounded net amount gives gets a rounding line.
+ */
+export function buildProportionalLines(
+  { lines, total, currency }: Invoice,
+  amount: string,
+  description: string,
+): CreditLine[] {
+  const baseLine = { description, qty: '1', unit: 'piece' } as const;
+  const linesByGroupKey = new Map(lines.map(line => [getGroupKey(line), line]));
+  const shareLines = [...linesByGroupKey].map(
+    ([key, { projectId, vatPct, vatExemptionReason }]) => {
+      const net = sumAmounts(lines.filter(line => getGroupKey(line) === key).map(line => line.net));
+      const unitPrice = roundAmount(net.times(amount).div(total), currency);
+      return { ...baseLine, projectId, vatPct, vatExemptionReason, unitPrice };
+    },
+  );
+  const roundingLine = {
+    ...baseLine,
+    description: 'Rounding',
+    projectId: null,
+    vatPct: '0',
+    vatExemptionReason: null,
+    unitPrice: new Big(amount).minus(calculateDocumentTotals(shareLines, currency).total).toFixed(),
+  };
+  return [...shareLines, roundingLine].filter(line => Number(line.unitPrice) !== 0);
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { amountField, dateField, idField, noteField } from '../../http/fields.ts';
+import {
+  invoiceListQuerySchema,
+  mailStatusSchema,
+  recipientEmailsField,
+} from '../invoices/schemas.ts';
+
+const kindSchema = z.enum(['full', 'partial', 'write_off']);
+
+export const creditNoteSchema = z
+  .object({
+    id: z.string(),
+    number: z.string(),
+    kind: kindSchema,
+    invoiceId: z.string(),
+    invoiceNumber: z.string(),
+    accountName: z.string(),
+    date: z.string(),
+    reason: z.string(),
+    currency: z.string(),
+    rateToBase: z.string(),
+    net: z.string(),
+    vat: z.string(),
+    total: z.string().describe('Positive, like net and vat.'),
+    mailStatus: mailStatusSchema.nullable(),
+  })
+  .meta({ id: 'CreditNote' });
+
+export const newCreditNoteSchema = z.strictObject({
+  id: idField.optional(),
+  kind: kindSchema
+    .optional()
+    .describe(
+      '"full" credits what earlier credit notes have not, "partial" the amount, "write_off" the balance. Defaults to "partial" with an amount, else "full".',
+    ),
+  amount: amountField.optional().describe("With VAT, in the invoice's currency."),
+  date: dateField.optional(),
+  reason: noteField.optional(),
+  recipientEmails: recipientEmailsField.optional().describe('Without it no mail is sent.'),
+});
+
+export const creditNoteListQuerySchema = invoiceListQuerySchema
+  .pick({ limit: true, cursor: true, search: true, accountId: true, projectId: true })
+  .extend({
+    invoiceId: idField.optional(),
+    paidFrom: dateField.optional().describe('The first date of deduction from revenue.'),
+    paidTo: dateField.optional().describe('The last date of deduction from revenue.'),
+  });
+
+export type CreditNote = z.infer<typeof creditNoteSchema>;
+export type NewCreditNote = z.infer<typeof newCreditNoteSchema>;
+export type CreditNoteListQuery = z.infer<typeof creditNoteListQuerySchema>;

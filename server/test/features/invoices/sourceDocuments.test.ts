@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { createConfirmedOrder } from '../../factories/orders.ts';
+import { createApprovedQuote, createQuote } from '../../factories/quotes.ts';
+import { createWorkspace } from '../../support/clients.ts';
+
+test("an invoice from an approved quote has the quote's account and total", async () => {
+  const manager = await createWorkspace();
+  const { id: quoteId, accountId, total } = await createApprovedQuote(manager);
+
+  const response = await manager.post('/invoices', { quoteId });
+
+  expect(response.body).toMatchObject({ status: 'draft', quoteId, accountId, total });
+});
+
+test('a draft quote cannot be invoiced', async () => {
+  const manager = await createWorkspace();
+  const quote = await createQuote(manager);
+
+  const response = await manager.post('/invoices', { quoteId: quote.id });
+
+  expect(response.body.code).toBe('approval_required');
+});
+
+test("an invoice from a confirmed order has the order's account and total", async () => {
+  const manager = await createWorkspace();
+  const { id: orderId, accountId, total } = await createConfirmedOrder(manager);
+
+  const response = await manager.post('/invoices', { orderId });
+
+  expect(response.body).toMatchObject({ orderId, accountId, total });
+});
