@@ -19,6 +19,7 @@ export type TimeEntry = Schemas['TimeEntry'];
 export type TimeSummary = Schemas['TimeSummary'];
 export type TimeEntryChanges = RequestBody<'patch', '/time-entries/{id}'>;
 export type TimeEntryFilter = Omit<ListFilter<'/time-entries'>, 'limit' | 'running' | 'search'>;
+export type TimesheetFilter = Pick<TimeEntryFilter, 'memberId' | 'projectId' | 'billable'>;
 export type TimeGrouping = NonNullable<ListFilter<'/time-entries/summary'>['groupBy']>;
 
 const TABLES = ['timeEntries', 'projects', 'tasks', 'members', 'accounts'] as const;
@@ -56,6 +57,18 @@ export function getTimeSummaryQuery(
 ): QueryDefinition<TimeSummary> {
   const query = { ...filter, groupBy };
   return defineQuery(createRequest('get', '/time-entries/summary', { query }), TABLES);
+}
+
+export function getTimesheetQuery(
+  week: string,
+  filter: TimesheetFilter,
+): PagedQueryDefinition<Schemas['Timesheet']> {
+  const query = { ...filter, week };
+  return definePagedQuery(createRequest('get', '/timesheets', { query }), [
+    'members',
+    'timeEntries',
+    'timeOff',
+  ]);
 }
 
 export function getTimerQuery(): QueryDefinition<Schemas['Timer']> {

@@ -24,11 +24,13 @@ interface TimeEntryFormDialogProps {
   row?: TimeEntry;
   project?: Project;
   date?: string;
+  /** An earlier entry whose project, task and billing the new one starts with. */
+  template?: TimeEntry;
   onClose(): void;
 }
 
 export function TimeEntryFormDialog(props: TimeEntryFormDialogProps): ReactElement {
-  const { row, project, date, onClose } = props;
+  const { row, project, date, template, onClose } = props;
   const { member, workspace, can } = useSession();
   const { askConfirmation } = useFeedback();
   const today = useToday();
@@ -40,12 +42,15 @@ export function TimeEntryFormDialog(props: TimeEntryFormDialogProps): ReactEleme
   const form = useForm({
     initialValues: row
       ? createEntryValues(row, workspace.timeZone)
-      : createBlankValues({
-          member: createReference(member.id, member.name),
-          project: createReference(project?.id, project?.name),
-          date: date ?? today,
-          billable: !project || project.billingType === 'hourly',
-        }),
+      : createBlankValues(
+          {
+            member: createReference(member.id, member.name),
+            project: createReference(project?.id, project?.name),
+            date: date ?? today,
+            billable: !project || project.billingType === 'hourly',
+          },
+          template,
+        ),
     schema: timeEntryFormSchema,
     async onSubmit(values, changes) {
       if (await submitEntry(values, changes)) {

@@ -74,6 +74,7 @@ export function createEntryValues(entry: TimeEntry, timeZone: string): TimeEntry
 
 export function createBlankValues(
   defaults: Pick<TimeEntryFormValues, 'member' | 'project' | 'date' | 'billable'>,
+  template?: TimeEntry,
 ): TimeEntryFormValues {
   return {
     ...defaults,
@@ -84,5 +85,10 @@ export function createBlankValues(
     endTime: '',
     note: '',
     isRunning: false,
+    ...(template && {
+      project: createReference(template.projectId, template.projectName),
+      task: createReference(template.taskId, template.taskTitle),
+      billable: template.billable,
+    }),
   };
 }

@@ -1,21 +1,20 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatMinutes } from '../../../server/src/domain/duration.ts';
-import { IconButton } from '../../components/ui/Button';
+import type { TimesheetFilter } from '../../api/timeEntries';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useToday } from '../../hooks/useToday';
-import { formatDate, shiftDate } from '../../utils/dates';
+import { formatDate } from '../../utils/dates';
 import { TotalFigure } from './TotalFigure';
 import { getGroupMinutes, useTimeTotals } from './useTimeTotals';
-import { formatWeek, getWeek, listWeekDates, type Week } from './weeks';
+import { calculateWeekCapacity, useOwnAvailability } from './weekCapacity';
+import { formatWeek, listWeekDates, type Week } from './weeks';
+import { WeekStepper } from './WeekStepper';
 
-const WORKDAYS_PER_WEEK = 5;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 56;
 
@@ -63,21 +62,23 @@ function DayBar(props: DayBarProps): ReactElement {
   );
 }
 
-interface WeekCardProps {
+export interface WeekCardProps {
   week: Week;
-  /** Undefined for everyone's time. */
-  memberId: string | undefined;
+  filter: TimesheetFilter;
   selectedDate: string | undefined;
   onChangeWeek(week: Week): void;
   onSelectDate(date: string | undefined): void;
 }
 
 export function WeekCard(props: WeekCardProps): ReactElement {
-  const { week, memberId, selectedDate, onChangeWeek, onSelectDate } = props;
+  const { week, filter, selectedDate, onChangeWeek, onSelectDate } = props;
   const { tw } = useTheme();
   const today = useToday();
-  const hoursPerDay = Number(useSession().member.hoursPerDay);
-  const totals = useTimeTotals({ ...week, memberId }, 'day').data;
+  const { member } = useSession();
+  const availability = useOwnAvailability(week);
+  const isOwnTime = filter.memberId === member.id;
+  const hoursPerDay = Number(member.hoursPerDay);
+  const totals = useTimeTotals({ ...week, ...filter }, 'day').data;
   const days = listWeekDates(week).map(date => ({
     date,
     minutes: totals ? getGroupMinutes(totals, date) : 0,
@@ -90,18 +91,9 @@ export function WeekCard(props: WeekCardProps): ReactElement {
         <TotalFigure
           label={formatWeek(week, today)}
           minutes={totals?.minutes}
-          targetHours={memberId ? hoursPerDay * WORKDAYS_PER_WEEK : undefined}
+          targetHours={isOwnTime ? calculateWeekCapacity(availability, week) : undefined}
         />
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous week"
-          onPress={() => onChangeWeek(getWeek(shiftDate(week.from, -1)))}
-        />
-        <IconButton
-          icon={ChevronRight}
-          label="Next week"
-          onPress={() => onChangeWeek(getWeek(shiftDate(week.to, 1)))}
-        />
+        <WeekStepper week={week} onChange={onChangeWeek} />
       </View>
       <View style={tw`flex-row px-2 pt-1`}>
         {days.map(({ date, minutes }) => (

@@ -3,6 +3,7 @@ import { getTimeEntryListQuery } from '../../api/timeEntries';
 import { TimeEntryFormDialog } from '../../components/time/TimeEntryFormDialog';
 import type { AppFeature } from '../../types/feature';
 import { getDateInTimeZone } from '../../utils/dates';
+import { LongTimerPrompt } from './LongTimerPrompt';
 import { ProjectTimeTab } from './ProjectTimeTab';
 import { TimerSync } from './TimerSync';
 import { TimeScreen } from './TimeScreen';
@@ -13,7 +14,10 @@ export const timeFeature: AppFeature = {
   sidebarItems: [{ route: 'Time', label: 'Time', icon: Timer, section: 'Work', order: 20 }],
   createActions: [{ label: 'Time entry', icon: Timer, dialog: TimeEntryFormDialog, order: 45 }],
   projectTabs: [{ name: 'Time', component: ProjectTimeTab, order: 40 }],
-  backgroundComponents: [{ component: TimerSync, order: 40 }],
+  backgroundComponents: [
+    { component: TimerSync, order: 40 },
+    { component: LongTimerPrompt, order: 41 },
+  ],
   rowEditors: { timeEntries: TimeEntryFormDialog },
   getPrefetchQueries: ({ member, workspace }) => [
     getTimeEntryListQuery({

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSession } from '../../testing/fakeDevice';
-import { createPage } from '../../testing/fakeServer';
+import { createPage, createRefusal } from '../../testing/fakeServer';
 import { renderApp } from '../../testing/renderApp';
 
 const MILLISECONDS_PER_HOUR = 3_600_000;
@@ -63,6 +63,42 @@ test('declining a stop after more than 12 hours keeps the timer running', async 
 
   expect(await screen.findByRole('button', { name: 'Stop timer' })).toBeOnTheScreen();
   expect(server.getRequests('POST /timer/stop')).toEqual([]);
+});
+
+async function startTimerOverUnknownLongTimer() {
+  const app = await renderApp({
+    path: 'time',
+    handlers: {
+      'GET /timer': { runningEntry: null, lastEntry: ENTRY },
+      'GET /time-entries': createPage([]),
+      'POST /timer/start': ({ body }) =>
+        body.confirmLongEntry
+          ? { ...ENTRY, ...body, end: null }
+          : createRefusal(409, 'confirmation_required'),
+    },
+  });
+  await pressButton(/^Continue /);
+  return app;
+}
+
+test("a start refused for another device's long timer is resent once confirmed", async () => {
+  const { server } = await startTimerOverUnknownLongTimer();
+
+  const confirmButton = await screen.findByRole('button', { name: 'Save the long entry' });
+  await act(async () => fireEvent.press(confirmButton));
+
+  await waitFor(() => expect(server.getRequests('POST /timer/start')).toHaveLength(2));
+  const [refusedRequest, confirmedRequest] = server.getRequests('POST /timer/start');
+  expect(confirmedRequest.body).toEqual({ ...refusedRequest.body, confirmLongEntry: true });
+});
+
+test("declining another device's long timer does not resend the start", async () => {
+  const { server } = await startTimerOverUnknownLongTimer();
+
+  await pressButton('Not now');
+
+  await waitFor(() => expect(screen.queryByText('Save more than 12 hours?')).toBeNull());
+  expect(server.getRequests('POST /timer/start')).toHaveLength(1);
 });
 
 test('an edit of the note leaves the start and the end alone', async () => {

@@ -1,0 +1,111 @@
+import ChartGantt from 'lucide-react-native/icons/chart-gantt';
+import Plus from 'lucide-react-native/icons/plus';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { useState, type ReactElement } from 'react';
+import {
+  getBookedTask,
+  getMemberScheduleQuery,
+  getProjectScheduleQuery,
+  type Booking,
+} from '../../api/schedule';
+import type { Task } from '../../api/tasks';
+import { FixedPage } from '../../components/layout/Page';
+import { Screen } from '../../components/layout/Screen';
+import { TaskFormDialog } from '../../components/tasks/TaskFormDialog';
+import { TimeOffFormDialog } from '../../components/time/TimeOffFormDialog';
+import { formatPeriod } from '../../components/time/timeOffText';
+import { useSession } from '../../context/session';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSendRequest } from '../../hooks/useSendRequest';
+import { useToday } from '../../hooks/useToday';
+import { AllocationFormDialog, type AllocationDraft } from './AllocationFormDialog';
+import { isMemberRow, type ScheduleRow } from './ChartRow';
+import { GanttChart } from './GanttChart';
+import { getWindowPeriod } from './geometry';
+import { ScheduleToolbar, type ScheduleView } from './ScheduleToolbar';
+import { createScheduleWindow } from './scheduleWindow';
+
+const EMPTY_STATE = {
+  icon: ChartGantt,
+  title: 'No active projects',
+  message: 'Add a project under Projects, then allocate people to it here.',
+};
+
+export function ScheduleScreen(): ReactElement {
+  const { can } = useSession();
+  const today = useToday();
+  const sendRequest = useSendRequest();
+  const [chosenFrom, setChosenFrom] = useState<string>();
+  const [view, setView] = useState<ScheduleView>('members');
+  const [showsTasks, setShowsTasks] = useState(true);
+  const [allocationDraft, setAllocationDraft] = useState<AllocationDraft>();
+  const [openTask, setOpenTask] = useState<Task>();
+  const [isAddingTimeOff, setIsAddingTimeOff] = useState(false);
+
+  const window = createScheduleWindow(chosenFrom ?? today);
+  const firstWeek = getWindowPeriod({ ...window, weekCount: 1 });
+  const members = usePagedQuery(getMemberScheduleQuery(window), { enabled: view === 'members' });
+  const projects = usePagedQuery(getProjectScheduleQuery(window), { enabled: view === 'projects' });
+  const allocateAction = {
+    label: 'Allocate',
+    icon: Plus,
+    onPress: () => setAllocationDraft(firstWeek),
+  };
+  const timeOffAction = {
+    label: 'Add time off',
+    icon: TreePalm,
+    onPress: () => setIsAddingTimeOff(true),
+  };
+
+  async function openBooking(booking: Booking): Promise<void> {
+    if (booking.kind === 'task') {
+      setOpenTask(await sendRequest(getBookedTask(booking)));
+    } else {
+      setAllocationDraft({ ...booking, hoursPerDay: booking.hours });
+    }
+  }
+
+  function startAllocation(row: ScheduleRow): void {
+    const owner = isMemberRow(row)
+      ? { memberId: row.id, memberName: row.name, hoursPerDay: row.hoursPerDay }
+      : { projectId: row.id, projectName: row.name };
+    setAllocationDraft({ ...firstWeek, ...owner });
+  }
+
+  return (
+    <Screen
+      title="Schedule"
+      subtitle={formatPeriod(getWindowPeriod(window), today)}
+      primaryAction={can('allocations:edit') ? allocateAction : timeOffAction}
+      menuActions={can('allocations:edit') ? [timeOffAction] : undefined}
+    >
+      <FixedPage>
+        <ScheduleToolbar
+          window={window}
+          view={view}
+          showsTasks={showsTasks}
+          onChangeFrom={setChosenFrom}
+          onChangeView={setView}
+          onToggleTasks={() => setShowsTasks(!showsTasks)}
+        />
+        <GanttChart
+          key={view}
+          window={window}
+          query={view === 'members' ? members : projects}
+          empty={EMPTY_STATE}
+          showsTasks={showsTasks}
+          onOpenBooking={openBooking}
+          onAllocate={startAllocation}
+        />
+      </FixedPage>
+      {allocationDraft && (
+        <AllocationFormDialog
+          draft={allocationDraft}
+          onClose={() => setAllocationDraft(undefined)}
+        />
+      )}
+      {openTask && <TaskFormDialog row={openTask} onClose={() => setOpenTask(undefined)} />}
+      {isAddingTimeOff && <TimeOffFormDialog onClose={() => setIsAddingTimeOff(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getScheduleSummaryQuery, type ScheduleWindow } from '../../api/schedule';
+import { Badge } from '../../components/ui/Badge';
+import { Button, IconButton } from '../../components/ui/Button';
+import { ChipGroup } from '../../components/ui/Chip';
+import { useTheme } from '../../context/theme';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useLayout } from '../../hooks/useLayout';
+import { shiftDate } from '../../utils/dates';
+import { formatCount } from '../../utils/numbers';
+
+const VIEW_OPTIONS = [
+  { value: 'members', label: 'People' },
+  { value: 'projects', label: 'Projects' },
+] as const;
+
+export type ScheduleView = (typeof VIEW_OPTIONS)[number]['value'];
+
+interface ScheduleToolbarProps {
+  window: ScheduleWindow;
+  view: ScheduleView;
+  showsTasks: boolean;
+  /** Undefined returns to the current week. */
+  onChangeFrom(from: string | undefined): void;
+  onChangeView(view: ScheduleView): void;
+  onToggleTasks(): void;
+}
+
+export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
+  const { window, view, showsTasks, onChangeFrom, onChangeView, onToggleTasks } = props;
+  const { tw } = useTheme();
+  const { isCompact } = useLayout();
+  const summary = useApiQuery(getScheduleSummaryQuery(window)).data;
+  const overAllocatedCount = summary?.overAllocatedMemberCount ?? 0;
+
+  return (
+    <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous week"
+        onPress={() => onChangeFrom(shiftDate(window.from, -7))}
+      />
+      <Button label="Today" onPress={() => onChangeFrom(undefined)} />
+      <IconButton
+        icon={ChevronRight}
+        label="Next week"
+        onPress={() => onChangeFrom(shiftDate(window.from, 7))}
+      />
+      <ChipGroup label="Rows" options={VIEW_OPTIONS} value={view} onChange={onChangeView} />
+      <View style={tw.style('grow flex-row items-center justify-between', isCompact && 'w-full')}>
+        <Button
+          label={showsTasks ? 'Hide tasks' : 'Show tasks'}
+          icon={showsTasks ? EyeOff : Eye}
+          variant="link"
+          onPress={onToggleTasks}
+        />
+        {overAllocatedCount > 0 && (
+          <Badge
+            tone="danger"
+            icon={TriangleAlert}
+            label={`${formatCount(overAllocatedCount, 'person', 'people')} over capacity`}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../components/ui/Button';
+import { useToday } from '../../hooks/useToday';
+import { shiftDate } from '../../utils/dates';
+import { getWeek, type Week } from './weeks';
+
+interface WeekStepperProps {
+  week: Week;
+  onChange(week: Week): void;
+}
+
+export function WeekStepper({ week, onChange }: WeekStepperProps): ReactElement {
+  const currentWeek = getWeek(useToday());
+  return (
+    <>
+      {week.from !== currentWeek.from && (
+        <IconButton icon={Undo2} label="This week" onPress={() => onChange(currentWeek)} />
+      )}
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous week"
+        onPress={() => onChange(getWeek(shiftDate(week.from, -1)))}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label="Next week"
+        onPress={() => onChange(getWeek(shiftDate(week.to, 1)))}
+      />
+    </>
+  );
+}
