@@ -29,6 +29,7 @@ CREATE INDEX ON bills (workspace_id, submitter_id, date, id);
 CREATE INDEX ON bills (workspace_id, paid_date);
 CREATE INDEX ON bills (workspace_id, receipt_file_id) WHERE receipt_file_id IS NOT NULL;
 CALL isolate_table('bills');
+CALL track_table('bills');
 
 -- A bill has no splits, or splits whose amounts and nets sum to its own.
 CREATE TABLE splits (

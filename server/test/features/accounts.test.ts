@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createAccount, createContact } from '../factories/accounts.ts';
+import { createDeal } from '../factories/deals.ts';
 import { createWorkspace, getErrorFields } from '../support/clients.ts';
 
 function getNames(response) {
@@ -84,4 +85,13 @@ test.each([
 
   expect(response.status).toBe(400);
   expect(getErrorFields(response)).toEqual([field]);
+});
+
+test("an account's usage counts the deals that would be deleted with it", async () => {
+  const manager = await createWorkspace();
+  const deal = await createDeal(manager);
+
+  const response = await manager.get(`/accounts/${deal.accountId}/usage`);
+
+  expect(response.body).toMatchObject({ dealCount: 1, isDeletable: true });
 });

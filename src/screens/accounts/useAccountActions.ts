@@ -10,10 +10,15 @@ import type { Schemas } from '../../types/api';
 import { formatCount } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 
-function describeDeletion({ contactCount, projectCount }: Schemas['AccountUsage']): string {
+function describeDeletion({
+  contactCount,
+  dealCount,
+  projectCount,
+}: Schemas['AccountUsage']): string {
   const dependents = joinParts(
     [
       contactCount > 0 && formatCount(contactCount, 'contact'),
+      dealCount > 0 && formatCount(dealCount, 'deal'),
       projectCount > 0 && formatCount(projectCount, 'project'),
     ],
     ', ',
@@ -37,7 +42,7 @@ export function useAccountActions(account: Account, onDeleted: () => void): Acti
     const isConfirmed = await askConfirmation({
       title: `${account.name} can only be archived`,
       message:
-        'It has invoices or tracked work. Archiving keeps that history and hides the account from lists.',
+        'It has invoices, orders, tracked time or costs. Archiving keeps that history and hides the account from lists.',
       confirmLabel: 'Archive',
     });
     if (isConfirmed) {

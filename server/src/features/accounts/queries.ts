@@ -52,12 +52,21 @@ export async function getAccountUsage(
   const usage = await transaction.queryOptionalRow<AccountUsage>(sql`
     SELECT
       (SELECT count(*) FROM contacts WHERE account_id = accounts.id) AS contact_count,
+      (SELECT count(*) FROM deals WHERE account_id = accounts.id) AS deal_count,
       (SELECT count(*) FROM projects WHERE account_id = accounts.id) AS project_count,
       NOT EXISTS (SELECT FROM invoices WHERE account_id = accounts.id)
         AND NOT EXISTS (
           SELECT FROM time_entries
           JOIN projects ON projects.id = time_entries.project_id
-          WHERE projects.account_id = accounts.id) AS is_deletable
+          WHERE projects.account_id = accounts.id)
+        AND NOT EXISTS (
+          SELECT FROM splits
+          JOIN projects ON projects.id = splits.project_id
+          WHERE projects.account_id = accounts.id)
+        AND NOT EXISTS (
+          SELECT FROM orders
+          JOIN deals ON deals.id = orders.deal_id
+          WHERE deals.account_id = accounts.id) AS is_deletable
     FROM accounts
     WHERE id = ${accountId}`);
   return requireRow(usage, 'Account', accountId);
@@ -101,7 +110,7 @@ export async function updateAccount(
     RETURNING ${ACCOUNT_COLUMNS}`);
 }
 
-/** Foreign keys refuse with `record_in_use` when the account has invoices or tracked work. */
+/** Foreign keys refuse with `record_in_use` when the account has invoices, orders, time or splits. */
 export async function deleteAccount(transaction: Transaction, accountId: string): Promise<void> {
   await getAccount(transaction, accountId);
   await transaction.execute(sql`DELETE FROM accounts WHERE id = ${accountId}`);

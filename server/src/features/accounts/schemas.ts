@@ -33,7 +33,12 @@ export const accountSchema = z
   .meta({ id: 'Account' });
 
 export const accountUsageSchema = z
-  .object({ contactCount: z.int(), projectCount: z.int(), isDeletable: z.boolean() })
+  .object({
+    contactCount: z.int(),
+    dealCount: z.int(),
+    projectCount: z.int(),
+    isDeletable: z.boolean(),
+  })
   .meta({ id: 'AccountUsage' });
 
 export const accountChangesSchema = z

@@ -49,7 +49,12 @@ export async function hasStoredAmounts(transaction: Transaction): Promise<boolea
       OR EXISTS (SELECT FROM exchange_rates)
       OR EXISTS (SELECT FROM deals)
       OR EXISTS (SELECT FROM goals WHERE metric = 'wonValue')
+      OR EXISTS (SELECT FROM products)
+      OR EXISTS (SELECT FROM quote_template_lines)
+      OR EXISTS (SELECT FROM quotes)
+      OR EXISTS (SELECT FROM orders)
       OR EXISTS (SELECT FROM projects)
+      OR EXISTS (SELECT FROM bills)
       OR EXISTS (SELECT FROM invoices) AS has_amounts`);
   return hasAmounts;
 }
