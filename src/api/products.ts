@@ -14,7 +14,12 @@ export function getProductListQuery(
   filter: ListFilter<'/products'>,
 ): PagedQueryDefinition<Product> {
   const query = { limit: 200, archived: 'false', ...filter };
-  return definePagedQuery(createRequest('get', '/products', { query }), ['products']);
+  return definePagedQuery(createRequest('get', '/products', { query }), ['products'], {
+    matchesRow: ({ archived, type, stock }) =>
+      String(archived) === query.archived &&
+      (!query.type || type === query.type) &&
+      (query.outOfStock !== 'true' || (stock !== null && stock <= 0)),
+  });
 }
 
 export function getProductQuery(id: string): RecordQueryDefinition<Product> {

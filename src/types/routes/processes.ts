@@ -1,3 +1,3 @@
 export interface ProcessRoutes {
-  ProcessReport: undefined;
+  ProcessReport: { templateId?: string } | undefined;
 }

@@ -1,0 +1,34 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Handshake from 'lucide-react-native/icons/handshake';
+import type { ReactElement } from 'react';
+import type { Order } from '../../api/orders';
+import { Card } from '../../components/ui/Card';
+import { IconTile } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { useNavigator } from '../../hooks/useNavigator';
+
+export function OrderLinks({ order }: { order: Order }): ReactElement {
+  const navigator = useNavigator();
+  const { dealId, quoteId } = order;
+  return (
+    <Card>
+      <ListRow
+        isFirst
+        hasChevron
+        leading={<IconTile icon={Handshake} />}
+        title="Deal"
+        subtitle={order.dealTitle}
+        onPress={() => navigator.navigate('DealDetail', { dealId })}
+      />
+      {quoteId ? (
+        <ListRow
+          hasChevron
+          leading={<IconTile icon={FileText} tone="info" />}
+          title="Quote"
+          subtitle="The quote that this order was made from"
+          onPress={() => navigator.navigate('QuoteDetail', { quoteId })}
+        />
+      ) : null}
+    </Card>
+  );
+}
