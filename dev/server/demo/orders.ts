@@ -32,12 +32,21 @@ const ORDERS = [
   {
     dealTitle: 'Field service app',
     dayOffset: -1,
-    quantitiesByProductName: { 'Rugged field tablet': 6, 'NFC reader': 6, 'On-site installation': 1 },
+    quantitiesByProductName: {
+      'Rugged field tablet': 6,
+      'NFC reader': 6,
+      'On-site installation': 1,
+    },
     actions: [],
   },
 ];
 
-export async function seedOrders({ clients, getDate, getId, setClock }: DemoContext): Promise<void> {
+export async function seedOrders({
+  clients,
+  getDate,
+  getId,
+  setClock,
+}: DemoContext): Promise<void> {
   const salesperson = clients.jonas;
   for (const { dealTitle, dayOffset, quantitiesByProductName, actions } of ORDERS) {
     setClock(`${getDate(dayOffset)}T09:40:00Z`);

@@ -19,7 +19,12 @@ interface OrderRowProps {
   onPress(): void;
 }
 
-export function OrderRow({ order, isDealHidden, isSelected, onPress }: OrderRowProps): ReactElement {
+export function OrderRow({
+  order,
+  isDealHidden,
+  isSelected,
+  onPress,
+}: OrderRowProps): ReactElement {
   const { tw } = useTheme();
   const { number, accountName, dealTitle } = order;
   return (

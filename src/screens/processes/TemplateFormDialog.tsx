@@ -36,7 +36,9 @@ export function TemplateFormDialog({ row, onClose }: TemplateFormDialogProps): R
     initialValues: { name: row?.name ?? '', steps: row?.steps ?? [{ id: createUuid(), name: '' }] },
     schema: templateFormSchema,
     async onSubmit(values, changes) {
-      await sendRequest(row ? updateProcessTemplate(row.id, changes) : createProcessTemplate(values));
+      await sendRequest(
+        row ? updateProcessTemplate(row.id, changes) : createProcessTemplate(values),
+      );
       showToast('Template saved');
       onClose();
     },

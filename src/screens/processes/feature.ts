@@ -17,7 +17,7 @@ export const processesFeature: AppFeature = {
       icon: Workflow,
       component: TemplatesPage,
       permission: 'settings:edit',
-      order: 135,
+      order: 38,
     },
   ],
   getPrefetchQueries: () => [getProcessTemplateListQuery(), getProcessRunListQuery({})],

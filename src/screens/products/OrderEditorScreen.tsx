@@ -44,5 +44,7 @@ export function OrderEditorScreen({ route, navigation }: ScreenProps<'OrderEdito
     vatPct: account.defaultVatPct ?? workspace.defaultVatPct,
     vatExemptionReason: account.vatExemptionReason,
   };
-  return <OrderEditorForm order={order} deal={deal} defaultVat={defaultVat} onSaved={leaveEditor} />;
+  return (
+    <OrderEditorForm order={order} deal={deal} defaultVat={defaultVat} onSaved={leaveEditor} />
+  );
 }

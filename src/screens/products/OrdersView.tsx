@@ -60,7 +60,9 @@ export function OrdersView({ viewControl }: { viewControl: ReactNode }): ReactEl
             }}
           />
         }
-        searchInput={<SearchInput placeholder="Search by number, account or deal" {...inputProps} />}
+        searchInput={
+          <SearchInput placeholder="Search by number, account or deal" {...inputProps} />
+        }
         list={
           <PagedList
             query={orders}

@@ -10,7 +10,10 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
   return (
     <Screen title="Product">
       <FixedPage>
-        <ProductDetail productId={route.params.productId} onDeleted={() => leaveScreen(navigator)} />
+        <ProductDetail
+          productId={route.params.productId}
+          onDeleted={() => leaveScreen(navigator)}
+        />
       </FixedPage>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import Package from 'lucide-react-native/icons/package';
+import { hasPermission } from '../../../server/src/domain/permissions.ts';
 import { getOrderListQuery } from '../../api/orders';
 import { getProductListQuery } from '../../api/products';
 import type { AppFeature } from '../../types/feature';
@@ -41,6 +42,6 @@ export const productsFeature: AppFeature = {
     },
   ],
   dealSections: [{ component: OrdersSection, order: 30 }],
-  getPrefetchQueries: ({ can }) =>
-    can('products:read') ? [getProductListQuery({}), getOrderListQuery({})] : [],
+  getPrefetchQueries: ({ member }) =>
+    hasPermission(member.role, 'products:read') ? [getProductListQuery({}), getOrderListQuery({})] : [],
 };

@@ -30,7 +30,11 @@ export function useOrderActions(order: Order, onDeleted: () => void): OrderActio
     icon: Pencil,
     onPress: () => navigator.navigate('OrderEditor', { orderId: order.id }),
   };
-  const confirm = canEdit && { label: 'Confirm order', icon: Check, onPress: commands.confirmDraft };
+  const confirm = canEdit && {
+    label: 'Confirm order',
+    icon: Check,
+    onPress: commands.confirmDraft,
+  };
   const deliver = canEdit && {
     label: 'Mark delivered',
     icon: Truck,
