@@ -18,7 +18,7 @@ export function getOrderListQuery(query: ListFilter<'/orders'>): PagedQueryDefin
 
 export function getOrderQuery(id: string): QueryDefinition<Order> {
   const request = createRequest('get', '/orders/{id}', { path: { id } });
-  return defineQuery(request, [...ORDER_TABLES, 'products']);
+  return defineQuery(request, [...ORDER_TABLES, 'products', 'invoices']);
 }
 
 export function createOrder(body: RequestBody<'post', '/orders'>): ApiRequest<Order> {

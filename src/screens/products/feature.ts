@@ -43,5 +43,7 @@ export const productsFeature: AppFeature = {
   ],
   dealSections: [{ component: OrdersSection, order: 30 }],
   getPrefetchQueries: ({ member }) =>
-    hasPermission(member.role, 'products:read') ? [getProductListQuery({}), getOrderListQuery({})] : [],
+    hasPermission(member.role, 'products:read')
+      ? [getProductListQuery({}), getOrderListQuery({})]
+      : [],
 };

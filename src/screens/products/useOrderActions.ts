@@ -52,11 +52,12 @@ export function useOrderActions(order: Order, onDeleted: () => void): OrderActio
     isDestructive: true,
     onPress: commands.requestDeletion,
   };
-  const invoice = can('invoices:edit') && {
-    label: 'Create invoice',
-    icon: ReceiptText,
-    onPress: commands.openNewInvoice,
-  };
+  const invoice = can('invoices:edit') &&
+    order.invoiceId === null && {
+      label: 'Create invoice',
+      icon: ReceiptText,
+      onPress: commands.openNewInvoice,
+    };
 
   const actionsByStatus: Record<Order['status'], OrderActions> = {
     draft: {

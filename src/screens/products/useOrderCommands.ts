@@ -12,6 +12,7 @@ import { useFeedback } from '../../context/feedback';
 import { useSession } from '../../context/session';
 import { useNavigator } from '../../hooks/useNavigator';
 import { useSendRequest } from '../../hooks/useSendRequest';
+import { joinParts } from '../../utils/text';
 import { describeShortages } from './shortageText';
 
 type OrderCommands = Record<
@@ -74,7 +75,14 @@ export function useOrderCommands(order: Order, onDeleted: () => void): OrderComm
     const returnsStock = order.status === 'confirmed' && order.goods.length > 0;
     const isConfirmed = await askConfirmation({
       title: `Cancel ${number}?`,
-      message: returnsStock ? 'Its goods go back into stock.' : 'This can’t be undone.',
+      message: joinParts(
+        [
+          returnsStock && 'Its goods go back into stock.',
+          order.invoiceId && 'Its invoice stays; void or credit it separately.',
+          'This can’t be undone.',
+        ],
+        ' ',
+      ),
       confirmLabel: 'Cancel order',
       cancelLabel: 'Keep order',
       isDestructive: true,

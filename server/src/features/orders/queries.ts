@@ -71,12 +71,26 @@ function listOrderedGoods(transaction: Transaction, orderId: string): Promise<Or
     ORDER BY min(order_lines.position)`);
 }
 
+async function findOrderInvoiceId(
+  transaction: Transaction,
+  orderId: string,
+): Promise<string | null> {
+  const invoice = await transaction.queryOptionalRow<{ id: string }>(sql`
+    SELECT id
+    FROM invoices
+    WHERE order_id = ${orderId} AND status <> 'void'
+    ORDER BY created_at DESC
+    LIMIT 1`);
+  return invoice?.id ?? null;
+}
+
 export async function getOrder(transaction: Transaction, orderId: string): Promise<Order> {
   const header = await getOrderHeader(transaction, orderId);
   return {
     ...header,
     lines: await listLines(transaction, ORDER_LINES, header),
     goods: await listOrderedGoods(transaction, orderId),
+    invoiceId: await findOrderInvoiceId(transaction, orderId),
   };
 }
 

@@ -38,7 +38,11 @@ const orderedGoodsSchema = z
   .meta({ id: 'OrderedGoods' });
 
 export const orderSchema = orderHeaderSchema
-  .extend({ lines: z.array(productLineSchema), goods: z.array(orderedGoodsSchema) })
+  .extend({
+    lines: z.array(productLineSchema),
+    goods: z.array(orderedGoodsSchema),
+    invoiceId: z.string().nullable().describe('The latest invoice of the order that is not void.'),
+  })
   .meta({ id: 'Order' });
 
 export const orderChangesSchema = z

@@ -129,3 +129,12 @@ test('the second page of orders continues with the older ones', async () => {
 
   expect(response.body).toMatchObject({ items: [{ number: 'SO-0001' }], nextCursor: null });
 });
+
+test('an order names the invoice that was created from it', async () => {
+  const manager = await createWorkspace();
+  const order = await createConfirmedOrder(manager);
+
+  const invoice = await getBody(manager.post('/invoices', { orderId: order.id }));
+
+  expect((await manager.get(`/orders/${order.id}`)).body.invoiceId).toBe(invoice.id);
+});
