@@ -33,8 +33,8 @@ async function allocate(manager, name, start, end) {
 }
 
 /** Drags a four-day bar from `grabFraction` of its width. Returns a function that drops it. */
-async function dragBar(page, grabFraction, dayOffset) {
-  const { x, y, width, height } = await getButton(page, BAR_NAME).boundingBox();
+async function dragBar(page, grabFraction, dayOffset, barName = BAR_NAME) {
+  const { x, y, width, height } = await getButton(page, barName).boundingBox();
   const session = await page.context().newCDPSession(page);
   const touch = (type, distance) =>
     session.send('Input.dispatchTouchEvent', {
@@ -74,6 +74,40 @@ test("dragging a bar's end changes only the last day", async ({ page }) => {
   await expect
     .poll(() => manager.get(`/allocations/${id}`))
     .toMatchObject({ start: getDate(0), end: getDate(8) });
+});
+
+test("dragging a task's start in its project's row changes the task", async ({ page }) => {
+  const manager = await createWorkspace();
+  const { projectId } = await allocate(manager, 'Webshop', 0, 3);
+  const period = { start: getDate(7), end: getDate(10) };
+  const { id } = await manager.post('/tasks', { projectId, title: 'Wireframes', ...period });
+  await openApp(page, manager, '/schedule');
+  await page.getByRole('radio', { name: 'Projects' }).tap();
+
+  const drop = await dragBar(page, 0.05, -1, /^Wireframes/);
+  await drop();
+
+  await expect
+    .poll(() => manager.get(`/tasks/${id}`))
+    .toMatchObject({ ...period, start: getDate(4) });
+});
+
+test('a schedule of 500 people mounts only the rows near the viewport', async ({ page }) => {
+  const items = Array.from({ length: 500 }, (_value, index) => ({
+    id: `member-${index}`,
+    name: `Person ${index}`,
+    hoursPerDay: '8',
+    bookings: [],
+    timeOff: [],
+  }));
+  await page.route('**/schedule/members?*', route =>
+    route.fulfill({ json: { items, nextCursor: null } }),
+  );
+
+  await openApp(page, await createWorkspace(), '/schedule');
+
+  await expect(getVisibleText(page, 'Person 5')).toBeVisible();
+  expect(await getButton(page, /^New allocation for/).count()).toBeLessThan(30);
 });
 
 test('over-allocation shows before the bar is dropped', async ({ page }) => {

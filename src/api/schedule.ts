@@ -70,7 +70,3 @@ export function updateBookingDates({ id, kind, start, end }: Booking): ApiReques
     ? createRequest('patch', '/tasks/{id}', { path: { id }, body: { start, end } })
     : updateAllocation(id, { start, end });
 }
-
-export function getBookedTask({ id }: Booking): ApiRequest<Schemas['Task']> {
-  return createRequest('get', '/tasks/{id}', { path: { id } });
-}

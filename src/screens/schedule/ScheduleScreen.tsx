@@ -2,21 +2,14 @@ import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactElement } from 'react';
-import {
-  getBookedTask,
-  getMemberScheduleQuery,
-  getProjectScheduleQuery,
-  type Booking,
-} from '../../api/schedule';
-import type { Task } from '../../api/tasks';
+import { getMemberScheduleQuery, getProjectScheduleQuery, type Booking } from '../../api/schedule';
 import { FixedPage } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
-import { TaskFormDialog } from '../../components/tasks/TaskFormDialog';
 import { TimeOffFormDialog } from '../../components/time/TimeOffFormDialog';
 import { formatPeriod } from '../../components/time/timeOffText';
 import { useSession } from '../../context/session';
+import { useNavigator } from '../../hooks/useNavigator';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useSendRequest } from '../../hooks/useSendRequest';
 import { useToday } from '../../hooks/useToday';
 import { AllocationFormDialog, type AllocationDraft } from './AllocationFormDialog';
 import { isMemberRow, type ScheduleRow } from './ChartRow';
@@ -34,12 +27,11 @@ const EMPTY_STATE = {
 export function ScheduleScreen(): ReactElement {
   const { can } = useSession();
   const today = useToday();
-  const sendRequest = useSendRequest();
+  const navigator = useNavigator();
   const [chosenFrom, setChosenFrom] = useState<string>();
   const [view, setView] = useState<ScheduleView>('members');
   const [showsTasks, setShowsTasks] = useState(true);
   const [allocationDraft, setAllocationDraft] = useState<AllocationDraft>();
-  const [openTask, setOpenTask] = useState<Task>();
   const [isAddingTimeOff, setIsAddingTimeOff] = useState(false);
 
   const window = createScheduleWindow(chosenFrom ?? today);
@@ -57,9 +49,9 @@ export function ScheduleScreen(): ReactElement {
     onPress: () => setIsAddingTimeOff(true),
   };
 
-  async function openBooking(booking: Booking): Promise<void> {
+  function openBooking(booking: Booking): void {
     if (booking.kind === 'task') {
-      setOpenTask(await sendRequest(getBookedTask(booking)));
+      navigator.navigate('TaskDetail', { taskId: booking.id });
     } else {
       setAllocationDraft({ ...booking, hoursPerDay: booking.hours });
     }
@@ -104,7 +96,6 @@ export function ScheduleScreen(): ReactElement {
           onClose={() => setAllocationDraft(undefined)}
         />
       )}
-      {openTask && <TaskFormDialog row={openTask} onClose={() => setOpenTask(undefined)} />}
       {isAddingTimeOff && <TimeOffFormDialog onClose={() => setIsAddingTimeOff(false)} />}
     </Screen>
   );
