@@ -20,6 +20,7 @@ const TEST_FILES = ['**/*.test.*', 'src/testing/**', 'e2e/**'];
 const SHIPPED_CODE_RESTRICTIONS = [
   { regex: '/dev/', message: 'Shipped code must not import from dev/.' },
   { regex: 'server/src/(?!domain/)', message: 'The app may import only server/src/domain/.' },
+  { regex: '^date-fns$', message: 'Import date-fns/<name>; Metro bundles the whole barrel.' },
   {
     regex: '^lucide-react-native$',
     allowTypeImports: true,

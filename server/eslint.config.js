@@ -29,8 +29,9 @@ export default defineConfig(
   },
   restrictImports(['src/**']),
   restrictImports(['src/domain/**'], {
-    regex: '^(?!\\./|big\\.js$|date-fns(/|$))',
-    message: 'The app imports domain/, which may use only big.js, date-fns and its own files.',
+    regex: '^(?!\\./|big\\.js$|date-fns/)',
+    message:
+      'The app imports domain/, which may use only big.js, date-fns/<name> and its own files.',
   }),
   restrictImports(['src/features/**/*{q,Q}ueries.ts', 'src/features/**/*{s,S}chemas.ts'], {
     regex: '([sS]ervice|[rR]outes)\\.ts$',

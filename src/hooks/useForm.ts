@@ -16,7 +16,7 @@ interface FormOptions<Values, Parsed> {
   onSubmit(values: Parsed, changes: Partial<Parsed>): Promise<unknown>;
 }
 
-function getChangedFields<Parsed extends object>(
+export function getChangedFields<Parsed extends object>(
   initial: Parsed,
   current: Parsed,
 ): Partial<Parsed> {

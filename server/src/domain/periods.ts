@@ -1,12 +1,10 @@
-import {
-  eachDayOfInterval,
-  endOfISOWeek,
-  endOfMonth,
-  format,
-  parseISO,
-  startOfISOWeek,
-  subMonths,
-} from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { subMonths } from 'date-fns/subMonths';
 
 /** Inclusive `YYYY-MM-DD` bounds. */
 export interface DateRange {

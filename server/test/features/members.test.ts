@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { signIn } from '../factories/auth.ts';
+import { createActivity } from '../factories/activities.ts';
 import { createDeal } from '../factories/deals.ts';
 import { createProject, createTask } from '../factories/projects.ts';
 import { createTimeEntry, startTimer } from '../factories/timeEntries.ts';
@@ -139,6 +140,15 @@ test('on deactivation an open deal moves to the successor', async () => {
   await manager.patch(colleaguePath, { active: false, reassignToId: manager.member.id });
 
   expect((await manager.get(`/deals/${deal.id}`)).body.ownerId).toBe(manager.member.id);
+});
+
+test("on deactivation a deal's planned activity follows the deal", async () => {
+  const { manager, colleague, colleaguePath } = await createTeam('sales');
+  const activity = await createActivity(colleague, { dealId: (await createDeal(colleague)).id });
+
+  await manager.patch(colleaguePath, { active: false, reassignToId: manager.member.id });
+
+  expect((await manager.get(`/activities/${activity.id}`)).body.ownerId).toBe(manager.member.id);
 });
 
 test('reassigning deals to a project member is refused by field name', async () => {

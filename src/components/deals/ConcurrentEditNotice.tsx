@@ -4,11 +4,12 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { getDealQuery, type Deal } from '../../api/deals';
 import { hasErrorCode } from '../../api/errors';
 import { useFeedback } from '../../context/feedback';
+import { getChangedFields } from '../../hooks/useForm';
 import { useRecordQuery } from '../../hooks/useRecordQuery';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { describeDifferences } from './dealDifferences';
-import { getChangedValues, getDealFormValues, type DealFormValues } from './dealForm';
+import { getDealFormValues, type DealFormValues } from './dealForm';
 
 interface ConcurrentEdit {
   editorName: string;
@@ -39,10 +40,10 @@ export function ConcurrentEditNotice({ dealId }: { dealId: string }): ReactEleme
       return;
     }
 
-    const remoteChanges = getChangedValues(getDealFormValues(previous), getDealFormValues(deal));
+    const remoteChanges = getChangedFields(getDealFormValues(previous), getDealFormValues(deal));
     const rebasedValues = { ...initialValues, ...remoteChanges };
     resetForm({ values: rebasedValues });
-    void setValues({ ...rebasedValues, ...getChangedValues(initialValues, values) });
+    void setValues({ ...rebasedValues, ...getChangedFields(initialValues, values) });
     const editorName = deal.updatedByName ?? 'Someone';
     setEdits(earlierEdits => [...earlierEdits, { editorName, differences }]);
     // On a phone the notice may be scrolled out of view.

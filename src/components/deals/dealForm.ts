@@ -57,13 +57,3 @@ export function getDealFormValues(deal: Deal): DealFormValues {
     note: deal.note,
   };
 }
-
-export function getChangedValues(
-  previous: DealFormValues,
-  current: DealFormValues,
-): Partial<DealFormValues> {
-  const previousEntries = Object.entries(previous).map(entry => JSON.stringify(entry));
-  return Object.fromEntries(
-    Object.entries(current).filter(entry => !previousEntries.includes(JSON.stringify(entry))),
-  );
-}

@@ -118,6 +118,12 @@ export async function reassignOpenWork(
   await transaction.execute(
     sql`UPDATE tasks SET assignee_id = ${successorId} WHERE assignee_id = ${memberId} AND NOT done`,
   );
+  await transaction.execute(sql`
+    UPDATE activities
+    SET owner_id = ${successorId}
+    WHERE owner_id = ${memberId}
+      AND NOT done
+      AND deal_id IN (SELECT id FROM deals WHERE owner_id = ${successorId})`);
 }
 
 export async function deactivateMember(transaction: Transaction, memberId: string): Promise<void> {
