@@ -77,13 +77,16 @@ CREATE TABLE quotes (
   responder_name text,
   response_comment text,
   responded_at timestamptz(3),
+  -- The member who entered the response. NULL when the customer used the link.
+  response_recorder_id uuid,
   PRIMARY KEY (workspace_id, id),
   UNIQUE (workspace_id, sequence_number),
   FOREIGN KEY (workspace_id, deal_id) REFERENCES deals ON DELETE CASCADE,
   FOREIGN KEY (workspace_id, template_id) REFERENCES quote_templates
     ON DELETE SET NULL (template_id),
   FOREIGN KEY (workspace_id, submitter_id) REFERENCES members,
-  FOREIGN KEY (workspace_id, approver_id) REFERENCES members
+  FOREIGN KEY (workspace_id, approver_id) REFERENCES members,
+  FOREIGN KEY (workspace_id, response_recorder_id) REFERENCES members
 );
 CREATE INDEX ON quotes (workspace_id, status, sequence_number);
 CREATE INDEX ON quotes (workspace_id, deal_id, sequence_number);

@@ -66,6 +66,13 @@ export function mailQuote(id: string, recipientEmails: string[]): ApiRequest<Quo
   return createRequest('post', '/quotes/{id}/mail', { path: { id }, body: { recipientEmails } });
 }
 
+export function recordQuoteResponse(
+  id: string,
+  response: RequestBody<'post', '/quotes/{id}/record-response'>,
+): ApiRequest<Quote> {
+  return createRequest('post', '/quotes/{id}/record-response', { path: { id }, body: response });
+}
+
 export function withdrawQuote(id: string): ApiRequest<Quote> {
   return createRequest('post', '/quotes/{id}/withdraw', { path: { id } });
 }

@@ -75,6 +75,11 @@ const QUOTES: QuotePlan[] = [
   },
 ];
 
+const CUSTOMER_ANSWERS: Partial<Record<QuoteState, { name: string; comment: string }>> = {
+  accepted: { name: 'Leena Koski', comment: 'Let’s start next month.' },
+  declined: { name: 'Henrik Dahl', comment: 'Could we do this in two phases?' },
+};
+
 async function seedQuote(context: DemoContext, plan: QuotePlan): Promise<void> {
   const { clients, getId, getDate, setClock } = context;
   const { dealTitle, state, dayOffset, template = 'Fixed-scope project' } = plan;
@@ -110,7 +115,10 @@ async function seedQuote(context: DemoContext, plan: QuotePlan): Promise<void> {
 
   await client.post(`${quotePath}/send`, { recipientEmails: [] });
   setClock(`${getDate(dayOffset + 3)}T13:40:00Z`);
-  if (state === 'withdrawn') {
+  const answer = CUSTOMER_ANSWERS[state];
+  if (answer) {
+    await client.post(`${quotePath}/record-response`, { response: state, ...answer });
+  } else if (state === 'withdrawn') {
     await client.post(`${quotePath}/withdraw`);
   }
 }

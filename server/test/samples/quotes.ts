@@ -22,6 +22,7 @@ export const aliases = {
   'rejectQuote.{id}': 'pendingQuote',
   'sendQuote.{id}': 'approvedQuote',
   'mailQuote.{id}': 'sentQuote',
+  'recordQuoteResponse.{id}': 'sentQuote',
   'withdrawQuote.{id}': 'sentQuote',
   'createQuoteLink.{id}': 'sentQuote',
 };

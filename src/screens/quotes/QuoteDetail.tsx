@@ -14,6 +14,7 @@ import { QuoteContent } from './QuoteContent';
 import { QuoteHeader } from './QuoteHeader';
 import { QuoteNotices } from './QuoteNotices';
 import { QuotePreviewDialog } from './QuotePreviewDialog';
+import { ResponseDialog } from './ResponseDialog';
 import { ReviewPanel } from './ReviewPanel';
 import { SendQuoteDialog } from './SendQuoteDialog';
 import type { QuoteDialog } from './useQuoteActions';
@@ -62,6 +63,7 @@ export function QuoteDetail({ quoteId, onInteraction, onDeleted }: QuoteDetailPr
       <ProgressCard quote={quote} accountName={quote.accountName} />
       {dialog === 'send' && <SendQuoteDialog quote={quote} onClose={() => setDialog(null)} />}
       {dialog === 'preview' && <QuotePreviewDialog quote={quote} onClose={() => setDialog(null)} />}
+      {dialog === 'response' && <ResponseDialog quote={quote} onClose={() => setDialog(null)} />}
     </ScrollPage>
   );
 }

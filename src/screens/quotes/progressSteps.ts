@@ -56,7 +56,10 @@ function buildSendingStep(accountName: string, quote?: Quote): ProgressStep {
 
 function buildAnswerStep(quote: Quote, today: string): ProgressStep {
   const validUntil = formatDate(quote.validUntil);
-  const response = describeEvent(quote.responderName, quote.respondedAt);
+  const response = joinParts([
+    describeEvent(quote.responderName, quote.respondedAt),
+    quote.responseRecorderName && `recorded by ${quote.responseRecorderName}`,
+  ]);
   switch (getQuoteState(quote, today)) {
     case 'accepted':
       return { title: 'Accepted', caption: response, icon: Handshake, tone: 'success' };

@@ -4,6 +4,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -17,6 +18,7 @@ import {
   type QuoteState,
 } from '../../../server/src/domain/quotes.ts';
 import { describeFailureCode } from '../../api/errorMessages';
+import { getInvoiceListQuery } from '../../api/invoices';
 import { getOrderListQuery } from '../../api/orders';
 import type { Quote } from '../../api/quotes';
 import { getQuoteTitle } from '../../components/quotes/quoteLabels';
@@ -29,7 +31,7 @@ import { useToday } from '../../hooks/useToday';
 import type { Action } from '../../types/action';
 import { useQuoteCommands } from './useQuoteCommands';
 
-export type QuoteDialog = 'send' | 'preview';
+export type QuoteDialog = 'send' | 'preview' | 'response';
 
 export interface QuoteActionOptions {
   quote: Quote;
@@ -70,6 +72,12 @@ export function useQuoteActions(options: QuoteActionOptions): QuoteActions {
   const isBillable = isQuoteBillable(quote);
   const orders = usePagedQuery(getOrderListQuery({ quoteId: quote.id }), { enabled: isBillable });
   const existingOrder = orders.data?.find(({ status }) => status !== 'cancelled');
+  const invoices = usePagedQuery(getInvoiceListQuery({ quoteId: quote.id }), {
+    enabled: isBillable,
+  });
+  const existingInvoice = invoices.data?.find(
+    invoice => invoice.quoteId === quote.id && invoice.status !== 'void',
+  );
   const disabledReason = describeObstacle(quote, today);
   const outputRestriction = UNAPPROVED_STATUSES.includes(quote.status) && {
     disabledReason: 'Needs approval first',
@@ -113,9 +121,24 @@ export function useQuoteActions(options: QuoteActionOptions): QuoteActions {
         icon: Mail,
         onPress: () => onOpenDialog('send'),
       },
+    canEdit &&
+      (state === 'sent' || state === 'expired') && {
+        label: 'Record answer',
+        icon: MessageSquare,
+        onPress: () => onOpenDialog('response'),
+      },
     canEdit && isBillable && order,
+    existingInvoice && {
+      label: 'Open invoice',
+      icon: ReceiptText,
+      onPress: () => navigator.navigate('InvoiceDetail', { invoiceId: existingInvoice.id }),
+    },
     can('invoices:edit') &&
-      isBillable && { label: 'Create invoice', icon: ReceiptText, onPress: commands.startInvoice },
+      isBillable && {
+        label: existingInvoice ? 'Create another invoice' : 'Create invoice',
+        icon: ReceiptText,
+        onPress: commands.startInvoice,
+      },
     canEdit && copy,
     {
       label: 'Open deal',

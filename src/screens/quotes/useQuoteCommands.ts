@@ -5,18 +5,6 @@ import { useFeedback } from '../../context/feedback';
 import { useNavigator } from '../../hooks/useNavigator';
 import { useSendRequest } from '../../hooks/useSendRequest';
 
-function omitAmounts({
-  productId,
-  description,
-  qty,
-  unit,
-  unitPrice,
-  vatPct,
-  vatExemptionReason,
-}: Quote['lines'][number]): Omit<Quote['lines'][number], 'id' | 'net' | 'vat'> {
-  return { productId, description, qty, unit, unitPrice, vatPct, vatExemptionReason };
-}
-
 type CommandName =
   | 'submitForApproval'
   | 'copyToDraft'
@@ -27,7 +15,7 @@ type CommandName =
 
 /** The quote's requests, each with its confirmation, toast and navigation. */
 export function useQuoteCommands(
-  { id: quoteId, number, accountName, accountId, currency, rateToBase, lines }: Quote,
+  { id: quoteId, number, accountName }: Quote,
   onDeleted: () => void,
 ): Record<CommandName, () => Promise<void>> {
   const { askConfirmation, showToast } = useFeedback();
@@ -50,14 +38,7 @@ export function useQuoteCommands(
       navigator.navigate('OrderDetail', { orderId: order.id });
     },
     async startInvoice() {
-      const invoice = await sendRequest(
-        createInvoice({
-          accountId,
-          currency,
-          rateToBase,
-          lines: lines.map(line => omitAmounts(line)),
-        }),
-      );
+      const invoice = await sendRequest(createInvoice({ quoteId }));
       showToast('Draft invoice created');
       navigator.navigate('InvoiceDetail', { invoiceId: invoice.id });
     },

@@ -28,9 +28,10 @@ export const linesField = z
   .max(MAX_LINE_COUNT, `Expected at most ${MAX_LINE_COUNT} lines.`)
   .refine(hasUniqueIds, 'Expected each line id at most once.');
 
-export const lineSchema = z
+export const productLineSchema = z
   .object({
     id: z.string(),
+    productId: z.string().nullable(),
     description: z.string(),
     qty: z.string(),
     unit: z.enum(LINE_UNITS),
@@ -40,11 +41,6 @@ export const lineSchema = z
     net: z.string(),
     vat: z.string(),
   })
-  .meta({ id: 'Line' });
-export type Line = z.infer<typeof lineSchema>;
-
-export const productLineSchema = lineSchema
-  .extend({ productId: z.string().nullable() })
   .meta({ id: 'ProductLine' });
 export type ProductLine = z.infer<typeof productLineSchema>;
 

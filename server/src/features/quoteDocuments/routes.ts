@@ -9,15 +9,10 @@ import { idParamsSchema } from '../../http/fields.ts';
 import { LINK_PAGE_LIMIT } from '../../http/rateLimiter.ts';
 import { defineManualRoute, definePublicRoute, type Route } from '../../http/route.ts';
 import { documentLinkSchema, linkParamsSchema } from '../invoiceDocuments/schemas.ts';
+import { recordLinkResponse } from '../quotes/responseService.ts';
 import { renderQuotePage } from './quotePage.ts';
 import { responseFormSchema } from './schemas.ts';
-import {
-  createQuoteLink,
-  getQuoteUrl,
-  loadQuote,
-  recordCustomerResponse,
-  resolveQuoteLink,
-} from './service.ts';
+import { createQuoteLink, getQuoteUrl, loadQuote, resolveQuoteLink } from './service.ts';
 
 async function openLink(
   dependencies: Dependencies,
@@ -92,7 +87,7 @@ export const quoteDocumentRoutes: Route[] = [
           return;
         }
         await runWriteTransaction(dependencies, actor, transaction =>
-          recordCustomerResponse(transaction, quoteId, body),
+          recordLinkResponse(transaction, quoteId, body),
         );
         response.redirect(303, getQuoteUrl(dependencies, params.token));
       }),

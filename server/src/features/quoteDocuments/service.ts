@@ -3,7 +3,6 @@ import {
   runReadTransaction,
   runWriteTransaction,
   type Actor,
-  type Transaction,
 } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { readLogoDataUri } from '../../documents/logo.ts';
@@ -12,13 +11,11 @@ import { getQuoteState, type QuoteState } from '../../domain/quotes.ts';
 import { ApiError } from '../../errors.ts';
 import { generateToken, hashToken } from '../../secrets.ts';
 import { getFile } from '../files/queries.ts';
-import { notifyQuoteOwners } from '../quotes/notifications.ts';
-import { getQuote, getQuoteHeader, updateQuoteRow } from '../quotes/queries.ts';
+import { getQuote, getQuoteHeader } from '../quotes/queries.ts';
 import { requireApproval, requireQuoteStatus } from '../quotes/rules.ts';
 import type { Quote } from '../quotes/schemas.ts';
 import { findQuoteLink, insertQuoteLink } from './queries.ts';
 import { buildQuoteDocument } from './quoteContent.ts';
-import type { ResponseForm } from './schemas.ts';
 
 export interface LoadedQuote {
   quote: Quote;
@@ -77,29 +74,4 @@ export async function createQuoteLink(
     await insertQuoteLink(transaction, quoteId, hashToken(token));
   });
   return getQuoteUrl(dependencies, token);
-}
-
-/** Has no effect on an answered, expired or withdrawn quote; its page then says why. */
-export async function recordCustomerResponse(
-  transaction: Transaction,
-  quoteId: string,
-  { response, name, comment }: ResponseForm,
-): Promise<void> {
-  const quote = await getQuoteHeader(transaction, quoteId);
-  if (getQuoteState(quote, transaction.today) !== 'sent') {
-    return;
-  }
-
-  await updateQuoteRow(transaction, {
-    ...quote,
-    customerResponse: response,
-    responderName: name,
-    responseComment: comment || null,
-    respondedAt: transaction.now,
-  });
-  await notifyQuoteOwners(transaction, quote, {
-    kind: 'customerResponse',
-    title: `${quote.accountName} ${response} quote ${quote.number}`,
-    body: comment ? `${name}: ${comment}` : `${name} · ${quote.dealTitle}`,
-  });
 }

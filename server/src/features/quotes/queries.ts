@@ -23,7 +23,8 @@ export async function getQuoteHeader(
     SELECT ${LIST_COLUMNS}, quotes.template_id, quotes.cover_letter, quotes.created_at,
       quotes.approver_id, quotes.reviewed_at, quotes.comment, quotes.sent_date,
       quotes.recipient_emails, quotes.mail_status, quotes.responder_name, quotes.response_comment,
-      quotes.responded_at,
+      quotes.responded_at, quotes.response_recorder_id,
+      (SELECT name FROM members WHERE id = quotes.response_recorder_id) AS response_recorder_name,
       (SELECT name FROM quote_templates WHERE id = quotes.template_id) AS template_name,
       (SELECT name FROM members WHERE id = quotes.approver_id) AS approver_name,
       coalesce(quotes.seller, ${CURRENT_SELLER}) AS seller,
@@ -83,7 +84,8 @@ export async function updateQuoteRow(transaction: Transaction, quote: QuoteHeade
       customer_response = ${quote.customerResponse},
       responder_name = ${quote.responderName},
       response_comment = ${quote.responseComment},
-      responded_at = ${quote.respondedAt}
+      responded_at = ${quote.respondedAt},
+      response_recorder_id = ${quote.responseRecorderId}
     WHERE id = ${quote.id}`);
 }
 

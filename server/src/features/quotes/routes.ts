@@ -4,6 +4,7 @@ import { reviewQuote, submitQuote } from './approvalService.ts';
 import { copyQuote, createQuote, deleteQuote, updateQuote } from './draftService.ts';
 import { getQuoteSummary, listQuotes } from './listQueries.ts';
 import { getQuote } from './queries.ts';
+import { recordResponse } from './responseService.ts';
 import {
   approvalSchema,
   mailQuoteSchema,
@@ -11,6 +12,7 @@ import {
   quoteChangesSchema,
   quoteListItemSchema,
   quoteListQuerySchema,
+  quoteResponseSchema,
   quoteSchema,
   quoteSummarySchema,
   rejectionSchema,
@@ -128,6 +130,15 @@ export const quoteRoutes = [
     body: mailQuoteSchema,
     handler: ({ transaction, params, body }) =>
       mailQuote(transaction, params.id, body.recipientEmails),
+  }),
+  defineRoute({
+    ...QUOTE_ACTION,
+    operationId: 'recordQuoteResponse',
+    summary: 'Record a response that the customer gave outside the link',
+    path: '/quotes/{id}/record-response',
+    permission: 'sales:edit',
+    body: quoteResponseSchema,
+    handler: ({ transaction, params, body }) => recordResponse(transaction, params.id, body),
   }),
   defineRoute({
     ...QUOTE_ACTION,

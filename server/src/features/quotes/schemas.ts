@@ -8,6 +8,7 @@ import {
   exchangeRateField,
   idField,
   listQuerySchema,
+  nameField,
   noteField,
 } from '../../http/fields.ts';
 import { buyerSchema, sellerSchema } from '../invoices/schemas.ts';
@@ -52,6 +53,8 @@ export const quoteSchema = quoteListItemSchema
     responderName: z.string().nullable(),
     responseComment: z.string().nullable(),
     respondedAt: z.string().nullable(),
+    responseRecorderId: z.string().nullable().describe('Null when the customer used the link.'),
+    responseRecorderName: z.string().nullable(),
     seller: sellerSchema,
     buyer: buyerSchema,
     lines: z.array(productLineSchema),
@@ -105,6 +108,12 @@ export const sendQuoteSchema = z.strictObject({
 
 export const mailQuoteSchema = z.strictObject({ recipientEmails: recipientEmailsField.min(1) });
 
+export const quoteResponseSchema = z.strictObject({
+  response: z.enum(CUSTOMER_RESPONSES),
+  name: nameField.describe('The person who answered for the customer.'),
+  comment: noteField.optional(),
+});
+
 export const quoteListQuerySchema = listQuerySchema.extend({
   status: z.enum(QUOTE_STATUSES).optional(),
   customerResponse: z.enum(CUSTOMER_RESPONSES).optional(),
@@ -119,4 +128,5 @@ export type QuoteSummary = z.infer<typeof quoteSummarySchema>;
 export type QuoteChanges = z.infer<typeof quoteChangesSchema>;
 export type NewQuote = z.infer<typeof newQuoteSchema>;
 export type QuoteReview = z.infer<typeof approvalSchema>;
+export type QuoteResponse = z.infer<typeof quoteResponseSchema>;
 export type QuoteListQuery = z.infer<typeof quoteListQuerySchema>;

@@ -104,3 +104,29 @@ test('an unknown token shows a page that says so', async () => {
   expect(response.status).toBe(404);
   expect(response.text).toContain('This link does not work');
 });
+
+test('a response that a member records names that member', async () => {
+  const { manager, quote } = await createLinkedQuote();
+
+  const response = await manager.post(`/quotes/${quote.id}/record-response`, {
+    response: 'accepted',
+    name: 'Ingrid Berg',
+  });
+
+  expect(response.body).toMatchObject({
+    customerResponse: 'accepted',
+    responseRecorderId: manager.member.id,
+  });
+});
+
+test("a member cannot replace the customer's own response", async () => {
+  const { manager, quote, pagePath } = await createLinkedQuote();
+  await postResponse(pagePath, { response: 'declined' });
+
+  const response = await manager.post(`/quotes/${quote.id}/record-response`, {
+    response: 'accepted',
+    name: 'Ingrid Berg',
+  });
+
+  expect(response.body.code).toBe('invalid_status');
+});
