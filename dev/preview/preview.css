@@ -28,6 +28,11 @@ textarea {
   outline: none;
 }
 
+/* As on a device, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* FlashList mounts every row of a list that has no size, so hidden screens keep theirs. */
 #root div[style*='display: none'] {
   display: flex !important;

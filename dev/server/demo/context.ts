@@ -8,10 +8,12 @@ interface Row {
 
 /** Calls the real API as one person, so demo data obeys every business rule. */
 export interface DemoClient {
+  serverUrl: string;
   memberId: string;
   get<Body>(path: string): Promise<Body>;
   post<Body = Row>(path: string, body?: object): Promise<Body>;
   patch<Body = Row>(path: string, body: object): Promise<Body>;
+  upload(name: string, content: Blob): Promise<Row>;
 }
 
 export interface DemoContext {
@@ -31,10 +33,14 @@ export async function sendRequest<Body>(
   token: string,
   body?: object,
 ): Promise<Body> {
+  const isMultipart = body instanceof FormData;
   const response = await fetch(url, {
     method,
-    headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
-    body: JSON.stringify(body),
+    headers: {
+      Authorization: `Bearer ${token}`,
+      ...(!isMultipart && { 'Content-Type': 'application/json' }),
+    },
+    body: isMultipart ? body : JSON.stringify(body),
   });
   const text = await response.text();
   if (!response.ok) {
@@ -45,10 +51,16 @@ export async function sendRequest<Body>(
 
 export function createDemoClient(serverUrl: string, { token, member }: Session): DemoClient {
   return {
+    serverUrl,
     memberId: member.id,
     get: path => sendRequest(serverUrl + path, 'GET', token),
     post: (path, body) => sendRequest(serverUrl + path, 'POST', token, body),
     patch: (path, body) => sendRequest(serverUrl + path, 'PATCH', token, body),
+    upload(name, content) {
+      const form = new FormData();
+      form.set('file', content, name);
+      return sendRequest(`${serverUrl}/files`, 'POST', token, form);
+    },
   };
 }
 
