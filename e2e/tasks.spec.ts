@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { MAX_FILE_BYTES } from '../server/src/domain/limits.ts';
 import { createWorkspace } from './support/api';
@@ -20,11 +21,13 @@ async function openTask(page) {
 }
 
 async function chooseFile(page, name, buffer) {
+  const filePath = test.info().outputPath(name);
+  await writeFile(filePath, buffer);
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     tapButton(page, 'Add file'),
   ]);
-  await fileChooser.setFiles({ name, mimeType: 'text/plain', buffer });
+  await fileChooser.setFiles(filePath);
 }
 
 test('a comment sent offline keeps its text and can be sent later', async ({ page, context }) => {

@@ -214,3 +214,15 @@ test("another workspace's project answers 404 on every route", async () => {
 
   expect(responses.map(response => response.status)).toEqual([404, 404, 404, 404, 404, 404]);
 });
+
+test('a project with a split is reported as not deletable', async () => {
+  const manager = await createWorkspace();
+  const project = await createProject(manager);
+  const splits = [{ projectId: project.id, amount: '100' }];
+  const bill = { kind: 'bill', supplier: 'Pixelbank', date: '2027-01-11', amount: '100', splits };
+  await getBody(manager.post('/bills', bill));
+
+  const response = await manager.get(`/projects/${project.id}/usage`);
+
+  expect(response.body.isDeletable).toBe(false);
+});

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -31,15 +32,16 @@ function Counter(props: { icon: LucideIcon; count: number; noun: string }): Reac
 }
 
 export function TaskCardBody({ task }: { task: LocalRow<Task> }): ReactElement {
-  const { assigneeName, end, shared, isPending } = task;
+  const { assigneeName, end, done, shared, isPending } = task;
   const { tw } = useTheme();
   const today = useToday();
   const isOverdue = isTaskOverdue(task, today);
   return (
     <>
-      {(end !== null || shared || isPending) && (
+      {(end !== null || done || shared || isPending) && (
         <View style={tw`flex-row flex-wrap gap-1.5`}>
-          {end !== null && (
+          {done && <Badge label="Done" tone="success" icon={Check} />}
+          {!done && end !== null && (
             <Badge
               label={`${isOverdue ? 'Was due' : 'Due'} ${formatShortDate(end, today)}`}
               tone={isOverdue ? 'danger' : 'neutral'}

@@ -53,6 +53,7 @@ export function TaskSummary({ task, canShare }: TaskSummaryProps): ReactElement 
   const { queue } = useSyncEngine();
   const today = useToday();
   const facts = [
+    { label: 'Project', value: task.projectName },
     { label: 'Assignee', value: task.assigneeName ?? 'Unassigned' },
     { label: 'Start', value: start && formatDate(start) },
     { label: 'Due', value: end ? formatDate(end) : 'No date' },

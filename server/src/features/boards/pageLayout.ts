@@ -32,8 +32,8 @@ const BOARD_STYLE = new Html(`
   .column .card:active { background: #F8EEDA; }
   .small { font-size: 13px; font-weight: 400; }
   .user-text { white-space: pre-line; unicode-bidi: plaintext; }
-  .choices { display: flex; flex-wrap: wrap; gap: 8px; }
-  .choices .button { flex-grow: 1; padding: 10px 12px; }
+  .choices { display: grid; grid-template-columns: repeat(auto-fit, minmax(130px, 1fr)); gap: 8px; }
+  .choices .button { padding: 10px 12px; }
   .choices .button:disabled { border-color: #8A531B; background: #F8EEDA; color: #8A531B;
     cursor: default; }
   .comment { padding: 10px 0; border-top: 1px solid #EAE4D9; }
@@ -72,7 +72,7 @@ export function renderFormError(error: string | undefined): Html | false {
 }
 
 export function renderCardDetails({ assigneeName, end, commentCount }: SharedCard): Html | false {
-  const commentText = commentCount === 1 ? '1 comment' : `${commentCount} comments`;
+  const commentText = `${commentCount}\u00A0${commentCount === 1 ? 'comment' : 'comments'}`;
   const details = [assigneeName, end && `Due ${formatDate(end)}`, commentCount > 0 && commentText];
   const text = details.filter(Boolean).join(' · ');
   return text !== '' && html`<p class="secondary small">${text}</p>`;
