@@ -35,6 +35,7 @@ const TASK = {
   plannedHours: null,
   trackedMinutes: 0,
   done: false,
+  shared: false,
 };
 
 function renderProject(path, role = 'manager') {
@@ -45,6 +46,7 @@ function renderProject(path, role = 'manager') {
       'GET /projects/project-1': PROJECT,
       'PATCH /projects/project-1': PROJECT,
       'GET /tasks': createPage([TASK]),
+      'GET /tasks/task-1': TASK,
       'PATCH /tasks/task-1': TASK,
     },
   });
@@ -91,6 +93,7 @@ test('planned hours typed as 1:30 are sent as 1.5', async () => {
   const { server } = await renderProject('projects/project-1/Tasks');
 
   await pressButton(/^Wireframes/);
+  await pressButton('Edit task');
   fireEvent.changeText(screen.getByLabelText('Planned hours'), '1:30');
   await pressButton('Save');
 
