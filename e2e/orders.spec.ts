@@ -90,3 +90,14 @@ test("goods received are added to a new product's opening stock", async ({ page 
 
   await expect(getVisibleText(page, '7 in stock')).toBeVisible();
 });
+
+test('a fractional quantity of goods is refused with its line number', async ({ page }) => {
+  const { manager, createOrder } = await createStockedWorkspace();
+  await openApp(page, manager, `/orders/${(await createOrder('1')).id}`);
+  await tapButton(page, 'Edit order');
+
+  await page.getByRole('textbox', { name: /Qty/ }).fill('1.5');
+  await tapButton(page, 'Save order');
+
+  await expect(page.getByText('Line 1: goods are ordered in whole numbers')).toBeVisible();
+});

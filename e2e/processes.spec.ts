@@ -8,7 +8,7 @@ async function finishFirstStep(page) {
   const project = await manager.post('/projects', { name: 'Studio', billingType: 'internal' });
   const steps = [{ name: 'Brief' }, { name: 'Review' }];
   await manager.post('/process-templates', { name: 'Launch', steps });
-  await openApp(page, manager, `/projects/${project.id}?tab=Processes`);
+  await openApp(page, manager, `/projects/${project.id}/Processes`);
   await tapButton(page, 'Start process');
   await tapButton(page, /^Launch/);
   await tapButton(page, 'Finish step');
@@ -16,7 +16,7 @@ async function finishFirstStep(page) {
 }
 
 test('a template is saved with its steps in the reordered sequence', async ({ page }) => {
-  await openApp(page, await createWorkspace(), '/settings?page=processes');
+  await openApp(page, await createWorkspace(), '/settings/processes');
 
   await tapButton(page, 'Add template');
   await fillField(page, 'Name', 'Launch');

@@ -7,8 +7,8 @@ const PRODUCTS = [
   { name: 'Rugged field tablet', sku: 'RT-10', price: '1140', stock: 4 },
   { name: 'Loyalty cards, box of 500', sku: 'LC-500', price: '165', stock: 20 },
   { name: 'Printed brand book', sku: 'BB-01', price: '48', stock: 25 },
-  { name: 'Design', sku: 'S-DES', price: '110', type: 'service', unit: 'hour' },
-  { name: 'Development', sku: 'S-DEV', price: '100', type: 'service', unit: 'hour' },
+  { name: 'UX design', sku: 'S-DES', price: '110', type: 'service', unit: 'hour' },
+  { name: 'Web development', sku: 'S-DEV', price: '100', type: 'service', unit: 'hour' },
   { name: 'On-site installation', sku: 'S-INS', price: '780', type: 'service', unit: 'day' },
   { name: 'Hosting and support', sku: 'S-HOST', price: '450', type: 'service', unit: 'month' },
 ];

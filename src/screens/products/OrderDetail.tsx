@@ -4,7 +4,6 @@ import { getOrderQuery, type Order } from '../../api/orders';
 import { ScrollPage } from '../../components/layout/Page';
 import { LineTable } from '../../components/lines/LineTable';
 import { TotalsSummary } from '../../components/lines/TotalsSummary';
-import { QueryView } from '../../components/states/QueryView';
 import { Card } from '../../components/ui/Card';
 import { Facts, type Fact } from '../../components/ui/Facts';
 import { Text } from '../../components/ui/Text';
@@ -15,6 +14,7 @@ import { formatDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { OrderHeading } from './OrderHeading';
 import { OrderLinks } from './OrderLinks';
+import { OrderPlaceholder } from './OrderPlaceholder';
 import { ShortageNotice } from './ShortageNotice';
 
 function getOrderFacts(order: Order): Fact[] {
@@ -45,34 +45,35 @@ export function OrderDetail({ orderId, onDeleted }: OrderDetailProps): ReactElem
   const { tw } = useTheme();
   const { isCompact } = useLayout();
   const query = useApiQuery(getOrderQuery(orderId));
+  const order = query.data;
+
+  if (!order) {
+    return <OrderPlaceholder orderId={orderId} query={query} />;
+  }
   return (
-    <QueryView query={query} subject="this order">
-      {order => (
-        <ScrollPage isPane>
-          <Card style={tw`gap-4 p-4`}>
-            <OrderHeading order={order} onDeleted={onDeleted} />
-            <ShortageNotice order={order} />
-            <Facts facts={getOrderFacts(order)} />
-            <LineTable
-              lines={order.lines}
-              currency={order.currency}
-              getCaption={line => describeStock(order, line.productId)}
-            />
-            <View style={tw`flex-row flex-wrap justify-end gap-4`}>
-              {order.note ? (
-                <View style={tw`min-w-56 flex-1 gap-1`}>
-                  <Text variant="overline">Note</Text>
-                  <Text selectable>{order.note}</Text>
-                </View>
-              ) : null}
-              <View style={tw.style('px-3.5', isCompact ? 'w-full' : 'w-72')}>
-                <TotalsSummary lines={order.lines} currency={order.currency} />
-              </View>
+    <ScrollPage isPane>
+      <Card style={tw`gap-4 p-4`}>
+        <OrderHeading order={order} onDeleted={onDeleted} />
+        <ShortageNotice order={order} />
+        <Facts facts={getOrderFacts(order)} />
+        <LineTable
+          lines={order.lines}
+          currency={order.currency}
+          getCaption={line => describeStock(order, line.productId)}
+        />
+        <View style={tw`flex-row flex-wrap justify-end gap-4`}>
+          {order.note ? (
+            <View style={tw`min-w-56 flex-1 gap-1`}>
+              <Text variant="overline">Note</Text>
+              <Text selectable>{order.note}</Text>
             </View>
-          </Card>
-          <OrderLinks order={order} />
-        </ScrollPage>
-      )}
-    </QueryView>
+          ) : null}
+          <View style={tw.style('px-3.5', isCompact ? 'w-full' : 'w-72')}>
+            <TotalsSummary lines={order.lines} currency={order.currency} />
+          </View>
+        </View>
+      </Card>
+      <OrderLinks order={order} />
+    </ScrollPage>
   );
 }

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 import type { Deal } from '../../api/deals';
+import { RequestError, UserFacingError } from '../../api/errors';
 import { createOrder, updateOrder, type Order } from '../../api/orders';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -32,6 +33,18 @@ const orderFormSchema = object({
   lines: LINES_RULE,
 });
 
+/** The form's rules pass any quantity, since only the server knows which lines are goods. */
+function rethrowSaveError(error: unknown): never {
+  const field = error instanceof RequestError ? error.failure.fieldErrors[0]?.field : undefined;
+  const lineIndex = field?.match(/^lines\.(\d+)\.qty$/)?.[1];
+  if (lineIndex === undefined) {
+    throw error;
+  }
+  throw new UserFacingError(
+    `Line ${Number(lineIndex) + 1}: goods are ordered in whole numbers, up to a million.`,
+  );
+}
+
 interface OrderEditorFormProps {
   /** The order to edit; without it the form creates one for `deal`. */
   order?: Order;
@@ -56,7 +69,7 @@ export function OrderEditorForm(props: OrderEditorFormProps): ReactElement {
     async onSubmit(values, changes) {
       const savedOrder = await sendRequest(
         order ? updateOrder(order.id, changes) : createOrder({ dealId: deal.id, ...values }),
-      );
+      ).catch(rethrowSaveError);
       showToast('Order saved');
       onSaved(savedOrder.id);
     },

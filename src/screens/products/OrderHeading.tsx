@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Order } from '../../api/orders';
-import { ORDER_BADGES } from '../../components/orders/orderLabels';
 import { ActionMenu } from '../../components/ui/ActionMenu';
-import { Badge } from '../../components/ui/Badge';
 import { Button, IconButton } from '../../components/ui/Button';
-import { Text } from '../../components/ui/Text';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
+import { OrderTitle } from './OrderTitle';
 import { useOrderActions } from './useOrderActions';
 
 interface OrderHeadingProps {
@@ -22,13 +20,7 @@ export function OrderHeading({ order, onDeleted }: OrderHeadingProps): ReactElem
   return (
     <View style={tw.style('gap-3', !isCompact && 'flex-row items-start')}>
       <View style={tw.style(!isCompact && 'flex-1')}>
-        <View style={tw`flex-row flex-wrap items-center gap-x-2.5`}>
-          <Text variant="title" role="heading">
-            {order.number}
-          </Text>
-          <Badge {...ORDER_BADGES[order.status]} />
-        </View>
-        <Text variant="caption">{order.accountName}</Text>
+        <OrderTitle order={order} />
       </View>
       <View style={tw`flex-row gap-2`}>
         <IconButton {...quickAction} />

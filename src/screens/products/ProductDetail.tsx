@@ -4,6 +4,7 @@ import { ScrollPage } from '../../components/layout/Page';
 import { QueryView } from '../../components/states/QueryView';
 import { useRecordQuery } from '../../hooks/useRecordQuery';
 import { ProductFormDialog } from './ProductFormDialog';
+import { ProductOrders } from './ProductOrders';
 import { ProductSummary, type ProductDialog } from './ProductSummary';
 import { StockAdjustmentDialog } from './StockAdjustmentDialog';
 import { StockHistory } from './StockHistory';
@@ -30,6 +31,7 @@ export function ProductDetail(props: ProductDetailProps): ReactElement {
         <ScrollPage isPane>
           <ProductSummary product={product} onOpenDialog={openDialog} onDeleted={onDeleted} />
           {product.type === 'goods' && <StockHistory productId={productId} />}
+          <ProductOrders productId={productId} />
           {dialog === 'form' && <ProductFormDialog row={product} onClose={() => setDialog(null)} />}
           {dialog === 'stock' && (
             <StockAdjustmentDialog product={product} onClose={() => setDialog(null)} />

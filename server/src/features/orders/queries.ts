@@ -27,7 +27,7 @@ export type OrderRecord = Pick<
 
 export async function listOrders(
   transaction: Transaction,
-  { status, dealId, quoteId, search, cursor, limit }: OrderListQuery,
+  { status, dealId, quoteId, productId, search, cursor, limit }: OrderListQuery,
 ): Promise<Page<OrderHeader>> {
   const pattern = search && createSearchPattern(search);
   const rows = await transaction.queryRows<Sortable<OrderHeader>>(sql`
@@ -36,6 +36,8 @@ export async function listOrders(
       status && sql`orders.status = ${status}`,
       dealId && sql`orders.deal_id = ${dealId}`,
       quoteId && sql`orders.quote_id = ${quoteId}`,
+      productId &&
+        sql`orders.id IN (SELECT order_id FROM order_lines WHERE product_id = ${productId})`,
       pattern &&
         sql`orders.number ILIKE ${pattern} OR deals.title ILIKE ${pattern}
           OR accounts.name ILIKE ${pattern}`,

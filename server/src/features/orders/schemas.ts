@@ -63,6 +63,7 @@ export const orderListQuerySchema = listQuerySchema.extend({
   status: orderStatusSchema.optional(),
   dealId: idField.optional(),
   quoteId: idField.optional(),
+  productId: idField.optional(),
 });
 
 export type OrderStatus = z.infer<typeof orderStatusSchema>;

@@ -138,3 +138,14 @@ test('an order names the invoice that was created from it', async () => {
 
   expect((await manager.get(`/orders/${order.id}`)).body.invoiceId).toBe(invoice.id);
 });
+
+test('the productId filter lists only the orders with a line of that product', async () => {
+  const manager = await createWorkspace();
+  const product = await createProduct(manager);
+  const order = await createOrder(manager, { lines: [buildProductLine(product, '1')] });
+  await createOrder(manager);
+
+  const response = await manager.get(`/orders?productId=${product.id}`);
+
+  expect(response.body.items).toMatchObject([{ id: order.id }]);
+});
