@@ -7,6 +7,7 @@ import type { PersonKey } from './people.ts';
 
 interface SharedCardPlan {
   description: string;
+  file?: { name: string; text: string };
   /** Oldest first; the last one is from yesterday. */
   comments?: [author: PersonKey | 'customer', body: string][];
 }
@@ -20,6 +21,10 @@ const SHARED_CARDS_BY_PROJECT: Record<string, Record<string, SharedCardPlan>> = 
     },
     'Checkout flow': {
       description: 'Three steps: delivery, payment and review. Guests can buy without an account.',
+      file: {
+        name: 'Checkout test cases.txt',
+        text: '1. Guest, home delivery\n2. Member, pick-up in store\n3. Declined card\n',
+      },
       comments: [
         ['elias', 'The prototype is on the staging site. Try it with the test card.'],
         ['customer', 'Works well on my phone. Could pick-up in store be the first option?'],
@@ -66,9 +71,13 @@ async function seedCard(
   { clients, getDate, setClock }: DemoContext,
   boardUrl: string,
   taskId: string,
-  { description, comments = [] }: SharedCardPlan,
+  { description, file, comments = [] }: SharedCardPlan,
 ): Promise<void> {
   await clients.aino.patch(`/tasks/${taskId}`, { description, shared: true });
+  if (file) {
+    const { id: fileId } = await clients.ravi.upload(file.name, new Blob([file.text]));
+    await clients.ravi.post(`/tasks/${taskId}/files`, { fileId });
+  }
   for (const [index, [author, body]] of comments.entries()) {
     setClock(`${getDate(index - comments.length)}T1${index}:24:00Z`);
     if (author === 'customer') {

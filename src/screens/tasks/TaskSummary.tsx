@@ -11,6 +11,7 @@ import { Facts } from '../../components/ui/Facts';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
 import { useTheme } from '../../context/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useToday } from '../../hooks/useToday';
 import { useSyncEngine } from '../../sync/SyncProvider';
@@ -51,9 +52,10 @@ export function TaskSummary({ task, canShare }: TaskSummaryProps): ReactElement 
   const { title, description, start, end } = task;
   const { tw } = useTheme();
   const { queue } = useSyncEngine();
+  const { isCompact } = useLayout();
   const today = useToday();
   const facts = [
-    { label: 'Project', value: task.projectName },
+    { label: 'Project', value: isCompact && task.projectName },
     { label: 'Assignee', value: task.assigneeName ?? 'Unassigned' },
     { label: 'Start', value: start && formatDate(start) },
     { label: 'Due', value: end ? formatDate(end) : 'No date' },
