@@ -8,11 +8,15 @@ CREATE TABLE channels (
   name text NOT NULL,
   description text,
   creator_id uuid,
-  -- The time of the latest post or, before the first one, of the channel's creation.
-  active_at timestamptz(3) NOT NULL,
-  -- Keeps company news at the top of the list.
+  -- The time of the latest post or, before the first one, of a member's creating the channel.
+  -- NULL until the first post in a project's channel.
+  active_at timestamptz(3),
+  -- Company news first, and last the project channels without a post, of which an import adds many.
   sort_time timestamptz(3) NOT NULL GENERATED ALWAYS AS (
-    CASE WHEN kind = 'news' THEN timestamptz '2200-01-01 00:00Z' ELSE active_at END) STORED,
+    CASE kind
+      WHEN 'news' THEN timestamptz '2200-01-01 00:00Z'
+      ELSE coalesce(active_at, timestamptz '1970-01-01 00:00Z')
+    END) STORED,
   PRIMARY KEY (workspace_id, id),
   UNIQUE (workspace_id, project_id),
   FOREIGN KEY (workspace_id, project_id) REFERENCES projects ON DELETE CASCADE,
@@ -27,8 +31,8 @@ CALL track_table('channels');
 -- The channel takes the project's id: a client can open it without a lookup.
 CREATE FUNCTION upsert_project_channel() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO channels (workspace_id, id, kind, project_id, name, active_at)
-  VALUES (NEW.workspace_id, NEW.id, 'project', NEW.id, NEW.name, NEW.created_at)
+  INSERT INTO channels (workspace_id, id, kind, project_id, name)
+  VALUES (NEW.workspace_id, NEW.id, 'project', NEW.id, NEW.name)
   ON CONFLICT (workspace_id, project_id) DO UPDATE SET name = excluded.name;
   RETURN NULL;
 END $$;

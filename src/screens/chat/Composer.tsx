@@ -78,7 +78,7 @@ export function Composer({ channel }: { channel: Channel }): ReactElement {
             maxLength={MAX_NOTE_LENGTH}
             value={text}
             onChangeText={composer.setText}
-            style={tw.style('max-h-32 min-h-11', text === '' && 'h-11')}
+            style={tw`max-h-32 min-h-11`}
           />
         </View>
         <IconButton

@@ -68,6 +68,16 @@ test('pages list company news first, then channels by their latest post', async 
   expect(names).toEqual(['Company news', 'Design', 'Sales']);
 });
 
+test("a new project's channel is listed last until its first post", async () => {
+  const { manager } = await createTeamWithChannel();
+  setClock('2027-01-11T11:00:00Z');
+  const project = await createProject(manager);
+
+  const response = await manager.get('/channels');
+
+  expect(response.body.items.at(-1).id).toBe(project.id);
+});
+
 test('a member renames a channel that they created', async () => {
   const { colleague } = await createTeamWithChannel();
   const channel = await createChannel(colleague);
