@@ -59,7 +59,7 @@ test("a project's hours are invoiced and mailed in four taps", async ({ page }) 
   const { manager, account, project } = await createProjectWithTime();
   await openApp(page, manager, `/projects/${project.id}`);
 
-  await tapButton(page, 'Invoice');
+  await tapButton(page, /^Invoice €/);
   await expect(getVisibleText(page, '3:00 h selected')).toBeVisible();
   await createDraft(page);
   await tapButton(page, 'Send');
