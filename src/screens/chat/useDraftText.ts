@@ -10,7 +10,7 @@ export function useDraftText(channelId: string): [string, Dispatch<SetStateActio
 
   useEffect(() => {
     void storage.getItem(storageKey).then(storedText => {
-      setText(typedText => (storedText ?? '') + typedText);
+      setText(typedText => typedText || (storedText ?? ''));
       setIsRestored(true);
     });
   }, [storage, storageKey]);
