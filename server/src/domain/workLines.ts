@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { roundAmount } from './money.ts';
 
 /** In the project's currency, before VAT. */
 export interface OpenFixedPrice {
@@ -18,4 +19,38 @@ export function describeInstalment(price: OpenFixedPrice, amount: string): strin
   const label = new Big(amount).eq(remainder) ? 'Final instalment' : 'Instalment';
   const sharePct = new Big(amount).times(100).div(fixedPrice).round(1).toFixed();
   return `${projectName} · ${label}, ${sharePct}%`;
+}
+
+/** A project's share of a bill or an expense. */
+export interface BillableSplit {
+  id: string;
+  kind: 'bill' | 'expense';
+  supplier: string;
+  description: string;
+  date: string;
+  projectId: string;
+  projectName: string;
+  /** Before VAT, in the bill's currency. */
+  net: string;
+  currency: string;
+  rateToBase: string;
+}
+
+/** The split before VAT, in the invoice's currency. */
+export function convertSplit(
+  split: BillableSplit,
+  invoice: { currency: string; rateToBase: string },
+): string {
+  if (split.currency === invoice.currency) {
+    return split.net;
+  }
+  return roundAmount(new Big(split.net).times(split.rateToBase).div(invoice.rateToBase), invoice.currency);
+}
+
+export function buildSplitLine(
+  split: BillableSplit,
+  invoice: { currency: string; rateToBase: string },
+): { description: string; qty: string; unit: 'piece'; unitPrice: string } {
+  const description = split.description || split.supplier;
+  return { description, qty: '1', unit: 'piece', unitPrice: convertSplit(split, invoice) };
 }

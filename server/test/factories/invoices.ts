@@ -92,3 +92,11 @@ export async function createWorkspaceWithTime(entryMinutes, projectFields = {}) 
   }
   return { manager, project, entries };
 }
+
+/** An expense, by default of 45.00 without VAT, that is billable to `project` in full. */
+export function createProjectExpense(client, project, { amount = '45', ...fields } = {}) {
+  const splits = [{ projectId: project.id, amount, billable: true }];
+  return getBody(
+    client.post('/bills', { kind: 'expense', supplier: 'City Taxi', date: '2027-01-08', amount, vatPct: '0', splits, ...fields }),
+  );
+}

@@ -2,7 +2,7 @@ import { createProject } from '../factories/projects.ts';
 import {
   createCreditNote,
   createInvoice,
-  createPayment,
+  createPayment, createProjectExpense,
   createRecurringDraft,
   scheduleInvoice,
   sendInvoice,
@@ -18,6 +18,8 @@ export const samples = {
     createCreditNote(manager, await getSample('sentInvoice')),
   scheduledInvoice: async ({ manager, getSample }) =>
     scheduleInvoice(manager, await getSample('invoice'), '2027-02-01'),
+  billableSplit: async ({ manager, getSample }) =>
+    (await createProjectExpense(manager, await getSample('project'))).splits[0],
   recurringDraft: ({ manager }) => createRecurringDraft(manager),
   fixedPriceProject: async ({ manager, getId }) =>
     createProject(manager, {
@@ -40,11 +42,13 @@ export const aliases = {
   'unscheduleInvoice.{id}': 'scheduledInvoice',
   'replaceRecurrenceSource.{id}': 'recurringDraft',
   excludedTimeEntry: 'timeEntry',
+  excludedSplit: 'billableSplit',
+  'markWorkNonBillable.splitIds': 'billableSplit',
   'mailInvoice.{id}': 'sentInvoice',
   'voidInvoice.{id}': 'sentInvoice',
   'createInvoiceLink.{id}': 'sentInvoice',
   'createPayment.{id}': 'sentInvoice',
 };
 
-// An entry that was deleted while the creator was open is excluded already.
-export const lenientFields = ['createInvoice.excludedTimeEntryIds'];
+// Work that was deleted while the creator was open is excluded already.
+export const lenientFields = ['createInvoice.excludedTimeEntryIds', 'createInvoice.excludedSplitIds'];

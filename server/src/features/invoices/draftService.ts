@@ -54,7 +54,7 @@ export async function createInvoice(
   };
   validateDates(draft);
   const workLines = request.includeUninvoiced
-    ? await buildWorkLines(transaction, { ...request, ...draft }, defaults)
+    ? await buildWorkLines(transaction, { ...request, rateToBase: draft.rateToBase }, defaults)
     : [];
   const enteredLines = (request.lines ?? []).map(line => completeLine(line, defaults));
   const instalmentLines = await buildInstalmentLines(transaction, request, defaults);

@@ -4,20 +4,25 @@ import { calculateLineAmounts } from '../../domain/totals.ts';
 import type { InvoiceLine } from './schemas.ts';
 
 /** A line without its derived values. */
-export type StoredLine = Omit<InvoiceLine, 'net' | 'vat' | 'timeEntryCount'>;
+export type StoredLine = Omit<InvoiceLine, 'net' | 'vat' | 'timeEntryCount' | 'bill'>;
 
 export async function listInvoiceLines(
   transaction: Transaction,
   invoice: { id: string; currency: string },
 ): Promise<InvoiceLine[]> {
-  const lines = await transaction.queryRows<StoredLine & { timeEntryCount: number }>(sql`
+  const lines = await transaction.queryRows<Omit<InvoiceLine, 'net' | 'vat'>>(sql`
     WITH linked_entries AS MATERIALIZED (
       SELECT invoice_line_id, count(*)
       FROM time_entries
       WHERE invoice_id = ${invoice.id}
       GROUP BY invoice_line_id)
     SELECT id, kind, project_id, product_id, description, qty, unit, unit_price, vat_pct,
-      vat_exemption_reason, coalesce(linked_entries.count, 0) AS time_entry_count
+      vat_exemption_reason, coalesce(linked_entries.count, 0) AS time_entry_count,
+      (SELECT jsonb_build_object('kind', bills.kind, 'supplier', supplier, 'date', bills.date)
+        FROM splits
+        JOIN bills ON bills.id = splits.bill_id
+        WHERE invoice_lines.kind = 'split'
+          AND splits.invoice_id = ${invoice.id} AND splits.invoice_line_id = invoice_lines.id) AS bill
     FROM invoice_lines
     LEFT JOIN linked_entries ON linked_entries.invoice_line_id = invoice_lines.id
     WHERE invoice_id = ${invoice.id}

@@ -46,6 +46,10 @@ export const invoiceLineSchema = productLineSchema
     kind: z.enum(['manual', 'time', 'split', 'instalment']),
     projectId: z.string().nullable(),
     timeEntryCount: z.int(),
+    bill: z
+      .object({ kind: z.enum(['bill', 'expense']), supplier: z.string(), date: z.string() })
+      .nullable()
+      .describe('The bill whose split the line locks.'),
   })
   .meta({ id: 'InvoiceLine' });
 
@@ -192,9 +196,10 @@ export const newInvoiceSchema = invoiceChangesSchema.extend({
   orderId: idField.optional().describe('A confirmed order that supplies the same.'),
   instalments: z.array(instalmentSchema).max(MAX_LINE_COUNT).optional(),
   includeUninvoiced: z.boolean().optional(),
-  until: dateField.optional().describe('The last work date that includeUninvoiced takes.'),
+  until: dateField.optional().describe('The last work or bill date that includeUninvoiced takes.'),
   groupBy: z.enum(TIME_GROUPINGS).optional(),
   excludedTimeEntryIds: z.array(idField).optional(),
+  excludedSplitIds: z.array(idField).optional(),
 });
 
 export const recipientEmailsField = z.array(emailField).max(MAX_RECIPIENT_COUNT);

@@ -1,10 +1,8 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { buildTimeLines } from '../../domain/timeLines.ts';
-import {
-  getUninvoicedTime,
-  linkTimeEntries,
-  unlinkTimeEntries,
-} from '../uninvoicedWork/queries.ts';
+import { buildSplitLine } from '../../domain/workLines.ts';
+import { getUninvoicedTime, linkTimeEntries, unlinkTimeEntries } from '../uninvoicedWork/queries.ts';
+import { linkSplits, listUninvoicedSplits, unlinkSplits } from '../uninvoicedWork/splitQueries.ts';
 import type { BillingDefaults } from './defaultsQueries.ts';
 import { insertInvoiceEvent } from './eventQueries.ts';
 import type { StoredLine } from './lineQueries.ts';
@@ -14,36 +12,48 @@ import type { DraftRequest } from './schemas.ts';
 /** A line together with the records that it bills. */
 export interface WorkLine extends StoredLine {
   timeEntryIds: string[];
+  splitId: string | null;
 }
 
-/** The lines for the uninvoiced work that `request` selects. */
+/** The lines for the uninvoiced time and splits that `request` selects. */
 export async function buildWorkLines(
   transaction: Transaction,
-  request: Omit<DraftRequest, 'quoteId' | 'orderId'> & { rateToBase: string },
+  request: DraftRequest & { rateToBase: string },
   defaults: BillingDefaults,
 ): Promise<WorkLine[]> {
-  const { currency } = defaults;
-  const { timeEntries } = await getUninvoicedTime(transaction, { ...request, currency });
-  const excludedIds = new Set(request.excludedTimeEntryIds);
-  const includedEntries = timeEntries.filter(entry => !excludedIds.has(entry.id));
-  const timeLines = buildTimeLines(includedEntries, request.groupBy ?? 'project');
+  const scope = { ...request, currency: defaults.currency };
+  const { timeEntries } = await getUninvoicedTime(transaction, scope);
+  const splits = await listUninvoicedSplits(transaction, scope);
+  const excludedEntryIds = new Set(request.excludedTimeEntryIds);
+  const excludedSplitIds = new Set(request.excludedSplitIds);
 
-  return timeLines.map(line => ({
-    ...completeLine(line, defaults),
-    kind: 'time',
-    projectId: line.projectId,
-    timeEntryIds: line.timeEntryIds,
-  }));
+  const includedEntries = timeEntries.filter(entry => !excludedEntryIds.has(entry.id));
+  const timeLines = buildTimeLines(includedEntries, request.groupBy ?? 'project').map(
+    (line): WorkLine => ({
+      ...completeLine(line, defaults),
+      kind: 'time',
+      projectId: line.projectId,
+      timeEntryIds: line.timeEntryIds,
+      splitId: null,
+    }),
+  );
+  const splitLines = splits
+    .filter(split => split.projectCurrency === scope.currency && !excludedSplitIds.has(split.id))
+    .map((split): WorkLine => ({
+      ...completeLine(buildSplitLine(split, scope), defaults),
+      kind: 'split',
+      projectId: split.projectId,
+      timeEntryIds: [],
+      splitId: split.id,
+    }));
+  return [...timeLines, ...splitLines];
 }
 
-export async function linkWork(
-  transaction: Transaction,
-  invoiceId: string,
-  lines: WorkLine[],
-): Promise<void> {
+export async function linkWork(transaction: Transaction, invoiceId: string, lines: WorkLine[]): Promise<void> {
   if (lines.length > 0) {
     const timeEntryCount = await linkTimeEntries(transaction, invoiceId, lines);
-    await insertInvoiceEvent(transaction, invoiceId, 'time_linked', { timeEntryCount });
+    const splitCount = await linkSplits(transaction, invoiceId, lines);
+    await insertInvoiceEvent(transaction, invoiceId, 'time_linked', { timeEntryCount, splitCount });
   }
 }
 
@@ -54,7 +64,8 @@ export async function releaseWork(
   keptLineIds: string[] = [],
 ): Promise<void> {
   const timeEntryCount = await unlinkTimeEntries(transaction, invoiceId, keptLineIds);
-  if (timeEntryCount > 0) {
-    await insertInvoiceEvent(transaction, invoiceId, 'time_released', { timeEntryCount });
+  const splitCount = await unlinkSplits(transaction, invoiceId, keptLineIds);
+  if (timeEntryCount + splitCount > 0) {
+    await insertInvoiceEvent(transaction, invoiceId, 'time_released', { timeEntryCount, splitCount });
   }
 }

@@ -8,7 +8,7 @@ export interface WorkScope {
   accountId: string;
   projectId?: string | null;
   currency: string;
-  /** The last work date to include. */
+  /** The last work or bill date to include. */
   until?: string;
 }
 
@@ -16,6 +16,11 @@ export interface UninvoicedTime {
   timeEntries: BillableTimeEntry[];
   unratedTimeEntries: UnratedTimeEntry[];
   otherCurrencies: string[];
+}
+
+export interface InvoiceLink {
+  id: string;
+  invoiceId: string | null;
 }
 
 type UninvoicedRow = UnratedTimeEntry & { billRate: string | null; currency: string };
@@ -82,7 +87,7 @@ export function unlinkTimeEntries(
 export function listTimeEntryLinks(
   transaction: Transaction,
   entryIds: string[],
-): Promise<{ id: string; invoiceId: string | null }[]> {
+): Promise<InvoiceLink[]> {
   return transaction.queryRows(
     sql`SELECT id, invoice_id FROM time_entries WHERE id = ANY(${entryIds})`,
   );

@@ -1,6 +1,13 @@
+import { z } from 'zod';
 import { defineRoute } from '../../http/route.ts';
+import { invoiceListItemSchema } from '../invoices/schemas.ts';
+import { createInvoiceBatch } from './batchService.ts';
+import { listReadyAccounts } from './readyQueries.ts';
 import {
+  invoiceBatchSchema,
   nonBillableWorkSchema,
+  readyAccountQuerySchema,
+  readyAccountSchema,
   uninvoicedWorkQuerySchema,
   uninvoicedWorkSchema,
 } from './schemas.ts';
@@ -24,6 +31,27 @@ export const uninvoicedWorkRoutes = [
     path: '/uninvoiced-work/mark-non-billable',
     permission: 'invoices:edit',
     body: nonBillableWorkSchema,
-    handler: ({ transaction, body }) => markWorkNonBillable(transaction, body.timeEntryIds),
+    handler: ({ transaction, body }) => markWorkNonBillable(transaction, body),
+  }),
+  defineRoute({
+    operationId: 'listReadyAccounts',
+    summary: 'Sum the uninvoiced time and splits by account and currency',
+    method: 'get',
+    path: '/uninvoiced-work/accounts',
+    permission: 'invoices:edit',
+    query: readyAccountQuerySchema,
+    response: z.object({ items: z.array(readyAccountSchema) }),
+    handler: async ({ transaction, query }) => ({ items: await listReadyAccounts(transaction, query.until) }),
+  }),
+  defineRoute({
+    operationId: 'createInvoiceBatch',
+    summary: 'Create a draft of the uninvoiced work for each target that has any',
+    method: 'post',
+    path: '/invoice-batches',
+    permission: 'invoices:edit',
+    body: invoiceBatchSchema,
+    response: z.object({ items: z.array(invoiceListItemSchema) }),
+    status: 201,
+    handler: async ({ transaction, body }) => ({ items: await createInvoiceBatch(transaction, body) }),
   }),
 ];
