@@ -12,20 +12,35 @@ export type InvoiceListItem = Schemas['InvoiceListItem'];
 export type InvoiceEvent = Schemas['InvoiceEvent'];
 export type InvoiceSummary = Schemas['InvoiceSummary'];
 export type UninvoicedWork = Schemas['UninvoicedWork'];
+export type ReadyAccount = Schemas['ReadyAccount'];
 export type InvoiceFilter = ListFilter<'/invoices/summary'>;
 export type NewInvoice = RequestBody<'post', '/invoices'>;
 export type InvoiceChanges = RequestBody<'patch', '/invoices/{id}'>;
 
 const INVOICE_TABLES = ['invoices', 'accounts', 'projects'] as const;
+const WORK_TABLES = ['timeEntries', 'bills', 'invoices', 'projects', 'accounts'] as const;
 
 function isInRange(date: string | null, from?: string, to?: string): boolean {
   return date === null ? !from && !to : date >= (from ?? date) && date <= (to ?? date);
 }
 
+function matchesStatus(invoice: InvoiceListItem, status: InvoiceFilter['status']): boolean {
+  switch (status) {
+    case 'overdue':
+      return invoice.overdueDayCount > 0;
+    case 'recurring':
+      return invoice.nextRun !== null;
+    default:
+      return !status || status === invoice.status;
+  }
+}
+
 function matchesFilter(invoice: InvoiceListItem, filter: InvoiceFilter): boolean {
-  const { status = invoice.status, accountId, projectId } = filter;
+  const { status, accountId, projectId, quoteId, orderId } = filter;
   return (
-    (status === 'overdue' ? invoice.overdueDayCount > 0 : status === invoice.status) &&
+    matchesStatus(invoice, status) &&
+    (!quoteId || quoteId === invoice.quoteId) &&
+    (!orderId || orderId === invoice.orderId) &&
     (!accountId || accountId === invoice.accountId) &&
     (!projectId || projectId === invoice.projectId) &&
     isInRange(invoice.issueDate, filter.issuedFrom, filter.issuedTo) &&
@@ -56,11 +71,27 @@ export function getUninvoicedWorkQuery(
   filter: ListFilter<'/uninvoiced-work'>,
 ): QueryDefinition<UninvoicedWork> {
   const request = createRequest('get', '/uninvoiced-work', { query: filter });
-  return defineQuery(request, ['timeEntries', 'projects', 'accounts', 'workspaces']);
+  return defineQuery(request, [...WORK_TABLES, 'workspaces', 'exchangeRates']);
 }
 
-export function markWorkNonBillable(timeEntryIds: string[]): ApiRequest {
-  return createRequest('post', '/uninvoiced-work/mark-non-billable', { body: { timeEntryIds } });
+export function getReadyAccountsQuery(until: string): QueryDefinition<{ items: ReadyAccount[] }> {
+  return defineQuery(
+    createRequest('get', '/uninvoiced-work/accounts', { query: { until } }),
+    WORK_TABLES,
+  );
+}
+
+export function createInvoiceBatch(
+  batch: RequestBody<'post', '/invoice-batches'>,
+): ApiRequest<{ items: InvoiceListItem[] }> {
+  return createRequest('post', '/invoice-batches', { body: batch });
+}
+
+export function markWorkNonBillable(work: {
+  timeEntryIds: string[];
+  splitIds: string[];
+}): ApiRequest {
+  return createRequest('post', '/uninvoiced-work/mark-non-billable', { body: work });
 }
 
 export function createInvoice(invoice: NewInvoice): ApiRequest<Invoice> {
@@ -86,4 +117,30 @@ export function mailInvoice(id: string, recipientEmails: string[]): ApiRequest<I
 
 export function voidInvoice(id: string): ApiRequest<Invoice> {
   return createRequest('post', '/invoices/{id}/void', { path: { id } });
+}
+
+export function scheduleInvoice(
+  id: string,
+  issueDate: string,
+  recipientEmails: string[],
+): ApiRequest<Invoice> {
+  return createRequest('post', '/invoices/{id}/schedule', {
+    path: { id },
+    body: { issueDate, recipientEmails },
+  });
+}
+
+export function unscheduleInvoice(id: string): ApiRequest<Invoice> {
+  return createRequest('post', '/invoices/{id}/unschedule', { path: { id } });
+}
+
+export function sendReminder(id: string, recipientEmails: string[]): ApiRequest<Invoice> {
+  return createRequest('post', '/invoices/{id}/remind', {
+    path: { id },
+    body: { recipientEmails },
+  });
+}
+
+export function replaceRecurrenceSource(id: string): ApiRequest<Invoice> {
+  return createRequest('post', '/invoices/{id}/replace-source', { path: { id } });
 }

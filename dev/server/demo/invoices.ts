@@ -40,13 +40,17 @@ function setPlanClock(context: DemoContext, dayOffset: number, laterPlanCount: n
 /** Returns undefined when the project has no time to bill. */
 async function createDraft(
   { clients, getDate, getId }: DemoContext,
-  { projectName, issueOffset, line, untilOffset = issueOffset - 1 }: InvoicePlan,
+  { projectName, issueOffset, line, instalmentAmount, untilOffset = issueOffset - 1 }: InvoicePlan,
 ): Promise<Invoice | undefined> {
   const projectId = getId(`project:${projectName}`);
   const until = getDate(untilOffset);
   const { accountId, timeEntries } = await clients.helmi.get<UninvoicedWork>(
     `/uninvoiced-work?projectId=${projectId}&until=${until}`,
   );
+  if (instalmentAmount) {
+    const instalments = [{ projectId, amount: instalmentAmount }];
+    return clients.helmi.post<Invoice>('/invoices', { accountId, projectId, instalments });
+  }
   if (!line && timeEntries.length === 0) {
     return undefined;
   }

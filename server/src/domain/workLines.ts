@@ -44,7 +44,10 @@ export function convertSplit(
   if (split.currency === invoice.currency) {
     return split.net;
   }
-  return roundAmount(new Big(split.net).times(split.rateToBase).div(invoice.rateToBase), invoice.currency);
+  return roundAmount(
+    new Big(split.net).times(split.rateToBase).div(invoice.rateToBase),
+    invoice.currency,
+  );
 }
 
 export function buildSplitLine(

@@ -97,6 +97,14 @@ export async function createWorkspaceWithTime(entryMinutes, projectFields = {}) 
 export function createProjectExpense(client, project, { amount = '45', ...fields } = {}) {
   const splits = [{ projectId: project.id, amount, billable: true }];
   return getBody(
-    client.post('/bills', { kind: 'expense', supplier: 'City Taxi', date: '2027-01-08', amount, vatPct: '0', splits, ...fields }),
+    client.post('/bills', {
+      kind: 'expense',
+      supplier: 'City Taxi',
+      date: '2027-01-08',
+      amount,
+      vatPct: '0',
+      splits,
+      ...fields,
+    }),
   );
 }

@@ -2,7 +2,8 @@ import { createProject } from '../factories/projects.ts';
 import {
   createCreditNote,
   createInvoice,
-  createPayment, createProjectExpense,
+  createPayment,
+  createProjectExpense,
   createRecurringDraft,
   scheduleInvoice,
   sendInvoice,
@@ -51,4 +52,7 @@ export const aliases = {
 };
 
 // Work that was deleted while the creator was open is excluded already.
-export const lenientFields = ['createInvoice.excludedTimeEntryIds', 'createInvoice.excludedSplitIds'];
+export const lenientFields = [
+  'createInvoice.excludedTimeEntryIds',
+  'createInvoice.excludedSplitIds',
+];

@@ -33,7 +33,9 @@ export function InvoiceRow(props: InvoiceRowProps): ReactElement {
       leading={!isAccountHidden && <Avatar name={accountName} />}
       title={isAccountHidden ? number : accountName}
       subtitle={joinParts(
-        isAccountHidden ? [projectName, progress] : [number, progress || projectName],
+        isAccountHidden
+          ? [projectName, progress]
+          : [status !== 'scheduled' && number, progress || projectName],
       )}
       trailing={
         <View style={tw`items-end gap-0.5`}>

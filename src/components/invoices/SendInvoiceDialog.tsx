@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { mailInvoice, sendInvoice, type Invoice } from '../../api/invoices';
 import { useFeedback } from '../../context/feedback';
 import { useForm } from '../../hooks/useForm';
@@ -13,7 +13,7 @@ import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { RecipientsField } from './RecipientsField';
-import { parseRecipients, sendFormSchema } from './sendForm';
+import { createMailValues, getRecipientEmails, sendFormSchema } from './sendForm';
 
 function describeMissingDetails({ seller, buyer }: Invoice): string {
   const missingDetails = [
@@ -30,9 +30,7 @@ interface SendInvoiceDialogProps {
 }
 
 /** Sends a draft, or mails an issued invoice again. */
-export function SendInvoiceDialog(props: SendInvoiceDialogProps): ReactElement {
-  // Fixed at mount: sending refetches the invoice before the dialog closes.
-  const [invoice] = useState(props.invoice);
+export function SendInvoiceDialog({ invoice, onClose }: SendInvoiceDialogProps): ReactElement {
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();
   const today = useToday();
@@ -42,19 +40,15 @@ export function SendInvoiceDialog(props: SendInvoiceDialogProps): ReactElement {
   const missingDetails = isDraft && describeMissingDetails(invoice);
 
   const form = useForm({
-    initialValues: {
-      sendsMail: true,
-      recipients:
-        invoice.latestMail?.recipientEmails.join(', ') ?? invoice.buyer.billingEmail ?? '',
-    },
+    initialValues: createMailValues(invoice),
     schema: sendFormSchema,
-    async onSubmit({ sendsMail, recipients }) {
-      const emails = sendsMail ? parseRecipients(recipients) : [];
+    async onSubmit(values) {
+      const emails = getRecipientEmails(values);
       const { number } = await sendRequest(
         isDraft ? sendInvoice(invoice.id, emails) : mailInvoice(invoice.id, emails),
       );
-      showToast(`Invoice ${number} ${sendsMail ? 'sent' : 'issued'}`);
-      props.onClose();
+      showToast(`Invoice ${number} ${values.sendsMail ? 'sent' : 'issued'}`);
+      onClose();
     },
   });
 
@@ -63,12 +57,13 @@ export function SendInvoiceDialog(props: SendInvoiceDialogProps): ReactElement {
       form={form}
       title={isDraft ? 'Send invoice' : `E-mail ${invoice.number}`}
       submitLabel={form.values.sendsMail ? 'Send invoice' : 'Issue invoice'}
-      onClose={props.onClose}
+      onClose={onClose}
     >
       <Facts
         facts={[
           { label: 'Customer', value: invoice.buyer.name },
           { label: 'Total', value: formatMoney(invoice.total, invoice.currency) },
+          { label: 'Dated', value: issueDate !== today && formatDate(issueDate) },
           { label: 'Due', value: formatDate(dueDate) },
         ]}
       />

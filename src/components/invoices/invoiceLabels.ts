@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import type { InvoiceListItem } from '../../api/invoices';
-import { formatShortDate } from '../../utils/dates';
+import type { Invoice, InvoiceListItem } from '../../api/invoices';
+import { formatDate, formatShortDate } from '../../utils/dates';
 import { formatCount, formatMoney } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 import type { BadgeProps } from '../ui/Badge';
@@ -13,31 +13,54 @@ const BADGES_BY_STATUS: Record<InvoiceListItem['status'], BadgeProps> = {
   void: { label: 'Void', tone: 'neutral' },
 };
 
-export function isPartlyPaid({ status, balance, total }: InvoiceListItem): boolean {
+export function isPartlySettled({ status, balance, total }: InvoiceListItem): boolean {
   return status === 'sent' && new Big(balance).lt(total);
+}
+
+export function hasCreditNotes({ creditedTotal }: InvoiceListItem): boolean {
+  return Number(creditedTotal) > 0;
+}
+
+/** Payments less refunds. */
+export function getReceivedAmount({ total, creditedTotal, balance }: InvoiceListItem): Big {
+  return new Big(total).minus(creditedTotal).minus(balance);
 }
 
 export function getInvoiceBadge(invoice: InvoiceListItem): BadgeProps {
   if (invoice.overdueDayCount > 0) {
     return { label: `${formatCount(invoice.overdueDayCount, 'day')} late`, tone: 'danger' };
   }
-  return isPartlyPaid(invoice)
+  if (invoice.isCredited) {
+    return { label: 'Credited', tone: 'neutral' };
+  }
+  if (
+    invoice.status === 'paid' &&
+    hasCreditNotes(invoice) &&
+    new Big(invoice.creditedTotal).eq(invoice.total)
+  ) {
+    return { label: 'Written off', tone: 'neutral' };
+  }
+  return isPartlySettled(invoice) && getReceivedAmount(invoice).gt(0)
     ? { label: 'Partly paid', tone: 'warning' }
     : BADGES_BY_STATUS[invoice.status];
 }
 
-export function getInvoiceTitle({ number }: InvoiceListItem): string {
-  return number ? `Invoice ${number}` : 'Draft invoice';
+export function getInvoiceTitle({ number, status }: InvoiceListItem): string {
+  return number ? `Invoice ${number}` : `${BADGES_BY_STATUS[status].label} invoice`;
 }
 
 /** The date that matters in the invoice's state, such as `due 25 Jan`. */
 export function describeInvoiceProgress(invoice: InvoiceListItem, today: string): string {
-  const { status, issueDate, dueDate, paidDate, total, currency } = invoice;
+  const { status, issueDate, dueDate, paidDate, nextRun, total, currency } = invoice;
+  if (nextRun && status !== 'scheduled') {
+    return `repeats ${formatShortDate(nextRun, today)}`;
+  }
   return joinParts([
+    status === 'scheduled' && issueDate && `Sends on ${formatShortDate(issueDate, today)}`,
     status === 'sent' && dueDate && `due ${formatShortDate(dueDate, today)}`,
     status === 'void' && issueDate && `issued ${formatShortDate(issueDate, today)}`,
-    paidDate && `paid ${formatShortDate(paidDate, today)}`,
-    isPartlyPaid(invoice) && `total\u00a0${formatMoney(total, currency)}`,
+    paidDate && `${invoice.isCredited ? 'settled' : 'paid'} ${formatShortDate(paidDate, today)}`,
+    isPartlySettled(invoice) && `total\u00a0${formatMoney(total, currency)}`,
   ]);
 }
 
@@ -50,4 +73,19 @@ export function describeWorkCounts(timeEntryCount: number, splitCount: number): 
     ],
     ' and ',
   );
+}
+
+/** `Bill from Pixelbank, 6 Jan` */
+export function describeBill(bill: NonNullable<Invoice['lines'][number]['bill']>): string {
+  return `${bill.kind === 'bill' ? 'Bill' : 'Expense'} from ${bill.supplier}, ${formatDate(bill.date, 'd MMM')}`;
+}
+
+/** What the lines lock, such as `18 time entries`; empty when they lock nothing. */
+export function describeLockedWork(lines: Invoice['lines']): string {
+  const timeEntryCount = lines.reduce((count, line) => count + line.timeEntryCount, 0);
+  return describeWorkCounts(timeEntryCount, lines.filter(line => line.bill).length);
+}
+
+export function getLineCaption(line: Invoice['lines'][number]): string {
+  return line.bill ? describeBill(line.bill) : describeLockedWork([line]);
 }

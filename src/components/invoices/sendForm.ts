@@ -1,9 +1,28 @@
 import { boolean, object, string } from 'yup';
 import { MAX_RECIPIENT_COUNT } from '../../../server/src/domain/invoices.ts';
+import type { Invoice } from '../../api/invoices';
 import { createEmailRule } from '../../utils/validation';
 
 export function parseRecipients(text: string): string[] {
   return text.split(/[\s,;]+/).filter(Boolean);
+}
+
+interface MailValues {
+  sendsMail: boolean;
+  recipients: string;
+}
+
+/** Starts from the addresses that the invoice last went to or is scheduled for. */
+export function createMailValues(invoice: Invoice): MailValues {
+  const emails = invoice.latestMail?.recipientEmails ?? invoice.scheduledRecipientEmails;
+  return {
+    sendsMail: emails?.length !== 0,
+    recipients: emails?.length ? emails.join(', ') : (invoice.buyer.billingEmail ?? ''),
+  };
+}
+
+export function getRecipientEmails({ sendsMail, recipients }: MailValues): string[] {
+  return sendsMail ? parseRecipients(recipients) : [];
 }
 
 function describeRecipientProblem(text: string): string | undefined {

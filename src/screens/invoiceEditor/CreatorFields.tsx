@@ -1,29 +1,23 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
-import type { TimeGrouping } from '../../../server/src/domain/timeLines.ts';
 import type { UninvoicedWork } from '../../api/invoices';
 import { AccountField } from '../../components/accounts/AccountField';
 import { DateField } from '../../components/forms/DateField';
 import { FieldRow } from '../../components/forms/Field';
 import { createReference } from '../../components/forms/RecordField';
-import { SelectField, type Option } from '../../components/forms/SelectField';
+import { SelectField } from '../../components/forms/SelectField';
 import { DecimalField } from '../../components/forms/TextField';
 import { ProjectField } from '../../components/projects/ProjectField';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useSession } from '../../context/session';
+import { formatDecimalInput } from '../../utils/numbers';
+import { GROUPING_OPTIONS } from './groupingOptions';
 import type { CreatorValues } from './useInvoiceCreator';
 
 const CONTENT_OPTIONS = [
-  { value: 'time', label: 'Tracked time' },
+  { value: 'work', label: 'Uninvoiced work' },
   { value: 'empty', label: 'Empty invoice' },
 ] as const;
-
-const GROUPING_OPTIONS: Option<TimeGrouping>[] = [
-  { value: 'project', label: 'Project' },
-  { value: 'task', label: 'Task' },
-  { value: 'member', label: 'Person' },
-  { value: 'entry', label: 'Time entry' },
-];
 
 export function CreatorFields({ work }: { work: UninvoicedWork | undefined }): ReactElement {
   const { values, setFieldValue } = useFormikContext<CreatorValues>();
@@ -55,7 +49,7 @@ export function CreatorFields({ work }: { work: UninvoicedWork | undefined }): R
         <ProjectField
           name="project"
           label="Project"
-          noneLabel={values.content === 'time' ? 'All projects' : 'No project'}
+          noneLabel={values.content === 'work' ? 'All projects' : 'No project'}
           accountId={values.account?.id}
           onChange={project => {
             if (project) {
@@ -68,9 +62,9 @@ export function CreatorFields({ work }: { work: UninvoicedWork | undefined }): R
           }}
         />
       </FieldRow>
-      {values.content === 'time' && (
+      {values.content === 'work' && (
         <FieldRow minWidth={130}>
-          <DateField name="until" label="Time up to" />
+          <DateField name="until" label="Work up to" />
           <SelectField name="groupBy" label="One line per" options={GROUPING_OPTIONS} />
         </FieldRow>
       )}
@@ -78,7 +72,7 @@ export function CreatorFields({ work }: { work: UninvoicedWork | undefined }): R
         <SelectField
           name="currency"
           label="Currency"
-          hint={`This account has time in several currencies. This invoice takes the time in ${work.currency}.`}
+          hint={`This account has work in several currencies. This invoice takes the work in ${work.currency}.`}
           noneLabel="The account’s currency"
           options={currencies.map(currency => ({ value: currency, label: currency }))}
           onChange={() => void setFieldValue('rateToBase', '')}
@@ -89,7 +83,11 @@ export function CreatorFields({ work }: { work: UninvoicedWork | undefined }): R
           name="rateToBase"
           label={`Value of 1 ${work.currency}`}
           suffix={baseCurrency}
-          hint="Leave empty to use the project’s exchange rate."
+          hint={
+            work.rateToBase
+              ? `Leave empty to use ${formatDecimalInput(work.rateToBase)}.`
+              : 'Your rate table has no current rate. Enter one by hand.'
+          }
         />
       )}
     </>

@@ -6,16 +6,17 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import type { Reference } from '../../components/forms/RecordField';
 import { FooterTotal } from '../../components/lines/FooterTotal';
 import { TotalsSummary } from '../../components/lines/TotalsSummary';
-import { QueryView } from '../../components/states/QueryView';
+import { MissingDataView } from '../../components/states/QueryView';
 import { StateMessage } from '../../components/states/StateMessage';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
+import { useNavigator } from '../../hooks/useNavigator';
 import { joinParts } from '../../utils/text';
 import { CreatorFields } from './CreatorFields';
-import { UninvoicedTimeList } from './UninvoicedTimeList';
-import { UnratedTimeNotice } from './UnratedTimeNotice';
 import { useInvoiceCreator } from './useInvoiceCreator';
+import { WorkCards } from './WorkCards';
 
 interface InvoiceCreatorFormProps {
   initialAccount: Reference | null;
@@ -25,6 +26,7 @@ interface InvoiceCreatorFormProps {
 export function InvoiceCreatorForm(props: InvoiceCreatorFormProps): ReactElement {
   const { tw } = useTheme();
   const { isWide, gap } = useLayout();
+  const navigator = useNavigator();
   const { form, workQuery, lines } = useInvoiceCreator(props.initialAccount, props.initialProject);
   const { account, project, content } = form.values;
   const work = workQuery.data;
@@ -36,22 +38,26 @@ export function InvoiceCreatorForm(props: InvoiceCreatorFormProps): ReactElement
     </Card>
   );
 
-  function renderContent(): ReactElement {
+  function renderPlaceholder(): ReactElement {
     if (content === 'empty') {
-      const message = 'You add its lines in the next step. Tracked time stays uninvoiced.';
+      const message = 'You add its lines in the next step. Time and costs stay uninvoiced.';
       return <StateMessage icon={FilePen} title="An empty invoice" message={message} />;
     }
     if (!account) {
       const message = project
         ? `${project.name} is an internal project, so it has no account to invoice.`
-        : 'Its uninvoiced time will show here.';
-      return <StateMessage icon={Timer} title="Choose an account" message={message} />;
+        : 'Its uninvoiced time, costs and fixed prices will show here.';
+      return (
+        <StateMessage icon={Timer} title="Choose an account" message={message}>
+          <Button
+            label="See who is ready to invoice"
+            variant="link"
+            onPress={() => navigator.replace('ReadyToInvoice')}
+          />
+        </StateMessage>
+      );
     }
-    return (
-      <QueryView query={workQuery} subject="the uninvoiced time">
-        {loadedWork => <UninvoicedTimeList work={loadedWork} />}
-      </QueryView>
-    );
+    return <MissingDataView query={workQuery} subject="the uninvoiced work" />;
   }
 
   return (
@@ -70,8 +76,11 @@ export function InvoiceCreatorForm(props: InvoiceCreatorFormProps): ReactElement
           {isWide && totalsCard}
         </View>
         <View style={[tw.style(isWide && 'flex-1'), { gap }]}>
-          {work && content === 'time' && <UnratedTimeNotice entries={work.unratedTimeEntries} />}
-          <Card>{renderContent()}</Card>
+          {work && account && content === 'work' ? (
+            <WorkCards work={work} />
+          ) : (
+            <Card>{renderPlaceholder()}</Card>
+          )}
           {!isWide && totalsCard}
         </View>
       </View>

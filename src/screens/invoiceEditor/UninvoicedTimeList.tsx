@@ -1,12 +1,9 @@
 import { useFormikContext } from 'formik';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { buildTimeLines } from '../../../server/src/domain/timeLines.ts';
 import type { UninvoicedWork } from '../../api/invoices';
-import { StateMessage } from '../../components/states/StateMessage';
 import { Button } from '../../components/ui/Button';
 import { CardHeader } from '../../components/ui/Card';
-import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import { IncrementalList } from './IncrementalList';
 import { TimeEntryRow, TimeGroup } from './TimeRows';
@@ -15,19 +12,8 @@ import type { CreatorValues } from './useInvoiceCreator';
 
 export function UninvoicedTimeList({ work }: { work: UninvoicedWork }): ReactElement {
   const { timeEntries, currency } = work;
-  const { groupBy, until } = useFormikContext<CreatorValues>().values;
+  const { groupBy } = useFormikContext<CreatorValues>().values;
   const selection = useTimeSelection();
-  if (timeEntries.length === 0) {
-    return (
-      <StateMessage
-        icon={CircleCheck}
-        tone="neutral"
-        title="No time to invoice"
-        message={`Nothing billable is waiting up to ${formatDate(until)}. You can still create an empty invoice and add its lines.`}
-      />
-    );
-  }
-
   const entriesById = new Map(timeEntries.map(entry => [entry.id, entry]));
   const lines = buildTimeLines(timeEntries, groupBy);
   const excludedEntries = timeEntries.filter(entry => !selection.isIncluded(entry));

@@ -1,5 +1,6 @@
 import { object, type StringSchema } from 'yup';
 import type { Invoice } from '../../api/invoices';
+import { getLineCaption } from '../../components/invoices/invoiceLabels';
 import {
   createEmptyLine,
   createLineValues,
@@ -7,12 +8,12 @@ import {
   type DefaultVat,
   type LineValues,
 } from '../../components/lines/lineForm';
+import { formatDecimalInput } from '../../utils/numbers';
 import { createChoiceRule, createNoteRule } from '../../utils/validation';
-import { formatEntryCount } from './timeSelection';
 
 export type EditorValues = Pick<
   Invoice,
-  'issueDate' | 'dueDate' | 'periodStart' | 'periodEnd' | 'note'
+  'issueDate' | 'dueDate' | 'periodStart' | 'periodEnd' | 'note' | 'currency' | 'rateToBase'
 > & { lines: LineValues[] };
 
 function createEndDateRule(startField: string, message: string): StringSchema<string | null> {
@@ -28,6 +29,7 @@ export const EDITOR_SCHEMA = object({
   periodStart: createChoiceRule(),
   periodEnd: createEndDateRule('periodStart', 'Choose the period’s start or a later date.'),
   note: createNoteRule(),
+  currency: createChoiceRule().required(),
   lines: LINES_RULE,
 });
 
@@ -35,7 +37,7 @@ export function createEditorValues(invoice: Invoice, defaultVat: DefaultVat): Ed
   const { issueDate, dueDate, periodStart, periodEnd, note } = invoice;
   const lines = invoice.lines.map(line => ({
     ...createLineValues(line),
-    caption: line.timeEntryCount > 0 ? formatEntryCount(line.timeEntryCount) : '',
+    caption: getLineCaption(line),
   }));
   return {
     issueDate,
@@ -43,6 +45,8 @@ export function createEditorValues(invoice: Invoice, defaultVat: DefaultVat): Ed
     periodStart,
     periodEnd,
     note,
+    currency: invoice.currency,
+    rateToBase: invoice.isRateRequired ? '' : formatDecimalInput(invoice.rateToBase),
     lines: lines.length > 0 ? lines : [createEmptyLine(defaultVat)],
   };
 }

@@ -54,7 +54,9 @@ export function useDoNotBillAction(entries: Entries): Action {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await sendRequest(markWorkNonBillable(entries.map(entry => entry.id)));
+      await sendRequest(
+        markWorkNonBillable({ timeEntryIds: entries.map(entry => entry.id), splitIds: [] }),
+      );
       showToast('Marked as not billable');
     }
   }

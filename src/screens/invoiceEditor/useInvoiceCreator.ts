@@ -1,10 +1,11 @@
 import { object } from 'yup';
 import { MAX_LINE_COUNT } from '../../../server/src/domain/limits.ts';
-import { buildTimeLines, type TimeGrouping } from '../../../server/src/domain/timeLines.ts';
+import type { TimeGrouping } from '../../../server/src/domain/timeLines.ts';
 import type { PricedLine } from '../../../server/src/domain/totals.ts';
 import { UserFacingError } from '../../api/errors';
 import { createInvoice, getUninvoicedWorkQuery, type UninvoicedWork } from '../../api/invoices';
 import { createReferenceRule, type Reference } from '../../components/forms/RecordField';
+import { createRateRule } from '../../components/rates/rateRules';
 import { useFeedback } from '../../context/feedback';
 import { useApiQuery, type DataState } from '../../hooks/useApiQuery';
 import { useForm, type Form } from '../../hooks/useForm';
@@ -12,23 +13,26 @@ import { useNavigator } from '../../hooks/useNavigator';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { useToday } from '../../hooks/useToday';
 import { formatNumber } from '../../utils/numbers';
-import { createDecimalRule } from '../../utils/validation';
+import { buildInstalments, buildSelectedLines, describeInstalmentProblem } from './selectedWork';
 
 export interface CreatorValues {
   account: Reference | null;
   project: Reference | null;
-  content: 'time' | 'empty';
+  content: 'work' | 'empty';
   until: string;
   groupBy: TimeGrouping;
   /** Null takes the project's, else the account's. */
   currency: string | null;
   rateToBase: string;
   excludedTimeEntryIds: string[];
+  excludedSplitIds: string[];
+  /** The typed amounts of instalments. */
+  amountsByProjectId: Record<string, string>;
 }
 
 const CREATOR_SCHEMA = object({
   account: createReferenceRule().required('Choose an account.'),
-  rateToBase: createDecimalRule({ fractionDigits: 12 }),
+  rateToBase: createRateRule(),
 });
 
 interface InvoiceCreator {
@@ -36,12 +40,6 @@ interface InvoiceCreator {
   workQuery: DataState<UninvoicedWork>;
   /** The lines that the invoice would get. */
   lines: PricedLine[];
-}
-
-function buildSelectedLines(work: UninvoicedWork, values: CreatorValues): PricedLine[] {
-  const excludedIds = new Set(values.excludedTimeEntryIds);
-  const entries = work.timeEntries.filter(entry => !excludedIds.has(entry.id));
-  return buildTimeLines(entries, values.groupBy).map(line => ({ ...line, vatPct: work.vatPct }));
 }
 
 export function useInvoiceCreator(
@@ -55,12 +53,14 @@ export function useInvoiceCreator(
   const initialValues: CreatorValues = {
     account: initialAccount,
     project: initialProject,
-    content: 'time',
+    content: 'work',
     until: today,
     groupBy: 'project',
     currency: null,
     rateToBase: '',
     excludedTimeEntryIds: [],
+    excludedSplitIds: [],
+    amountsByProjectId: {},
   };
   const form = useForm({
     initialValues,
@@ -68,18 +68,25 @@ export function useInvoiceCreator(
     onSubmit: ({ account, rateToBase }) => createDraft(account.id, rateToBase ?? undefined),
   });
 
-  const { account, project, content, until, groupBy, excludedTimeEntryIds } = form.values;
+  const { account, project, content, until, groupBy, excludedTimeEntryIds, excludedSplitIds } =
+    form.values;
   const scope = { projectId: project?.id, currency: form.values.currency ?? undefined };
   const workQuery = useApiQuery(
     getUninvoicedWorkQuery({ ...scope, accountId: account?.id, until }),
     { enabled: account !== null },
   );
   const work = workQuery.data;
-  const lines = work && content === 'time' ? buildSelectedLines(work, form.values) : [];
+  const lines = work && content === 'work' ? buildSelectedLines(work, form.values) : [];
 
   async function createDraft(accountId: string, rateToBase: string | undefined): Promise<void> {
-    if (content === 'time' && !work) {
-      throw new UserFacingError('The uninvoiced time hasn’t loaded yet.');
+    if (content === 'work' && !work) {
+      throw new UserFacingError('The uninvoiced work hasn’t loaded yet.');
+    }
+    if (
+      content === 'work' &&
+      work?.fixedPrices.some(price => describeInstalmentProblem(price, form.values))
+    ) {
+      throw new UserFacingError('Check the amount of the instalment.');
     }
     if (lines.length > MAX_LINE_COUNT) {
       throw new UserFacingError(
@@ -88,13 +95,21 @@ export function useInvoiceCreator(
     }
 
     const draft = { ...scope, accountId, rateToBase };
-    if (lines.length === 0) {
+    if (!work || lines.length === 0) {
       const invoice = await sendRequest(createInvoice(draft));
       navigator.replace('InvoiceEditor', { invoiceId: invoice.id, origin: 'creator' });
       return;
     }
     const invoice = await sendRequest(
-      createInvoice({ ...draft, includeUninvoiced: true, until, groupBy, excludedTimeEntryIds }),
+      createInvoice({
+        ...draft,
+        includeUninvoiced: true,
+        until,
+        groupBy,
+        excludedTimeEntryIds,
+        excludedSplitIds,
+        instalments: buildInstalments(work, form.values),
+      }),
     );
     showToast('Draft created');
     navigator.replace('InvoiceDetail', { invoiceId: invoice.id });

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { getInvoiceQuery, type Invoice } from '../../api/invoices';
+import { getInvoiceQuery } from '../../api/invoices';
 import { getPaymentsQuery } from '../../api/payments';
-import { SendInvoiceDialog } from '../../components/invoices/SendInvoiceDialog';
+import { getLineCaption, hasCreditNotes } from '../../components/invoices/invoiceLabels';
 import { ScrollPage } from '../../components/layout/Page';
 import { LineTable } from '../../components/lines/LineTable';
 import { TotalsSummary } from '../../components/lines/TotalsSummary';
@@ -11,19 +11,16 @@ import { Text } from '../../components/ui/Text';
 import { useTheme } from '../../context/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useLayout } from '../../hooks/useLayout';
-import { formatCount } from '../../utils/numbers';
+import { CreditNotesCard } from './CreditNotesCard';
+import { InvoiceDialogs, type InvoiceDialog } from './InvoiceDialogs';
 import { InvoiceFacts } from './InvoiceFacts';
 import { InvoiceHeader } from './InvoiceHeader';
 import { InvoiceHistory } from './InvoiceHistory';
 import { InvoicePlaceholder } from './InvoicePlaceholder';
 import { MailNotice } from './MailNotice';
-import { PaymentDialog } from './PaymentDialog';
 import { PaymentsCard } from './PaymentsCard';
-import type { InvoiceDialog } from './useInvoiceActions';
-
-function describeLinkedWork({ timeEntryCount }: Invoice['lines'][number]): string | null {
-  return timeEntryCount > 0 ? formatCount(timeEntryCount, 'time entry', 'time entries') : null;
-}
+import { RecurrenceCard } from './RecurrenceCard';
+import { StatusNotice } from './StatusNotice';
 
 interface InvoiceDetailProps {
   invoiceId: string;
@@ -59,12 +56,9 @@ export function InvoiceDetail(props: InvoiceDetailProps): ReactElement {
           onDeleted={onDeleted}
         />
         <MailNotice invoice={invoice} onMailAgain={() => openDialog({ type: 'send' })} />
+        <StatusNotice invoice={invoice} onOpenDialog={openDialog} />
         <InvoiceFacts invoice={invoice} />
-        <LineTable
-          lines={invoice.lines}
-          currency={invoice.currency}
-          getCaption={describeLinkedWork}
-        />
+        <LineTable lines={invoice.lines} currency={invoice.currency} getCaption={getLineCaption} />
         <View style={tw`flex-row flex-wrap justify-end gap-4`}>
           {invoice.note ? (
             <View style={tw`min-w-56 flex-1 gap-1`}>
@@ -77,6 +71,9 @@ export function InvoiceDetail(props: InvoiceDetailProps): ReactElement {
           </View>
         </View>
       </Card>
+      {invoice.nextRun ? (
+        <RecurrenceCard invoice={invoice} onChange={() => openDialog({ type: 'recurrence' })} />
+      ) : null}
       {(hasPayments || payments.error) && (
         <PaymentsCard
           invoice={invoice}
@@ -84,17 +81,10 @@ export function InvoiceDetail(props: InvoiceDetailProps): ReactElement {
           onEdit={payment => openDialog({ type: 'payment', payment })}
         />
       )}
+      {hasCreditNotes(invoice) && <CreditNotesCard invoiceId={invoice.id} />}
       <InvoiceHistory invoice={invoice} />
-      {dialog?.type === 'send' && (
-        <SendInvoiceDialog invoice={invoice} onClose={() => setDialog(null)} />
-      )}
-      {dialog?.type === 'payment' && (
-        <PaymentDialog
-          invoice={invoice}
-          payment={dialog.payment}
-          isRefund={dialog.isRefund}
-          onClose={() => setDialog(null)}
-        />
+      {dialog && (
+        <InvoiceDialogs invoice={invoice} dialog={dialog} onClose={() => setDialog(null)} />
       )}
     </ScrollPage>
   );

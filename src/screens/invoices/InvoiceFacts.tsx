@@ -19,9 +19,12 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
   return (
     <Facts
       facts={[
-        { label: 'Issued', value: issueDate ? formatDate(issueDate) : 'When sent' },
+        {
+          label: invoice.number ? 'Issued' : 'Issue date',
+          value: issueDate ? formatDate(issueDate) : 'When sent',
+        },
         { label: 'Due', value: dueDate ? formatDate(dueDate) : paymentTerms },
-        { label: 'Paid', value: paidDate && formatDate(paidDate) },
+        { label: invoice.isCredited ? 'Settled' : 'Paid', value: paidDate && formatDate(paidDate) },
         latestMail
           ? { label: MAIL_LABELS[latestMail.status], value: latestMail.recipientEmails.join('\n') }
           : { label: 'E-mail', value: invoice.status === 'sent' && 'Not e-mailed' },
@@ -29,7 +32,10 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
         { label: 'Buyer reference', value: invoice.buyer.buyerReference },
         {
           label: 'Exchange rate',
-          value: currency !== baseCurrency && `1 ${currency} = ${rate} ${baseCurrency}`,
+          value:
+            currency !== baseCurrency &&
+            !invoice.isRateRequired &&
+            `1 ${currency} = ${rate} ${baseCurrency}`,
         },
       ]}
     />

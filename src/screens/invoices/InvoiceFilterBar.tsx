@@ -45,10 +45,12 @@ export function InvoiceFilterBar(props: InvoiceFilterBarProps): ReactElement {
         options={[
           { value: 'all', label: 'All' },
           { value: 'draft', label: appendCount('Draft', 'draft') },
+          { value: 'scheduled', label: appendCount('Scheduled', 'scheduled') },
           { value: 'sent', label: appendCount('Sent', 'sent') },
           { value: 'overdue', label: appendCount('Overdue', 'overdue') },
           { value: 'paid', label: 'Paid' },
           { value: 'void', label: 'Void' },
+          { value: 'recurring', label: 'Recurring' },
         ]}
         value={status ?? 'all'}
         onChange={value =>

@@ -14,7 +14,10 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import type { PagedState } from '../../hooks/usePagedQuery';
 import type { Action } from '../../types/action';
 import { formatCount } from '../../utils/numbers';
+import { joinParts } from '../../utils/text';
+import { CreditNoteRow } from './CreditNoteRow';
 import { describeListSum } from './listFilters';
+import { useListRows } from './useListRows';
 
 const EMPTY_STATES = {
   all: {
@@ -45,16 +48,25 @@ export function InvoiceList(props: InvoiceListProps): ReactElement {
   const { query, filter, selectedId, createAction, onOpen } = props;
   const { tw } = useTheme();
   const summary = useApiQuery(getInvoiceSummaryQuery(filter), { keepsPreviousData: true }).data;
+  const rows = useListRows(query, filter);
   const action = !filter.status &&
     createAction && { ...createAction, label: 'Create first invoice' };
 
   return (
     <>
-      {summary && summary.count > 0 && (
+      {summary && summary.count + summary.creditNoteCount > 0 && (
         <View
           style={tw`flex-row items-center gap-3 border-t border-border bg-surface-muted px-4 py-2`}
         >
-          <Text variant="overline">{formatCount(summary.count, 'invoice')}</Text>
+          <Text variant="overline">
+            {joinParts(
+              [
+                formatCount(summary.count, 'invoice'),
+                summary.creditNoteCount > 0 && formatCount(summary.creditNoteCount, 'credit note'),
+              ],
+              '\n',
+            )}
+          </Text>
           <Text variant="label" color="primary" style={tw`flex-1 text-right`}>
             {describeListSum(summary, filter.status)}
           </Text>
@@ -62,17 +74,21 @@ export function InvoiceList(props: InvoiceListProps): ReactElement {
       )}
       <PagedList
         key={filter.status}
-        query={query}
+        query={rows}
         subject="invoices"
         search={filter.search}
         empty={{ icon: ReceiptText, action, ...EMPTY_STATES[filter.status ?? 'all'] }}
-        renderItem={invoice => (
-          <InvoiceRow
-            invoice={invoice}
-            isSelected={invoice.id === selectedId}
-            onPress={() => onOpen(invoice.id)}
-          />
-        )}
+        renderItem={row =>
+          'invoiceId' in row ? (
+            <CreditNoteRow creditNote={row} onPress={() => onOpen(row.invoiceId)} />
+          ) : (
+            <InvoiceRow
+              invoice={row}
+              isSelected={row.id === selectedId}
+              onPress={() => onOpen(row.id)}
+            />
+          )
+        }
       />
     </>
   );

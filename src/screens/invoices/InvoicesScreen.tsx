@@ -1,3 +1,4 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
@@ -86,6 +87,13 @@ export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): 
       title="Invoices"
       subtitle={summary && describeReceivables(summary)}
       primaryAction={createAction}
+      menuActions={[
+        can('invoices:edit') && {
+          label: 'Ready to invoice',
+          icon: ListChecks,
+          onPress: () => navigation.navigate('ReadyToInvoice'),
+        },
+      ]}
     >
       <FixedPage>
         <InvoiceFilterBar

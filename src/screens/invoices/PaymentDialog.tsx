@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Invoice } from '../../api/invoices';
 import { createPayment, deletePayment, updatePayment, type Payment } from '../../api/payments';
 import { DateField } from '../../components/forms/DateField';
@@ -32,8 +32,7 @@ export function PaymentDialog(props: PaymentDialogProps): ReactElement {
   const { askConfirmation, showToast } = useFeedback();
   const sendRequest = useSendRequest();
   const today = useToday();
-  // Fixed at mount: saving refetches the invoice before the dialog closes.
-  const [openBalance] = useState(() => calculateOpenBalance(invoice, payment));
+  const openBalance = calculateOpenBalance(invoice, payment);
   const isRefund = payment ? new Big(payment.amount).lt(0) : Boolean(props.isRefund);
   const noun = isRefund ? 'Refund' : 'Payment';
   const initialAmount = applySign(payment?.amount ?? openBalance.toFixed(), isRefund);

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { Invoice } from '../../api/invoices';
 import type { Payment } from '../../api/payments';
 import type { Page } from '../../api/queries';
+import { hasCreditNotes } from '../../components/invoices/invoiceLabels';
 import { QueryView } from '../../components/states/QueryView';
 import { Card, CardHeader } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/Icon';
@@ -16,10 +17,11 @@ import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 
-function describeBalance({ balance, currency }: Invoice): string {
+function describeBalance(invoice: Invoice): string {
+  const { balance, currency } = invoice;
   const amount = formatMoney(new Big(balance).abs().toFixed(), currency);
   if (new Big(balance).eq(0)) {
-    return 'Paid in full';
+    return hasCreditNotes(invoice) ? 'Settled' : 'Paid in full';
   }
   return new Big(balance).gt(0) ? `${amount} still due` : `${amount} overpaid`;
 }

@@ -15,6 +15,7 @@ const INVOICE = {
   rateToBase: '1',
   total: '0.00',
   balance: '0.00',
+  creditedTotal: '0',
   seller: { name: 'Test Studio' },
   buyer: { name: 'Halden Foods' },
   lines: [],

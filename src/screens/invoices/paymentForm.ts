@@ -18,11 +18,14 @@ export function calculateOpenBalance(invoice: Invoice, payment: Payment | undefi
 }
 
 export function createPaymentSchema(
-  { currency, total }: Invoice,
+  { currency, total, creditedTotal }: Invoice,
   openBalance: Big,
   isRefund: boolean,
 ): ObjectSchema<{ amount: string; date: string; note: string | null }> {
-  const refundableAmount = new Big(new Big(total).gt(0) ? total : 0).minus(openBalance).toNumber();
+  const refundableAmount = new Big(new Big(total).gt(0) ? total : 0)
+    .minus(creditedTotal)
+    .minus(openBalance)
+    .toNumber();
   return object({
     amount: createDecimalRule({
       fractionDigits: getFractionDigits(currency),

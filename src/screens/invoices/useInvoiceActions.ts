@@ -1,6 +1,11 @@
+import Big from 'big.js';
 import Ban from 'lucide-react-native/icons/ban';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import Building from 'lucide-react-native/icons/building-complex';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
+import Eraser from 'lucide-react-native/icons/eraser';
+import FileMinus from 'lucide-react-native/icons/file-minus';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
@@ -8,17 +13,15 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { Invoice } from '../../api/invoices';
-import type { Payment } from '../../api/payments';
-import { getInvoiceTitle } from '../../components/invoices/invoiceLabels';
+import { getInvoiceTitle, hasCreditNotes } from '../../components/invoices/invoiceLabels';
 import type { OptionalActions } from '../../components/ui/ActionMenu';
 import { useSession } from '../../context/session';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { useNavigator } from '../../hooks/useNavigator';
 import type { Action } from '../../types/action';
+import type { InvoiceDialog } from './InvoiceDialogs';
 import { useInvoiceRemoval } from './useInvoiceRemoval';
-
-export type InvoiceDialog =
-  { type: 'send' } | { type: 'payment'; payment?: Payment; isRefund?: boolean };
+import { useRecurrenceActions } from './useRecurrenceActions';
 
 export interface InvoiceActionOptions {
   invoice: Invoice;
@@ -34,6 +37,13 @@ interface InvoiceActions {
   menuActions: OptionalActions;
 }
 
+function describeVoidObstacle(invoice: Invoice, hasPayments: boolean): string | undefined {
+  if (hasPayments) {
+    return 'An invoice with payments can’t be voided.';
+  }
+  return hasCreditNotes(invoice) ? 'An invoice with a credit note can’t be voided.' : undefined;
+}
+
 export function useInvoiceActions(options: InvoiceActionOptions): InvoiceActions {
   const { invoice, hasPayments, onOpenDialog, onDeleted } = options;
   const { can } = useSession();
@@ -42,7 +52,13 @@ export function useInvoiceActions(options: InvoiceActionOptions): InvoiceActions
     `/invoices/${invoice.id}`,
     getInvoiceTitle(invoice),
   );
-  const { confirmDeletion, confirmVoiding } = useInvoiceRemoval(invoice, onDeleted);
+  const { confirmDeletion, confirmVoiding, confirmWriteOff } = useInvoiceRemoval(
+    invoice,
+    onDeleted,
+  );
+  const recurrenceActions = useRecurrenceActions(invoice, () =>
+    onOpenDialog({ type: 'recurrence' }),
+  );
   const canEdit = can('invoices:edit');
   const canSend = can('invoices:send');
   const accountAction = {
@@ -52,36 +68,50 @@ export function useInvoiceActions(options: InvoiceActionOptions): InvoiceActions
   };
 
   if (invoice.number === null) {
+    const isDraft = invoice.status === 'draft';
+    const disabledReason = invoice.lines.length === 0 ? 'Add a line before sending.' : undefined;
     return {
       mainAction: canSend && {
-        label: 'Send',
+        label: isDraft ? 'Send' : 'Send now',
         icon: Send,
-        disabledReason: invoice.lines.length === 0 ? 'Add a line before sending.' : undefined,
+        disabledReason,
         onPress: () => onOpenDialog({ type: 'send' }),
       },
-      quickAction: canEdit && {
-        label: 'Edit draft',
-        icon: Pencil,
-        onPress: () => navigator.navigate('InvoiceEditor', { invoiceId: invoice.id }),
-      },
+      quickAction: canEdit &&
+        isDraft && {
+          label: 'Edit draft',
+          icon: Pencil,
+          onPress: () => navigator.navigate('InvoiceEditor', { invoiceId: invoice.id }),
+        },
       menuActions: [
+        canSend &&
+          isDraft && {
+            label: 'Schedule',
+            icon: CalendarClock,
+            disabledReason,
+            onPress: () => onOpenDialog({ type: 'schedule' }),
+          },
+        ...recurrenceActions,
         print,
         accountAction,
-        canEdit && {
-          label: 'Delete draft',
-          icon: Trash,
-          isDestructive: true,
-          onPress: confirmDeletion,
-        },
+        canEdit &&
+          isDraft && {
+            label: 'Delete draft',
+            icon: Trash,
+            isDestructive: true,
+            onPress: confirmDeletion,
+          },
       ],
     };
   }
 
   const isVoid = invoice.status === 'void';
+  const isOpen = invoice.status === 'sent';
+  const isCreditable = !isVoid && new Big(invoice.total).gt(invoice.creditedTotal);
   const isRefundable = hasPayments || invoice.total.startsWith('-');
   return {
     mainAction: canEdit &&
-      invoice.status === 'sent' && {
+      isOpen && {
         label: 'Record payment',
         icon: Check,
         onPress: () => onOpenDialog({ type: 'payment' }),
@@ -96,6 +126,20 @@ export function useInvoiceActions(options: InvoiceActionOptions): InvoiceActions
           icon: Mail,
           onPress: () => onOpenDialog({ type: 'send' }),
         },
+      canSend &&
+        isOpen && {
+          label: 'Send reminder',
+          icon: BellRing,
+          onPress: () => onOpenDialog({ type: 'reminder' }),
+        },
+      ...recurrenceActions,
+      canSend &&
+        isCreditable && {
+          label: 'Issue credit note',
+          icon: FileMinus,
+          onPress: () => onOpenDialog({ type: 'credit' }),
+        },
+      canSend && isOpen && { label: 'Write off balance', icon: Eraser, onPress: confirmWriteOff },
       canEdit &&
         !isVoid &&
         isRefundable && {
@@ -109,7 +153,7 @@ export function useInvoiceActions(options: InvoiceActionOptions): InvoiceActions
           label: 'Void invoice',
           icon: Ban,
           isDestructive: true,
-          disabledReason: hasPayments ? 'An invoice with payments can’t be voided.' : undefined,
+          disabledReason: describeVoidObstacle(invoice, hasPayments),
           onPress: confirmVoiding,
         },
     ],

@@ -1,14 +1,19 @@
+import { createCreditNote } from '../../api/creditNotes';
 import { deleteInvoice, voidInvoice, type Invoice } from '../../api/invoices';
+import { describeLockedWork } from '../../components/invoices/invoiceLabels';
 import { useFeedback } from '../../context/feedback';
 import { useSendRequest } from '../../hooks/useSendRequest';
-import { formatCount } from '../../utils/numbers';
+import { formatMoney } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 
-function describeConsequences({ lines }: Invoice): string {
-  const entryCount = lines.reduce((count, line) => count + line.timeEntryCount, 0);
-  const entries = formatCount(entryCount, 'time entry', 'time entries');
+function describeConsequences({ lines, nextRun }: Invoice): string {
+  const lockedWork = describeLockedWork(lines);
   return joinParts(
-    [entryCount > 0 && `Its ${entries} can be invoiced again.`, 'This can’t be undone.'],
+    [
+      lockedWork && `Its ${lockedWork} can be invoiced again.`,
+      nextRun && 'It stops repeating.',
+      'This can’t be undone.',
+    ],
     ' ',
   );
 }
@@ -16,6 +21,7 @@ function describeConsequences({ lines }: Invoice): string {
 interface InvoiceRemoval {
   confirmDeletion(): Promise<void>;
   confirmVoiding(): Promise<void>;
+  confirmWriteOff(): Promise<void>;
 }
 
 export function useInvoiceRemoval(invoice: Invoice, onDeleted: () => void): InvoiceRemoval {
@@ -49,5 +55,19 @@ export function useInvoiceRemoval(invoice: Invoice, onDeleted: () => void): Invo
     }
   }
 
-  return { confirmDeletion, confirmVoiding };
+  async function confirmWriteOff(): Promise<void> {
+    const balance = formatMoney(invoice.balance, invoice.currency);
+    const isConfirmed = await askConfirmation({
+      title: `Write off ${balance}?`,
+      message: `A credit note settles ${invoice.number}. The customer isn’t e-mailed. This can’t be undone.`,
+      confirmLabel: 'Write off',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await sendRequest(createCreditNote(invoice.id, { kind: 'write_off' }));
+      showToast(`${balance} written off`);
+    }
+  }
+
+  return { confirmDeletion, confirmVoiding, confirmWriteOff };
 }

@@ -1,7 +1,11 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { buildTimeLines } from '../../domain/timeLines.ts';
 import { buildSplitLine } from '../../domain/workLines.ts';
-import { getUninvoicedTime, linkTimeEntries, unlinkTimeEntries } from '../uninvoicedWork/queries.ts';
+import {
+  getUninvoicedTime,
+  linkTimeEntries,
+  unlinkTimeEntries,
+} from '../uninvoicedWork/queries.ts';
 import { linkSplits, listUninvoicedSplits, unlinkSplits } from '../uninvoicedWork/splitQueries.ts';
 import type { BillingDefaults } from './defaultsQueries.ts';
 import { insertInvoiceEvent } from './eventQueries.ts';
@@ -49,7 +53,11 @@ export async function buildWorkLines(
   return [...timeLines, ...splitLines];
 }
 
-export async function linkWork(transaction: Transaction, invoiceId: string, lines: WorkLine[]): Promise<void> {
+export async function linkWork(
+  transaction: Transaction,
+  invoiceId: string,
+  lines: WorkLine[],
+): Promise<void> {
   if (lines.length > 0) {
     const timeEntryCount = await linkTimeEntries(transaction, invoiceId, lines);
     const splitCount = await linkSplits(transaction, invoiceId, lines);
@@ -66,6 +74,9 @@ export async function releaseWork(
   const timeEntryCount = await unlinkTimeEntries(transaction, invoiceId, keptLineIds);
   const splitCount = await unlinkSplits(transaction, invoiceId, keptLineIds);
   if (timeEntryCount + splitCount > 0) {
-    await insertInvoiceEvent(transaction, invoiceId, 'time_released', { timeEntryCount, splitCount });
+    await insertInvoiceEvent(transaction, invoiceId, 'time_released', {
+      timeEntryCount,
+      splitCount,
+    });
   }
 }

@@ -12,7 +12,9 @@ export async function createInvoiceBatch(
   const drafts: Invoice[] = [];
   for (const target of targets) {
     try {
-      drafts.push(await createInvoice(transaction, { ...target, until, groupBy, includeUninvoiced: true }));
+      drafts.push(
+        await createInvoice(transaction, { ...target, until, groupBy, includeUninvoiced: true }),
+      );
     } catch (error) {
       // createInvoice throws this code before it writes anything.
       if (!(error instanceof ApiError && error.code === 'nothing_to_invoice')) {

@@ -5,7 +5,10 @@ import { roundAmount } from '../../domain/money.ts';
 import type { ReadyAccount } from './schemas.ts';
 
 /** One row per account and currency with rated time or splits to invoice, by account name. */
-export async function listReadyAccounts(transaction: Transaction, until: string | undefined): Promise<ReadyAccount[]> {
+export async function listReadyAccounts(
+  transaction: Transaction,
+  until: string | undefined,
+): Promise<ReadyAccount[]> {
   const rows = await transaction.queryRows<ReadyAccount>(sql`
     WITH project_work AS (
       SELECT project_id, min(work_date) AS oldest_date, sum(minutes) AS minutes, 0 AS split_count,

@@ -41,7 +41,9 @@ export const uninvoicedWorkRoutes = [
     permission: 'invoices:edit',
     query: readyAccountQuerySchema,
     response: z.object({ items: z.array(readyAccountSchema) }),
-    handler: async ({ transaction, query }) => ({ items: await listReadyAccounts(transaction, query.until) }),
+    handler: async ({ transaction, query }) => ({
+      items: await listReadyAccounts(transaction, query.until),
+    }),
   }),
   defineRoute({
     operationId: 'createInvoiceBatch',
@@ -52,6 +54,8 @@ export const uninvoicedWorkRoutes = [
     body: invoiceBatchSchema,
     response: z.object({ items: z.array(invoiceListItemSchema) }),
     status: 201,
-    handler: async ({ transaction, body }) => ({ items: await createInvoiceBatch(transaction, body) }),
+    handler: async ({ transaction, body }) => ({
+      items: await createInvoiceBatch(transaction, body),
+    }),
   }),
 ];

@@ -77,7 +77,10 @@ export const readyAccountSchema = z
 export const readyAccountQuerySchema = z.strictObject({ until: dateField.optional() });
 
 export const invoiceBatchSchema = z.strictObject({
-  targets: z.array(z.strictObject({ accountId: idField, currency: currencyField })).min(1).max(MAX_PAGE_SIZE),
+  targets: z
+    .array(z.strictObject({ accountId: idField, currency: currencyField }))
+    .min(1)
+    .max(MAX_PAGE_SIZE),
   until: dateField.optional(),
   groupBy: z.enum(TIME_GROUPINGS).optional(),
 });

@@ -6,7 +6,12 @@ import { ApiError, InvalidFieldError, requireRow } from '../../errors.ts';
 import { getBillingDefaults, getProjectAccountId } from '../invoices/defaultsQueries.ts';
 import { findRateToBase } from '../rates/queries.ts';
 import { listOpenFixedPrices } from './fixedPriceQueries.ts';
-import { clearBillableFlags, getUninvoicedTime, listTimeEntryLinks, type InvoiceLink } from './queries.ts';
+import {
+  clearBillableFlags,
+  getUninvoicedTime,
+  listTimeEntryLinks,
+  type InvoiceLink,
+} from './queries.ts';
 import type { NonBillableWork, UninvoicedWork, UninvoicedWorkQuery } from './schemas.ts';
 import { clearSplitBillableFlags, listSplitLinks, listUninvoicedSplits } from './splitQueries.ts';
 
@@ -28,7 +33,8 @@ export async function getUninvoicedWork(
   const time = await getUninvoicedTime(transaction, scope);
   const allSplits = await listUninvoicedSplits(transaction, scope);
   const allFixedPrices = await listOpenFixedPrices(transaction, scope);
-  const rateToBase = (await findRateToBase(transaction, currency, transaction.today)) ?? defaults.projectRateToBase;
+  const rateToBase =
+    (await findRateToBase(transaction, currency, transaction.today)) ?? defaults.projectRateToBase;
 
   const splits = allSplits.filter(split => split.projectCurrency === currency);
   const lines = buildTimeLines(time.timeEntries, groupBy ?? 'project').map(line => ({
@@ -37,7 +43,9 @@ export async function getUninvoicedWork(
     ...calculateLineAmounts({ ...line, vatPct }, currency),
   }));
   // A split implies a project in `currency`, and therefore a rate.
-  const splitLines = rateToBase ? splits.map(split => ({ ...buildSplitLine(split, { currency, rateToBase }), vatPct })) : [];
+  const splitLines = rateToBase
+    ? splits.map(split => ({ ...buildSplitLine(split, { currency, rateToBase }), vatPct }))
+    : [];
   const currencies = new Set([
     ...time.otherCurrencies,
     ...allSplits.map(split => split.projectCurrency),
@@ -70,7 +78,11 @@ export async function markWorkNonBillable(
   transaction: Transaction,
   { timeEntryIds, splitIds }: NonBillableWork,
 ): Promise<void> {
-  requireUninvoiced('Time entry', timeEntryIds, await listTimeEntryLinks(transaction, timeEntryIds));
+  requireUninvoiced(
+    'Time entry',
+    timeEntryIds,
+    await listTimeEntryLinks(transaction, timeEntryIds),
+  );
   requireUninvoiced('Split', splitIds, await listSplitLinks(transaction, splitIds));
 
   await clearBillableFlags(transaction, timeEntryIds);

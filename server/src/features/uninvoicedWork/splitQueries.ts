@@ -40,17 +40,27 @@ export function linkSplits(
 }
 
 /** Releases the invoice's splits, except those on `keptLineIds`. Returns the number released. */
-export function unlinkSplits(transaction: Transaction, invoiceId: string, keptLineIds: string[]): Promise<number> {
+export function unlinkSplits(
+  transaction: Transaction,
+  invoiceId: string,
+  keptLineIds: string[],
+): Promise<number> {
   return transaction.execute(sql`
     UPDATE splits
     SET invoice_id = NULL, invoice_line_id = NULL
     WHERE invoice_id = ${invoiceId} AND invoice_line_id <> ALL(${keptLineIds})`);
 }
 
-export function listSplitLinks(transaction: Transaction, splitIds: string[]): Promise<InvoiceLink[]> {
+export function listSplitLinks(
+  transaction: Transaction,
+  splitIds: string[],
+): Promise<InvoiceLink[]> {
   return transaction.queryRows(sql`SELECT id, invoice_id FROM splits WHERE id = ANY(${splitIds})`);
 }
 
-export async function clearSplitBillableFlags(transaction: Transaction, splitIds: string[]): Promise<void> {
+export async function clearSplitBillableFlags(
+  transaction: Transaction,
+  splitIds: string[],
+): Promise<void> {
   await transaction.execute(sql`UPDATE splits SET billable = false WHERE id = ANY(${splitIds})`);
 }

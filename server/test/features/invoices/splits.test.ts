@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { createProjectExpense, createWorkspaceWithTime, invoiceProject } from '../../factories/invoices.ts';
+import {
+  createProjectExpense,
+  createWorkspaceWithTime,
+  invoiceProject,
+} from '../../factories/invoices.ts';
 import { createProject } from '../../factories/projects.ts';
 import { getBody } from '../../support/clients.ts';
 
@@ -18,11 +22,17 @@ test('a split is invoiced before VAT, after the time', async () => {
 
   const invoice = await invoiceProject(manager, project);
 
-  expect(invoice.lines).toMatchObject([{ net: '80.00' }, { net: '100.00', bill: { supplier: 'City Taxi' } }]);
+  expect(invoice.lines).toMatchObject([
+    { net: '80.00' },
+    { net: '100.00', bill: { supplier: 'City Taxi' } },
+  ]);
 });
 
 test("a split in another currency is converted to the invoice's", async () => {
-  const { manager, project } = await createWorkspaceWithExpense({ currency: 'USD', rateToBase: '0.8' });
+  const { manager, project } = await createWorkspaceWithExpense({
+    currency: 'USD',
+    rateToBase: '0.8',
+  });
 
   const invoice = await invoiceProject(manager, project);
 
@@ -67,7 +77,9 @@ test("the ready list sums an account's time and splits", async () => {
 
   const response = await manager.get('/uninvoiced-work/accounts');
 
-  expect(response.body.items).toMatchObject([{ minutes: 60, splitCount: 1, net: '125.00', oldestDate: '2027-01-08' }]);
+  expect(response.body.items).toMatchObject([
+    { minutes: 60, splitCount: 1, net: '125.00', oldestDate: '2027-01-08' },
+  ]);
 });
 
 test('a batch creates a draft for each account that has work', async () => {
@@ -75,7 +87,10 @@ test('a batch creates a draft for each account that has work', async () => {
   const emptyProject = await createProject(manager);
   const otherProject = await createProject(manager);
   await createProjectExpense(manager, otherProject);
-  const targets = [project, emptyProject, otherProject].map(({ accountId }) => ({ accountId, currency: 'EUR' }));
+  const targets = [project, emptyProject, otherProject].map(({ accountId }) => ({
+    accountId,
+    currency: 'EUR',
+  }));
 
   const response = await manager.post('/invoice-batches', { targets });
 
