@@ -6,7 +6,7 @@ import { addMonthsToDate } from '../server/src/domain/recurrence.ts';
 import { formatDate } from '../src/utils/dates';
 import { createWorkspace, generateEmail, waitForMail } from './support/api';
 import { fillField, getButton, getVisibleText, openApp, tapButton } from './support/app';
-import { API_URL, DATABASE_URL } from './support/environment';
+import { API_PORT, API_URL, DATABASE_URL } from './support/environment';
 
 const LINE = { description: 'Retainer', qty: '2', unitPrice: '100', vatPct: '24' };
 
@@ -17,7 +17,7 @@ function runScheduler() {
       ...process.env,
       DATABASE_URL,
       PUBLIC_URL: API_URL,
-      SMTP_URL: 'smtp://mail.invalid',
+      SMTP_URL: `smtp://127.0.0.1:${API_PORT}`,
       MAIL_FROM: 'mail@millrace.example',
       FILE_STORAGE_DIRECTORY: tmpdir(),
     },

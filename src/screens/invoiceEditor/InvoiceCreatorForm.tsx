@@ -52,7 +52,7 @@ export function InvoiceCreatorForm(props: InvoiceCreatorFormProps): ReactElement
           <Button
             label="See who is ready to invoice"
             variant="link"
-            onPress={() => navigator.replace('ReadyToInvoice')}
+            onPress={() => navigator.replace('ReadyToInvoice', { until: form.values.until })}
           />
         </StateMessage>
       );

@@ -12,6 +12,7 @@ import { FooterTotal } from '../../components/lines/FooterTotal';
 import { LineEditor } from '../../components/lines/LineEditor';
 import { parsePricedLine, type DefaultVat } from '../../components/lines/lineForm';
 import { TotalsSummary } from '../../components/lines/TotalsSummary';
+import { ProductPicker } from '../../components/products/ProductPicker';
 import { CurrencyFields } from '../../components/rates/CurrencyFields';
 import { createRateToBaseRule } from '../../components/rates/rateRules';
 import { Card } from '../../components/ui/Card';
@@ -23,6 +24,7 @@ import { useForm } from '../../hooks/useForm';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { joinParts } from '../../utils/text';
 import { createEditorValues, EDITOR_SCHEMA } from './editorForm';
+import { parseExchangeRate } from './selectedWork';
 
 interface InvoiceEditorFormProps {
   invoice: Invoice;
@@ -82,7 +84,17 @@ export function InvoiceEditorForm(props: InvoiceEditorFormProps): ReactElement {
           </View>
         )}
       </Card>
-      <LineEditor currency={currency} defaultVat={defaultVat} />
+      <LineEditor
+        currency={currency}
+        defaultVat={defaultVat}
+        renderProductPicker={addLine => (
+          <ProductPicker
+            currency={currency}
+            rateToBase={parseExchangeRate(form.values.rateToBase) ?? invoice.rateToBase}
+            onAdd={addLine}
+          />
+        )}
+      />
       {releasedWork !== '' && (
         <Notice
           tone="info"

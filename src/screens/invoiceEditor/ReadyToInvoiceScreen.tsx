@@ -49,14 +49,18 @@ function describeSelection(accounts: ReadyAccount[]): string {
   return sums.length > 0 ? `${sums.join(' + ')} before VAT` : 'None selected';
 }
 
-export function ReadyToInvoiceScreen({ navigation }: ScreenProps<'ReadyToInvoice'>): ReactElement {
+export function ReadyToInvoiceScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReadyToInvoice'>): ReactElement {
   const { tw } = useTheme();
   const { isWide, gap } = useLayout();
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();
+  const today = useToday();
   const [excludedKeys, setExcludedKeys] = useState<string[]>([]);
   const form = useForm({
-    initialValues: { until: useToday(), groupBy: 'project' },
+    initialValues: { until: route.params?.until ?? today, groupBy: 'project' },
     schema: BATCH_SCHEMA,
     onSubmit: ({ until, groupBy }) => createDrafts(until, groupBy),
   });

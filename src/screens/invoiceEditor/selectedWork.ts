@@ -7,15 +7,20 @@ import type { UninvoicedWork } from '../../api/invoices';
 import { formatMoney, parseDecimal } from '../../utils/numbers';
 import type { CreatorValues } from './useInvoiceCreator';
 
+/** Undefined unless `text` is a number above 0. */
+export function parseExchangeRate(text: string): string | undefined {
+  const rate = parseDecimal(text);
+  return rate && Number(rate) > 0 ? rate : undefined;
+}
+
 /** The invoice's currency, with the typed rate once that is a number above 0. */
 export function getConversion(
   work: UninvoicedWork,
   values: CreatorValues,
 ): { currency: string; rateToBase: string } {
-  const typedRate = parseDecimal(values.rateToBase);
   return {
     currency: work.currency,
-    rateToBase: typedRate && Number(typedRate) > 0 ? typedRate : (work.rateToBase ?? '1'),
+    rateToBase: parseExchangeRate(values.rateToBase) ?? work.rateToBase ?? '1',
   };
 }
 

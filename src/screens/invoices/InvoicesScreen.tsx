@@ -91,7 +91,7 @@ export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): 
         can('invoices:edit') && {
           label: 'Ready to invoice',
           icon: ListChecks,
-          onPress: () => navigation.navigate('ReadyToInvoice'),
+          onPress: () => navigation.navigate('ReadyToInvoice', {}),
         },
       ]}
     >

@@ -104,6 +104,27 @@ test('a refused payment keeps the typed amount', async () => {
   expect(screen.getByLabelText('Amount (EUR)')).toHaveDisplayValue('100');
 });
 
+test('an invoice whose mail is not yet delivered shows that it is waiting', async () => {
+  await renderInvoice({
+    latestMail: { status: 'waiting', recipientEmails: ['billing@halden.example'] },
+  });
+
+  expect(await screen.findByText('The e-mail is waiting to go out')).toBeOnTheScreen();
+});
+
+test('a credit for less than the total sends that amount', async () => {
+  const route = 'POST /invoices/invoice-1/credit-notes';
+  const { server } = await renderInvoice({}, { [route]: { number: 'INV-0002' } });
+
+  await pressButton('Invoice actions');
+  await pressButton('Issue credit note');
+  fireEvent.changeText(await screen.findByLabelText('Amount with VAT (EUR)'), '62');
+  await pressButton('Issue credit note');
+
+  await screen.findByText('Credit note INV-0002 issued');
+  expect(server.getRequests(route)[0].body.amount).toBe('62');
+});
+
 test('a failed mail offers to mail the invoice again', async () => {
   await renderInvoice({
     latestMail: { status: 'failed', recipientEmails: ['old@halden.example'] },
@@ -125,7 +146,7 @@ test('a salesperson cannot record a payment', async () => {
 test('the paidMonth parameter lists the invoices paid in that month', async () => {
   const { server } = await renderApp({
     path: 'invoices?paidMonth=2027-02',
-    handlers: { 'GET /invoices': createPage([INVOICE]) },
+    handlers: { 'GET /invoices': createPage([INVOICE]), 'GET /credit-notes': createPage([]) },
   });
 
   await screen.findByText('Halden Foods');

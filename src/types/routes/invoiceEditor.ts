@@ -1,5 +1,5 @@
 export interface InvoiceEditorRoutes {
   InvoiceCreator: { accountId?: string; projectId?: string } | undefined;
-  ReadyToInvoice: undefined;
+  ReadyToInvoice: { until?: string };
   InvoiceEditor: { invoiceId: string; origin?: 'creator' };
 }
