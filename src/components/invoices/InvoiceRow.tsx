@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { InvoiceListItem } from '../../api/invoices';
+import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useToday } from '../../hooks/useToday';
 import { formatMoney } from '../../utils/numbers';
@@ -9,7 +10,7 @@ import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { describeInvoiceProgress, getInvoiceBadge } from './invoiceLabels';
+import { describeInvoiceProgress, formatBaseAmount, getInvoiceBadge } from './invoiceLabels';
 
 interface InvoiceRowProps {
   invoice: InvoiceListItem;
@@ -27,6 +28,8 @@ export function InvoiceRow(props: InvoiceRowProps): ReactElement {
   const { status, accountName, projectName } = invoice;
   const number = invoice.number ?? 'Draft';
   const isVoid = status === 'void';
+  const amount = status === 'sent' ? invoice.balance : invoice.total;
+  const baseAmount = formatBaseAmount(amount, invoice, useSession().workspace.baseCurrency);
 
   return (
     <ListRow
@@ -44,8 +47,9 @@ export function InvoiceRow(props: InvoiceRowProps): ReactElement {
             color={isVoid ? 'secondary' : 'primary'}
             style={tw.style(isVoid && 'line-through')}
           >
-            {formatMoney(status === 'sent' ? invoice.balance : invoice.total, invoice.currency)}
+            {formatMoney(amount, invoice.currency)}
           </Text>
+          {baseAmount ? <Text variant="caption">{baseAmount}</Text> : null}
           <Badge {...getInvoiceBadge(invoice)} />
         </View>
       }

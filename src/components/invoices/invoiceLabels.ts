@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { roundAmount } from '../../../server/src/domain/money.ts';
 import type { Invoice, InvoiceListItem } from '../../api/invoices';
 import { formatDate, formatShortDate } from '../../utils/dates';
 import { formatCount, formatMoney } from '../../utils/numbers';
@@ -52,14 +53,12 @@ export function getInvoiceTitle({ number, status }: InvoiceListItem): string {
 /** The date that matters in the invoice's state, such as `due 25 Jan`. */
 export function describeInvoiceProgress(invoice: InvoiceListItem, today: string): string {
   const { status, issueDate, dueDate, paidDate, nextRun, total, currency } = invoice;
-  if (nextRun && status !== 'scheduled') {
-    return `repeats ${formatShortDate(nextRun, today)}`;
-  }
   return joinParts([
     status === 'scheduled' && issueDate && `Sends on ${formatShortDate(issueDate, today)}`,
     status === 'sent' && dueDate && `due ${formatShortDate(dueDate, today)}`,
     status === 'void' && issueDate && `issued ${formatShortDate(issueDate, today)}`,
-    paidDate && `${invoice.isCredited ? 'settled' : 'paid'} ${formatShortDate(paidDate, today)}`,
+    paidDate && !nextRun && `${invoice.isCredited ? 'settled' : 'paid'} ${formatShortDate(paidDate, today)}`,
+    nextRun && `repeats\u00a0${formatShortDate(nextRun, today)}`,
     isPartlySettled(invoice) && `total\u00a0${formatMoney(total, currency)}`,
   ]);
 }
@@ -88,4 +87,9 @@ export function describeLockedWork(lines: Invoice['lines']): string {
 
 export function getLineCaption(line: Invoice['lines'][number]): string {
   return line.bill ? describeBill(line.bill) : describeLockedWork([line]);
+}
+
+/** What `amount` adds to a list's sum; null when it is already in the base currency. */
+export function formatBaseAmount(amount: string, { currency, rateToBase }: { currency: string; rateToBase: string }, baseCurrency: string): string | null {
+  return currency === baseCurrency ? null : formatMoney(roundAmount(new Big(amount).times(rateToBase), baseCurrency), baseCurrency);
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CreditNote } from '../../api/creditNotes';
+import { formatBaseAmount } from '../../components/invoices/invoiceLabels';
 import { Avatar } from '../../components/ui/Avatar';
 import { Badge } from '../../components/ui/Badge';
 import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
+import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { formatMoney } from '../../utils/numbers';
 
@@ -18,6 +20,7 @@ export function CreditNoteRow({
 }): ReactElement {
   const { accountName, number, invoiceNumber, total, currency } = creditNote;
   const { tw } = useTheme();
+  const baseAmount = formatBaseAmount(`-${total}`, creditNote, useSession().workspace.baseCurrency);
   return (
     <ListRow
       leading={<Avatar name={accountName} />}
@@ -26,6 +29,7 @@ export function CreditNoteRow({
       trailing={
         <View style={tw`items-end gap-0.5`}>
           <Text variant="strong">{formatMoney(`-${total}`, currency)}</Text>
+          {baseAmount ? <Text variant="caption">{baseAmount}</Text> : null}
           <Badge label="Credit note" tone="warning" />
         </View>
       }
