@@ -57,7 +57,9 @@ export function describeInvoiceProgress(invoice: InvoiceListItem, today: string)
     status === 'scheduled' && issueDate && `Sends on ${formatShortDate(issueDate, today)}`,
     status === 'sent' && dueDate && `due ${formatShortDate(dueDate, today)}`,
     status === 'void' && issueDate && `issued ${formatShortDate(issueDate, today)}`,
-    paidDate && !nextRun && `${invoice.isCredited ? 'settled' : 'paid'} ${formatShortDate(paidDate, today)}`,
+    paidDate &&
+      !nextRun &&
+      `${invoice.isCredited ? 'settled' : 'paid'} ${formatShortDate(paidDate, today)}`,
     nextRun && `repeats\u00a0${formatShortDate(nextRun, today)}`,
     isPartlySettled(invoice) && `total\u00a0${formatMoney(total, currency)}`,
   ]);
@@ -90,6 +92,12 @@ export function getLineCaption(line: Invoice['lines'][number]): string {
 }
 
 /** What `amount` adds to a list's sum; null when it is already in the base currency. */
-export function formatBaseAmount(amount: string, { currency, rateToBase }: { currency: string; rateToBase: string }, baseCurrency: string): string | null {
-  return currency === baseCurrency ? null : formatMoney(roundAmount(new Big(amount).times(rateToBase), baseCurrency), baseCurrency);
+export function formatBaseAmount(
+  amount: string,
+  { currency, rateToBase }: { currency: string; rateToBase: string },
+  baseCurrency: string,
+): string | null {
+  return currency === baseCurrency
+    ? null
+    : formatMoney(roundAmount(new Big(amount).times(rateToBase), baseCurrency), baseCurrency);
 }

@@ -4,6 +4,7 @@ import type { ReadyAccount } from '../../api/invoices';
 import { Checkbox } from '../../components/ui/Checkbox';
 import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
+import { useSession } from '../../context/session';
 import { useNavigator } from '../../hooks/useNavigator';
 import { useToday } from '../../hooks/useToday';
 import { formatShortDate } from '../../utils/dates';
@@ -23,6 +24,7 @@ export function ReadyAccountRow({
 }: ReadyAccountRowProps): ReactElement {
   const { accountId, accountName, minutes, splitCount, oldestDate, net, currency } = account;
   const navigator = useNavigator();
+  const { baseCurrency } = useSession().workspace;
   const today = useToday();
   return (
     <ListRow
@@ -31,6 +33,7 @@ export function ReadyAccountRow({
         minutes > 0 && `${formatMinutes(minutes)} h`,
         splitCount > 0 && formatCount(splitCount, 'cost'),
         `since ${formatShortDate(oldestDate, today)}`,
+        currency !== baseCurrency && formatMoney(account.baseNet, baseCurrency),
       ])}
       leadingControl={
         <Checkbox label={`Include ${accountName}`} isChecked={isIncluded} onChange={onChange} />

@@ -17,6 +17,7 @@ import { Button } from '../../components/ui/Button';
 import { Card, CardHeader } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useFeedback } from '../../context/feedback';
+import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useForm } from '../../hooks/useForm';
@@ -40,13 +41,9 @@ function getRowKey({ accountId, currency }: ReadyAccount): string {
   return `${accountId}/${currency}`;
 }
 
-/** `€1,200.00 + $300.00 before VAT` */
-function describeSelection(accounts: ReadyAccount[]): string {
-  const sums = [...new Set(accounts.map(account => account.currency))].map(currency => {
-    const amounts = accounts.filter(account => account.currency === currency).map(({ net }) => net);
-    return formatMoney(sumAmounts(amounts).toFixed(), currency);
-  });
-  return sums.length > 0 ? `${sums.join(' + ')} before VAT` : 'None selected';
+function describeSelection(accounts: ReadyAccount[], baseCurrency: string): string {
+  const sum = sumAmounts(accounts.map(account => account.baseNet)).toFixed();
+  return accounts.length > 0 ? `${formatMoney(sum, baseCurrency)} before VAT` : 'None selected';
 }
 
 export function ReadyToInvoiceScreen({
@@ -55,6 +52,7 @@ export function ReadyToInvoiceScreen({
 }: ScreenProps<'ReadyToInvoice'>): ReactElement {
   const { tw } = useTheme();
   const { isWide, gap } = useLayout();
+  const { baseCurrency } = useSession().workspace;
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();
   const today = useToday();
@@ -113,7 +111,7 @@ export function ReadyToInvoiceScreen({
       <>
         <CardHeader
           title="Accounts"
-          subtitle={describeSelection(includedAccounts)}
+          subtitle={describeSelection(includedAccounts, baseCurrency)}
           trailing={
             <Button
               label={areAllIncluded ? 'Select none' : 'Select all'}

@@ -27,7 +27,7 @@ const CREDIT_NOTE_COLUMNS = sql`
     WHERE invoice_id = invoices.id AND credit_note_id = credit_notes.id) AS mail_status`;
 
 // A credit note lowers revenue only once its invoice has become revenue.
-const DEDUCTION_DATE = sql`
+export const DEDUCTION_DATE = sql`
   CASE WHEN invoices.status = 'paid' THEN greatest(credit_notes.date, invoices.paid_date) END`;
 
 function buildCondition(filters: CreditNoteFilters, today: string): Sql {

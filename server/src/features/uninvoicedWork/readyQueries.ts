@@ -35,11 +35,16 @@ export async function listReadyAccounts(
       GROUP BY splits.project_id)
     SELECT accounts.id AS account_id, accounts.name AS account_name, projects.currency,
       min(oldest_date) AS oldest_date, sum(minutes)::bigint AS minutes,
-      sum(split_count)::bigint AS split_count, sum(net) AS net
+      sum(split_count)::bigint AS split_count, sum(net) AS net,
+      sum(net * projects.rate_to_base) AS base_net
     FROM project_work
     JOIN projects ON projects.id = project_work.project_id
     JOIN accounts ON accounts.id = projects.account_id
     GROUP BY accounts.id, accounts.name, accounts.sort_name, projects.currency
     ORDER BY accounts.sort_name, accounts.id, projects.currency`);
-  return rows.map(row => ({ ...row, net: roundAmount(row.net, row.currency) }));
+  return rows.map(row => ({
+    ...row,
+    net: roundAmount(row.net, row.currency),
+    baseNet: roundAmount(row.baseNet, transaction.baseCurrency),
+  }));
 }

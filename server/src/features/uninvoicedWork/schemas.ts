@@ -71,6 +71,7 @@ export const readyAccountSchema = z
     minutes: z.int(),
     splitCount: z.int(),
     net: z.string().describe("Splits in another currency are converted at the project's rate."),
+    baseNet: z.string().describe("In the base currency, at the projects' rates."),
   })
   .meta({ id: 'ReadyAccount' });
 

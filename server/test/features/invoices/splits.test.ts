@@ -82,6 +82,14 @@ test("the ready list sums an account's time and splits", async () => {
   ]);
 });
 
+test("the ready list converts a foreign project's work at the project's rate", async () => {
+  const { manager } = await createWorkspaceWithTime([60], { currency: 'USD', rateToBase: '0.8' });
+
+  const response = await manager.get('/uninvoiced-work/accounts');
+
+  expect(response.body.items).toMatchObject([{ currency: 'USD', net: '80.00', baseNet: '64.00' }]);
+});
+
 test('a batch creates a draft for each account that has work', async () => {
   const { manager, project } = await createWorkspaceWithExpense();
   const emptyProject = await createProject(manager);
