@@ -1,3 +1,6 @@
 import type { AppFeature } from '../../types/feature';
+import { FinancesTab } from './FinancesTab';
 
-export const projectFinancesFeature: AppFeature = {};
+export const projectFinancesFeature: AppFeature = {
+  projectTabs: [{ name: 'Finances', component: FinancesTab, order: 50 }],
+};

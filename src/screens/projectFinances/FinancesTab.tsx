@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { getProjectFinancesQuery } from '../../api/projectFinances';
+import type { Project } from '../../api/projects';
+import { ScrollPage } from '../../components/layout/Page';
+import { Columns } from '../../components/layout/Panes';
+import { QueryView } from '../../components/states/QueryView';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useToday } from '../../hooks/useToday';
+import { BudgetCard } from './BudgetCard';
+import { BudgetWarning } from './BudgetWarning';
+import { CostBreakdownCard } from './CostBreakdownCard';
+import { FinanceMetrics } from './FinanceMetrics';
+import { listMeasures } from './measures';
+import { ProjectBillsCard } from './ProjectBillsCard';
+
+export function FinancesTab({ project }: { project: Project }): ReactElement {
+  const query = useApiQuery(getProjectFinancesQuery(project.id));
+  const today = useToday();
+  return (
+    <QueryView query={query} subject="this project’s finances">
+      {finances => {
+        const measures = listMeasures(project, finances, today);
+        const budgetCard = <BudgetCard projectId={project.id} measures={measures} />;
+        return (
+          <ScrollPage isPane>
+            <BudgetWarning measures={measures} />
+            <FinanceMetrics project={project} finances={finances} measures={measures} />
+            {finances.cost === undefined ? (
+              budgetCard
+            ) : (
+              <Columns
+                main={budgetCard}
+                side={<CostBreakdownCard project={project} finances={finances} />}
+              />
+            )}
+            <ProjectBillsCard project={project} />
+          </ScrollPage>
+        );
+      }}
+    </QueryView>
+  );
+}
