@@ -62,3 +62,7 @@ export async function addMember(manager, role, name = `Test ${role}`) {
     password,
   );
 }
+
+export async function signIn(email, password) {
+  return createUser(await sendRequest('POST', '/auth/login', { email, password }), password);
+}

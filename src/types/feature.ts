@@ -66,6 +66,11 @@ export interface ShellComponent extends Contribution {
   component: ComponentType;
 }
 
+export interface TopBarButton extends ShellComponent {
+  /** Replaces the button on a phone when the screen has a menu, to leave room for the title. */
+  menuEntry?: { label: string; icon: LucideIcon; route: ParameterlessRouteName };
+}
+
 export interface Contributions {
   sidebarItems: SidebarItem;
   settingsItems: SettingsItem;
@@ -73,7 +78,7 @@ export interface Contributions {
   projectTabs: ProjectTab;
   accountSections: AccountSection;
   dealSections: DealSection;
-  topBarButtons: ShellComponent;
+  topBarButtons: TopBarButton;
   /** Mounted once per session, inside the navigation container; they render nothing. */
   backgroundComponents: ShellComponent;
 }

@@ -18,6 +18,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useDrawer } from './drawerContext';
 
+// A longer title would be cut off between the buttons of a phone's top bar.
+const MAX_PHONE_TITLE_LENGTH = 14;
+
 export interface TopBarProps {
   title: string;
   subtitle?: string;
@@ -34,9 +37,19 @@ export function TopBar(props: TopBarProps & { hasTimer: boolean }): ReactElement
   const navigator = useNavigator();
   const { openDrawer } = useDrawer();
   const { member } = useSession();
-  const topBarButtons = useContributions('topBarButtons');
+  const contributedButtons = useContributions('topBarButtons');
   const routeKey = useRoute().key;
   const isFirstScreen = useNavigationState(state => state.routes[0]?.key === routeKey);
+
+  const sharedButtons = !isCompact || isFirstScreen ? contributedButtons : [];
+  const isCrowded = isCompact && menuActions.some(Boolean);
+  const visibleButtons = sharedButtons.filter(({ menuEntry }) => !(isCrowded && menuEntry));
+  const overflowActions = sharedButtons.map(
+    ({ menuEntry }) =>
+      isCrowded &&
+      menuEntry && { ...menuEntry, onPress: () => navigator.navigate(menuEntry.route) },
+  );
+  const titleVariant = isCompact && title.length > MAX_PHONE_TITLE_LENGTH ? 'heading' : 'title';
 
   return (
     <View style={[tw`border-b border-border bg-surface`, { paddingTop: insets.top }]}>
@@ -51,7 +64,7 @@ export function TopBar(props: TopBarProps & { hasTimer: boolean }): ReactElement
           <IconButton icon={Menu} label="Open menu" onPress={openDrawer} />
         )}
         <View style={tw.style('flex-1', isCompact && 'pl-1')}>
-          <Text variant="title" role="heading" numberOfLines={1}>
+          <Text variant={titleVariant} role="heading" numberOfLines={1}>
             {title}
           </Text>
           {subtitle && !(isCompact && isFirstScreen) ? (
@@ -62,9 +75,10 @@ export function TopBar(props: TopBarProps & { hasTimer: boolean }): ReactElement
         </View>
         {hasTimer && <HeaderTimer />}
         {primaryAction && <Button variant="primary" isLabelHidden={isCompact} {...primaryAction} />}
-        <ActionMenu title={title} actions={menuActions} />
-        {(!isCompact || isFirstScreen) &&
-          topBarButtons.map(({ component: TopBarButton, order }) => <TopBarButton key={order} />)}
+        <ActionMenu title={title} actions={[...overflowActions, ...menuActions]} />
+        {visibleButtons.map(({ component: TopBarButton, order }) => (
+          <TopBarButton key={order} />
+        ))}
         {!isCompact && (
           <Touchable
             label="Your profile"
