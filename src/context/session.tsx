@@ -30,7 +30,10 @@ const [SessionContext, useSession] = createRequiredContext<
 >('Session');
 export { useAuthentication, useSession };
 
-async function loadSession({ storage, secureStorage }: DeviceServices): Promise<Session | null> {
+export async function loadSession({
+  storage,
+  secureStorage,
+}: DeviceServices): Promise<Session | null> {
   const json = await storage.getItem(SESSION_KEY);
   const token = json && (await secureStorage.getItem(TOKEN_KEY));
   return json && token ? { ...JSON.parse(json), token } : null;

@@ -1,4 +1,4 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
+import { CommonActions, useNavigationState, useRoute } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
 import type { ReactElement } from 'react';
@@ -47,7 +47,10 @@ export function TopBar(props: TopBarProps & { hasTimer: boolean }): ReactElement
   const overflowActions = sharedButtons.map(
     ({ menuEntry }) =>
       isCrowded &&
-      menuEntry && { ...menuEntry, onPress: () => navigator.navigate(menuEntry.route) },
+      menuEntry && {
+        ...menuEntry,
+        onPress: () => navigator.dispatch(CommonActions.navigate(menuEntry.route)),
+      },
   );
   const titleVariant = isCompact && title.length > MAX_PHONE_TITLE_LENGTH ? 'heading' : 'title';
 
