@@ -12,6 +12,7 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
   details_incomplete: 'Some required details are missing.',
   email_taken: 'This e-mail address already belongs to a workspace.',
   exchange_rate_required: 'There is no exchange rate for this date. Enter one by hand.',
+  file_missing: 'The attached file is no longer on this device. Attach it again.',
   forbidden: 'Not allowed. Your role can’t do this.',
   idempotency_key_reused: UNEXPECTED_MESSAGE,
   insufficient_stock: 'There isn’t enough in stock.',

@@ -1,7 +1,8 @@
 import type { ErrorCode, FieldError } from '../../server/src/domain/errorCodes.ts';
 
 /** The server's codes, plus failures that the app detects itself. */
-export type FailureCode = ErrorCode | 'offline' | 'no_response' | 'dependency_refused';
+export type FailureCode =
+  ErrorCode | 'offline' | 'no_response' | 'dependency_refused' | 'file_missing';
 
 export interface Failure {
   code: FailureCode;
@@ -25,6 +26,11 @@ export class UserFacingError extends Error {}
 
 export function hasErrorCode(error: unknown, code: FailureCode): boolean {
   return error instanceof RequestError && error.failure.code === code;
+}
+
+/** Whether the record is gone or the member may no longer read it. */
+export function isWithdrawalError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'forbidden');
 }
 
 /** Whether the same request may succeed later without any change. */

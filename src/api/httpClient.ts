@@ -21,6 +21,8 @@ export interface UploadOptions {
 export interface HttpClient {
   /** Retries twice after a timeout, a network error or a 5xx. */
   send<Result>(request: ApiRequest<Result>, idempotencyKey?: string): Promise<Result>;
+  /** `send` for a read whose response must be JSON. */
+  fetchJson<Result>(request: ApiRequest<Result>): Promise<Result>;
   upload<Result>(
     request: ApiRequest<Result>,
     file: LocalFile,
@@ -90,13 +92,26 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     }
   }
 
+  function sendRequest<Result>(
+    { method, url, query, body }: ApiRequest<Result>,
+    { idempotencyKey, acceptsText }: { idempotencyKey?: string; acceptsText: boolean },
+  ): Promise<Result> {
+    return runCall(async () => {
+      const headers = createHeaders(idempotencyKey);
+      const response = await client.request({ method, url, params: query, data: body, headers });
+      // A captive portal answers any request with status 200 and its own page.
+      if (!acceptsText && response.status !== 204 && typeof response.data === 'string') {
+        const detail = `${method} ${url} returned text; expected JSON.`;
+        throw new RequestError({ code: 'no_response', detail });
+      }
+      return response.data;
+    }, RETRY_DELAYS_MS);
+  }
+
   return {
-    send: ({ method, url, query, body }, idempotencyKey) =>
-      runCall(async () => {
-        const headers = createHeaders(idempotencyKey);
-        const response = await client.request({ method, url, params: query, data: body, headers });
-        return response.data;
-      }, RETRY_DELAYS_MS),
+    send: (request, idempotencyKey) =>
+      sendRequest(request, { idempotencyKey, acceptsText: request.method === 'get' }),
+    fetchJson: request => sendRequest(request, { acceptsText: false }),
     upload: (request, file, { idempotencyKey, fields, onProgress } = {}) =>
       runCall(async () => {
         const transfer = { ...createTransfer(request, idempotencyKey), file, fields };

@@ -14,6 +14,8 @@ export interface QueryDefinition<Data> {
   request: ApiRequest<Data>;
   tables: readonly TableName[];
   prefetchPageCount?: number;
+  /** Set by `addDetailQueries`. */
+  getDetailQueries?(row: Row): QueryDefinition<unknown>[];
 }
 
 export interface PagedQueryOptions<Item> {
@@ -64,6 +66,14 @@ export function definePagedQuery<Item extends Row>(
   options: PagedQueryOptions<Item> = {},
 ): PagedQueryDefinition<Item> {
   return { kind: 'paged', request, tables, ...options };
+}
+
+/** Makes the prefetch of `list` also cache what a row's detail screen needs beyond the row. */
+export function addDetailQueries<Item extends Row>(
+  list: PagedQueryDefinition<Item>,
+  getDetailQueries: (row: Row) => QueryDefinition<unknown>[],
+): PagedQueryDefinition<Item> {
+  return { ...list, getDetailQueries };
 }
 
 /** The key holds the whole request, so a query restored from storage can refetch itself. */

@@ -1,6 +1,8 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { hasErrorCode } from '../api/errors';
+import { isWithdrawalError } from '../api/errors';
 import { getQueryKey, type QueryDefinition } from '../api/queries';
+import { useStoreSelector } from '../store/store';
+import { getGcTime } from '../sync/queryCache';
 
 /** What a screen needs to choose between content and the loading, offline and failed states. */
 export interface DataState<Data> {
@@ -17,26 +19,31 @@ export interface QueryOptions {
   keepsPreviousData?: boolean;
 }
 
+type QueryResult<Data> = Pick<
+  UseQueryResult<Data>,
+  'data' | 'error' | 'isPaused' | 'isFetching' | 'isPlaceholderData'
+> & { refetch(): Promise<unknown> };
+
 /** Cached data outlives a failed refetch, unless the record is gone or no longer permitted. */
-export function getDataState<Data>(
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isPlaceholderData'> & {
-    refetch(): Promise<unknown>;
-  },
-): DataState<Data> {
-  const { data, error, isPaused, refetch } = query;
-  const isWithdrawn = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'forbidden');
-  const isOtherQuerysData = query.isPlaceholderData && isPaused;
-  return { data: isWithdrawn || isOtherQuerysData ? undefined : data, error, isPaused, refetch };
+export function useDataState<Data>(query: QueryResult<Data>): DataState<Data> {
+  const { data, error, refetch } = query;
+  const isOnline = useStoreSelector(state => state.connection.isOnline);
+  // A fetch that began before the connection was known to be lost fails instead of pausing.
+  const isPaused = query.isPaused || (!isOnline && (query.isFetching || error !== null));
+  const isHidden = isWithdrawalError(error) || (query.isPlaceholderData && isPaused);
+  return { data: isHidden ? undefined : data, error, isPaused, refetch };
 }
 
 export function useApiQuery<Data>(
   definition: QueryDefinition<Data>,
   { enabled, keepsPreviousData }: QueryOptions = {},
 ): DataState<Data> & { dataUpdatedAt: number } {
+  const queryKey = getQueryKey(definition);
   const query = useQuery<Data>({
-    queryKey: getQueryKey(definition),
+    queryKey,
     enabled,
+    gcTime: getGcTime(queryKey),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
-  return { ...getDataState<Data>(query), dataUpdatedAt: query.dataUpdatedAt };
+  return { ...useDataState<Data>(query), dataUpdatedAt: query.dataUpdatedAt };
 }

@@ -7,11 +7,11 @@ import {
 import { useMemo } from 'react';
 import { getQueryKey, type Page, type PagedQueryDefinition } from '../api/queries';
 import { isTransient, RequestError } from '../api/errors';
-import { getCachedRows, matchesFilters, matchesSearch } from '../sync/cachedRows';
-import { PAGING_OPTIONS } from '../sync/queryCache';
+import { getCachedLists, getCachedRows, matchesFilters, matchesSearch } from '../sync/cachedRows';
+import { getGcTime, PAGING_OPTIONS } from '../sync/queryCache';
 import { applyEffects } from '../sync/rowEffects';
 import type { LocalRow, Row } from '../types/api';
-import { getDataState, type DataState, type QueryOptions } from './useApiQuery';
+import { useDataState, type DataState, type QueryOptions } from './useApiQuery';
 import { useRowEffects } from './useRowEffects';
 
 export interface PagedState<Item> extends DataState<LocalRow<Item>[]> {
@@ -32,10 +32,11 @@ export function usePagedQuery<Item extends Row>(
   const query = useInfiniteQuery<Page<Item>>({
     queryKey,
     enabled,
+    gcTime: getGcTime(queryKey),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     ...PAGING_OPTIONS,
   });
-  const state = getDataState<InfiniteData<Page<Item>>>(query);
+  const state = useDataState<InfiniteData<Page<Item>>>(query);
   const serverRows = useMemo(() => state.data?.pages.flatMap(page => page.items), [state.data]);
   const effects = useRowEffects(definition.tables[0], query.dataUpdatedAt);
 
@@ -47,10 +48,11 @@ export function usePagedQuery<Item extends Row>(
   }
 
   function getFallbackRows(): LocalRow<Item>[] | undefined {
-    const cachedRows = getCachedRows<Item>(queryClient, url);
-    const rows = applyEffects(cachedRows.filter(matchesRow), effects, matchesRow);
+    const cachedRows = getCachedRows<Item>(queryClient, url, effects);
+    const rows = cachedRows.filter(matchesRow);
     const canFilter =
-      cachedRows.length > 0 && cachedRows.every(row => matchesRow(row) !== undefined);
+      getCachedLists(queryClient, url).length > 0 &&
+      cachedRows.every(row => matchesRow(row) !== undefined);
     return canFilter || rows.length > 0 ? rows : undefined;
   }
 

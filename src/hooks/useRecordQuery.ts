@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { hasErrorCode } from '../api/errors';
+import { isWithdrawalError } from '../api/errors';
 import type { RecordQueryDefinition } from '../api/queries';
 import { getCachedRows } from '../sync/cachedRows';
 import { applyEffects } from '../sync/rowEffects';
@@ -20,14 +20,13 @@ export function useRecordQuery<Item extends Row>(
   const query = useApiQuery(definition, { enabled });
   const effects = useRowEffects(definition.tables[0], query.dataUpdatedAt);
 
-  const isWithdrawn =
-    hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'forbidden');
-  const findListRow = (): Item | undefined =>
-    getCachedRows<Item>(queryClient, url.slice(0, separatorIndex)).find(row => row.id === id);
-  const serverRow = query.data ?? (isWithdrawn || !enabled ? undefined : findListRow());
+  const isWithdrawn = isWithdrawalError(query.error);
   const rowEffects = effects.filter(
     effect => effect.row.id === id && (effect.isPending || !isWithdrawn),
   );
-  const [data] = applyEffects(serverRow ? [serverRow] : [], rowEffects, () => true);
-  return { ...query, data };
+  const usesListRow = !query.data && !isWithdrawn && enabled;
+  const rows = usesListRow
+    ? getCachedRows<Item>(queryClient, url.slice(0, separatorIndex), rowEffects)
+    : applyEffects(query.data ? [query.data] : [], rowEffects, () => true);
+  return { ...query, data: usesListRow ? rows.find(row => row.id === id) : rows[0] };
 }

@@ -9,11 +9,12 @@ export const RefusedChangeContext = createContext<QueuedChange | null>(null);
 
 /** Folds the fields of `edit` into the refused change, which keeps its position in the queue. */
 function mergeCorrection(refusedChange: QueuedChange, edit: Change): QueuedChange {
-  const { request, effects } = refusedChange;
+  const { request, effects, attachment } = refusedChange;
   const fields = edit.effects[0]?.fields;
+  const isAttachmentRemoved = attachment && attachment.field in (edit.request.body ?? {});
   return {
     ...refusedChange,
-    attachment: edit.attachment ?? refusedChange.attachment,
+    attachment: edit.attachment ?? (isAttachmentRemoved ? undefined : attachment),
     request: { ...request, body: { ...request.body, ...edit.request.body } },
     effects: effects.map((effect, index) =>
       index === 0

@@ -32,7 +32,9 @@ export function SyncProvider({
   );
 
   useEffect(() => {
-    void openSyncEngine(services, initialSession, { saveSession, endSession }).then(setEngine);
+    const opening = openSyncEngine(services, initialSession, { saveSession, endSession });
+    void opening.then(setEngine);
+    return () => void opening.then(openedEngine => openedEngine.close());
   }, [services, initialSession, saveSession, endSession]);
 
   useEffect(

@@ -5,13 +5,15 @@ import type { Session } from '../context/session';
 import type { DeviceServices } from '../services/deviceServices';
 import { connectionSlice } from '../store/connectionSlice';
 import { openChangeSocket } from './changeSocket';
-import { prefetchQueries } from './prefetch';
+import { pinQueries, prefetchQueries } from './prefetch';
 import { serializeRuns } from './serialize';
 import type { SyncEngine } from './syncEngine';
+import { throttle } from './throttle';
 
 const POLL_INTERVAL_MS = 60_000;
 const RETRY_INTERVAL_MS = 5000;
 const MIN_PREFETCH_INTERVAL_MS = 15_000;
+const MIN_NOTIFIED_SYNC_INTERVAL_MS = 1000;
 
 /** Keeps `engine` current until the returned function is called. */
 export function startBackgroundSync(
@@ -20,31 +22,28 @@ export function startBackgroundSync(
   session: Session,
   getPrefetchQueries: () => QueryDefinition<unknown>[],
 ): () => void {
-  const { store, queue, queryClient } = engine;
-  const prefetch = serializeRuns(() => prefetchQueries(queryClient, getPrefetchQueries()));
+  const { store } = engine;
   let closeSocket: (() => void) | undefined;
-  let lastPrefetchTime = 0;
   let isStopped = false;
 
-  async function synchronize(): Promise<void> {
-    if (isStopped || !store.getState().connection.isOnline) {
-      return;
-    }
-    await queue.flush();
-    await engine.pullChanges();
-    if (store.getState().connection.isServerFailing || isStopped) {
-      return;
-    }
-    void queryClient.refetchQueries({
-      type: 'active',
-      predicate: query => query.state.status === 'error',
-    });
-    if (Date.now() - lastPrefetchTime >= MIN_PREFETCH_INTERVAL_MS) {
-      lastPrefetchTime = Date.now();
-      void prefetch();
-    }
+  function canReachServer(): boolean {
+    const { isOnline, isServerFailing } = store.getState().connection;
+    return !isStopped && isOnline && !isServerFailing;
   }
-  const requestSync = serializeRuns(synchronize);
+
+  const prefetch = throttle(
+    serializeRuns(() => prefetchQueries(engine, getPrefetchQueries(), canReachServer)),
+    MIN_PREFETCH_INTERVAL_MS,
+  );
+  const requestSync = serializeRuns(async () => {
+    if (!isStopped && store.getState().connection.isOnline) {
+      await engine.synchronize();
+    }
+    if (canReachServer()) {
+      prefetch.request();
+    }
+  });
+  const notifiedSync = throttle(requestSync, MIN_NOTIFIED_SYNC_INTERVAL_MS);
 
   function handleNetworkChange(isOnline: boolean): void {
     if (isOnline && closeSocket) {
@@ -53,7 +52,7 @@ export function startBackgroundSync(
     onlineManager.setOnline(isOnline);
     store.dispatch(connectionSlice.actions.setOnline(isOnline));
     closeSocket?.();
-    closeSocket = isOnline ? openChangeSocket(services, session, requestSync) : undefined;
+    closeSocket = isOnline ? openChangeSocket(services, session, notifiedSync.request) : undefined;
     void requestSync();
   }
 
@@ -64,6 +63,7 @@ export function startBackgroundSync(
     }
   }
 
+  pinQueries(engine.cacheStorage, getPrefetchQueries());
   const unsubscribeFromNetwork = services.subscribeToNetwork(handleNetworkChange);
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') {
@@ -79,6 +79,8 @@ export function startBackgroundSync(
     appStateSubscription.remove();
     clearInterval(pollTimer);
     clearInterval(retryTimer);
+    prefetch.cancel();
+    notifiedSync.cancel();
     closeSocket?.();
   };
 }

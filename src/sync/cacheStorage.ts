@@ -4,16 +4,26 @@ import type { MemberStorage } from './memberStorage';
 export const CACHE_KEY_PREFIX = 'query';
 export const MAX_CACHE_LENGTH = 8_000_000;
 // Android reads a value through a 2 MB cursor window, and a character can take 3 bytes.
-const MAX_ENTRY_LENGTH = 650_000;
+export const MAX_ENTRY_LENGTH = 650_000;
 
 export interface CacheStorage extends AsyncStorage {
   clear(): Promise<void>;
+  /** Replaces the set of keys that are evicted last. */
+  setPinnedKeys(keys: string[]): void;
+  subscribeToEvictions(listener: (key: string) => void): void;
+}
+
+/** The key under which the persister stores a query. */
+export function getCacheKey(queryHash: string): string {
+  return `${CACHE_KEY_PREFIX}-${queryHash}`;
 }
 
 /** Storage for cached queries that evicts the least recently written past `MAX_CACHE_LENGTH`. */
 export function createCacheStorage(storage: MemberStorage): CacheStorage {
   // In order of writing.
   const lengthsByKey = new Map<string, number>();
+  const evictionListeners: ((key: string) => void)[] = [];
+  let pinnedKeys = new Set<string>();
 
   async function removeItem(key: string): Promise<void> {
     lengthsByKey.delete(key);
@@ -22,13 +32,19 @@ export function createCacheStorage(storage: MemberStorage): CacheStorage {
 
   async function evictOldestEntries(): Promise<void> {
     let totalLength = [...lengthsByKey.values()].reduce((sum, length) => sum + length, 0);
-    for (const [key, length] of [...lengthsByKey]) {
-      if (totalLength <= MAX_CACHE_LENGTH) {
-        return;
+    const entries = [...lengthsByKey];
+    const evictedKeys: string[] = [];
+    for (const [key, length] of [
+      ...entries.filter(([key]) => !pinnedKeys.has(key)),
+      ...entries.filter(([key]) => pinnedKeys.has(key)),
+    ]) {
+      if (totalLength > MAX_CACHE_LENGTH) {
+        totalLength -= length;
+        evictedKeys.push(key);
       }
-      totalLength -= length;
-      await removeItem(key);
     }
+    evictedKeys.forEach(key => evictionListeners.forEach(listener => listener(key)));
+    await Promise.all(evictedKeys.map(removeItem));
   }
 
   return {
@@ -42,7 +58,15 @@ export function createCacheStorage(storage: MemberStorage): CacheStorage {
       lengthsByKey.delete(key);
       lengthsByKey.set(key, value.length);
       await evictOldestEntries();
-      await storage.setItem(key, value);
+      if (lengthsByKey.has(key)) {
+        await storage.setItem(key, value);
+      }
+    },
+    setPinnedKeys(keys) {
+      pinnedKeys = new Set(keys);
+    },
+    subscribeToEvictions(listener) {
+      evictionListeners.push(listener);
     },
     async entries() {
       const keys = (await storage.getAllKeys()).filter(key => key.startsWith(CACHE_KEY_PREFIX));

@@ -1,4 +1,4 @@
-import type { QueryClient, QueryFilters } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryFilters } from '@tanstack/react-query';
 import { hasErrorCode, RequestError } from '../api/errors';
 import type { HttpClient } from '../api/httpClient';
 import { createRequest } from '../api/request';
@@ -13,6 +13,7 @@ interface ChangeFeedDependencies {
   http: HttpClient;
   queryClient: QueryClient;
   onSessionState(state: Schemas['SessionState']): Promise<void>;
+  onRowsDeleted(rowIds: string[]): void;
 }
 
 /**
@@ -20,21 +21,31 @@ interface ChangeFeedDependencies {
  * It never rejects: after a failure, the next call continues from the same cursor.
  */
 export function createChangeFeed(dependencies: ChangeFeedDependencies): () => Promise<void> {
-  const { http, queryClient, onSessionState } = dependencies;
+  const { http, queryClient, onSessionState, onRowsDeleted } = dependencies;
   let cursor: string | null = null;
 
   async function refreshSession(): Promise<string> {
-    const state = await http.send(createRequest('get', '/auth/session', {}));
+    const state = await http.fetchJson(createRequest('get', '/auth/session', {}));
     await onSessionState(state);
     return state.syncCursor;
+  }
+
+  async function invalidateAfterFetch({ promise, queryKey }: Query): Promise<void> {
+    await Promise.allSettled([promise]);
+    await queryClient.invalidateQueries({ queryKey, exact: true });
   }
 
   async function invalidateQueries(isAffected: (table: string) => boolean): Promise<void> {
     const filters: QueryFilters = {
       predicate: query => getApiQueryKey(query)?.[3].some(isAffected) ?? false,
     };
-    // A first fetch that is still running may have read the data before the change.
-    await queryClient.cancelQueries(filters);
+    // A running fetch may have read the data before the change. A prefetch is left to finish,
+    // since in a busy workspace it would otherwise never complete.
+    const prefetchFilters = { ...filters, type: 'inactive', fetchStatus: 'fetching' } as const;
+    for (const query of queryClient.getQueryCache().findAll(prefetchFilters)) {
+      void invalidateAfterFetch(query);
+    }
+    await queryClient.cancelQueries({ ...filters, type: 'active' });
     await queryClient.invalidateQueries(filters);
   }
 
@@ -45,7 +56,7 @@ export function createChangeFeed(dependencies: ChangeFeedDependencies): () => Pr
 
   async function readFeed(since: string): Promise<void> {
     const query = { since, limit: MAX_CHANGE_COUNT };
-    const page = await http.send(createRequest('get', '/sync', { query }));
+    const page = await http.fetchJson(createRequest('get', '/sync', { query }));
     if (page.hasMore) {
       await restartFeed();
       return;
@@ -55,6 +66,7 @@ export function createChangeFeed(dependencies: ChangeFeedDependencies): () => Pr
       await refreshSession();
     }
     cursor = page.cursor;
+    onRowsDeleted(Object.values(page.deletedIds).flat());
     await invalidateQueries(table => tables.has(table));
   }
 

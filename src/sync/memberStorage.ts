@@ -3,6 +3,8 @@ import type { KeyValueStorage, ListableStorage } from '../services/deviceService
 
 export interface MemberStorage extends KeyValueStorage {
   getAllKeys(): Promise<string[]>;
+  /** Ignores later writes. */
+  close(): void;
   /** Removes the member's data and ignores later writes. */
   destroy(): Promise<void>;
 }
@@ -10,7 +12,7 @@ export interface MemberStorage extends KeyValueStorage {
 /** The part of `storage` that belongs to one member of one server. */
 export function createMemberStorage(storage: ListableStorage, session: Session): MemberStorage {
   const prefix = `${session.serverUrl}|${session.member.id}|`;
-  let isDestroyed = false;
+  let isClosed = false;
 
   async function getAllKeys(): Promise<string[]> {
     const keys = await storage.getAllKeys();
@@ -22,12 +24,15 @@ export function createMemberStorage(storage: ListableStorage, session: Session):
     getItem: key => storage.getItem(prefix + key),
     removeItem: key => storage.removeItem(prefix + key),
     async setItem(key, value) {
-      if (!isDestroyed) {
+      if (!isClosed) {
         await storage.setItem(prefix + key, value);
       }
     },
+    close() {
+      isClosed = true;
+    },
     async destroy() {
-      isDestroyed = true;
+      isClosed = true;
       const keys = await getAllKeys();
       await Promise.all(keys.map(key => storage.removeItem(prefix + key)));
     },

@@ -1,5 +1,6 @@
 import type { Change } from '../api/changes';
 import { RequestError } from '../api/errors';
+import type { LocalFile } from '../services/deviceServices';
 import { queueSlice, type QueuedChange } from '../store/queueSlice';
 import { createQueueReplay, type ReplayDependencies } from './queueReplay';
 import { serializeRuns } from './serialize';
@@ -41,18 +42,31 @@ export function createMutationQueue(dependencies: QueueDependencies): MutationQu
     }
   });
 
+  async function removeKeptFile(file: LocalFile): Promise<void> {
+    await files
+      .removeFile(file)
+      .catch(error => console.warn(`Removing ${file.uri} failed.`, error));
+  }
+
   async function discardChange({ clientId, attachment }: QueuedChange): Promise<void> {
     store.dispatch(removeChange(clientId));
     if (attachment) {
-      await files.removeFile(attachment.file);
+      await removeKeptFile(attachment.file);
     }
   }
 
+  function findChange(clientId: string): QueuedChange | undefined {
+    return store.getState().queue.changes.find(change => change.clientId === clientId);
+  }
+
+  async function keepAttachment({ attachment }: Change): Promise<Change['attachment']> {
+    return attachment && { ...attachment, file: await files.keepFile(attachment.file) };
+  }
+
   async function storeChange(change: Change): Promise<QueuedChange> {
-    const { attachment } = change;
     const queuedChange: QueuedChange = {
       ...change,
-      attachment: attachment && { ...attachment, file: await files.keepFile(attachment.file) },
+      attachment: await keepAttachment(change),
       clientId: createUuid(),
       createdAt: new Date().toISOString(),
       refusal: null,
@@ -75,7 +89,7 @@ export function createMutationQueue(dependencies: QueueDependencies): MutationQu
         resolve();
       });
     });
-    const change = store.getState().queue.changes.find(queued => queued.clientId === clientId);
+    const change = findChange(clientId);
     if (change?.refusal) {
       throw new RequestError(change.refusal);
     }
@@ -99,8 +113,14 @@ export function createMutationQueue(dependencies: QueueDependencies): MutationQu
       }
     },
     async resendChange(change) {
-      store.dispatch(retryChange(change));
+      const keptFile = findChange(change.clientId)?.attachment?.file;
+      const isFileReplaced = change.attachment?.file.uri !== keptFile?.uri;
+      const attachment = isFileReplaced ? await keepAttachment(change) : change.attachment;
+      store.dispatch(retryChange({ ...change, attachment }));
       await waitForWrite();
+      if (isFileReplaced && keptFile) {
+        await removeKeptFile(keptFile);
+      }
       return waitForOutcome(change.clientId);
     },
   };

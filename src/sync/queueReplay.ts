@@ -97,6 +97,8 @@ export function createQueueReplay(dependencies: ReplayDependencies): () => Promi
   return async function replayQueue(): Promise<void> {
     let shouldContinue = true;
     while (shouldContinue) {
+      // A change that cannot be stored leaves the queue, and must not reach the server first.
+      await Promise.allSettled([waitForWrite()]);
       const { queue, connection } = store.getState();
       const change = queue.changes.find(({ refusal }) => !refusal);
       shouldContinue = change !== undefined && connection.isOnline && (await replayChange(change));

@@ -4,6 +4,8 @@ import type { LocalRow, Row, TableName } from '../types/api';
 
 export interface VisibleEffect extends RowEffect {
   isPending: boolean;
+  /** Absent while the effect is pending. */
+  confirmedAt?: number;
 }
 
 /** The effects on `table` that data fetched at `dataUpdatedAt` does not include, oldest first. */

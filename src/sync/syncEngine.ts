@@ -4,9 +4,10 @@ import { createHttpClient, type HttpClient } from '../api/httpClient';
 import type { Session } from '../context/session';
 import type { DeviceServices } from '../services/deviceServices';
 import { connectionSlice } from '../store/connectionSlice';
+import { queueSlice } from '../store/queueSlice';
 import type { AppStore } from '../store/store';
 import type { Schemas } from '../types/api';
-import { createCacheStorage } from './cacheStorage';
+import { createCacheStorage, type CacheStorage } from './cacheStorage';
 import { createChangeFeed } from './changeFeed';
 import { createMemberStorage, type MemberStorage } from './memberStorage';
 import { createMutationQueue, type MutationQueue } from './mutationQueue';
@@ -20,8 +21,13 @@ export interface SyncEngine {
   queryClient: QueryClient;
   queue: MutationQueue;
   storage: MemberStorage;
+  cacheStorage: CacheStorage;
   /** Resolves when the open queries reflect everything committed before the call. */
   pullChanges(): Promise<void>;
+  /** Sends the queue, pulls the changes and repeats the open queries that failed. */
+  synchronize(): Promise<void>;
+  /** Stops sending and storing, so that a request in flight cannot affect the next session. */
+  close(): Promise<void>;
   /** Removes the member's cache, queue and queued files from the device. */
   clearDeviceData(): Promise<void>;
 }
@@ -60,14 +66,19 @@ export async function openSyncEngine(
       return;
     }
     if (member.role !== session.member.role) {
-      await cacheStorage.clear();
-      await queryClient.resetQueries();
+      store.dispatch(queueSlice.actions.clearConfirmedEffects());
+      await Promise.all([queryClient.resetQueries(), cacheStorage.clear()]);
     }
     session = updatedSession;
     await saveSession(session);
   }
 
-  const pullChanges = createChangeFeed({ http, queryClient, onSessionState: applySessionState });
+  const pullChanges = createChangeFeed({
+    http,
+    queryClient,
+    onSessionState: applySessionState,
+    onRowsDeleted: rowIds => store.dispatch(queueSlice.actions.removeConfirmedEffects(rowIds)),
+  });
   const queue = createMutationQueue({
     store,
     http,
@@ -77,11 +88,40 @@ export async function openSyncEngine(
     onConfirmed: () => void pullChanges(),
   });
 
+  async function synchronize(): Promise<void> {
+    await queue.flush();
+    await pullChanges();
+    if (!store.getState().connection.isServerFailing) {
+      await queryClient.refetchQueries({
+        type: 'active',
+        predicate: query => query.state.status === 'error',
+      });
+    }
+  }
+
+  async function close(): Promise<void> {
+    hasEnded = true;
+    store.dispatch(connectionSlice.actions.setOnline(false));
+    await Promise.allSettled([waitForWrite()]);
+    storage.close();
+  }
+
   async function clearDeviceData(): Promise<void> {
     hasEnded = true;
     await storage.destroy();
     await Promise.all(store.getState().queue.changes.map(queue.discardChange));
   }
 
-  return { http, store, queryClient, queue, storage, pullChanges, clearDeviceData };
+  return {
+    http,
+    store,
+    queryClient,
+    queue,
+    storage,
+    cacheStorage,
+    pullChanges,
+    synchronize,
+    close,
+    clearDeviceData,
+  };
 }

@@ -1,7 +1,9 @@
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import { getBoardColumnListQuery } from '../../api/boards';
 import { getPipelineListQuery } from '../../api/pipelines';
 import { getProjectListQuery } from '../../api/projects';
+import { addDetailQueries } from '../../api/queries';
 import { getTaskListQuery } from '../../api/tasks';
 import { TaskFormDialog } from '../../components/tasks/TaskFormDialog';
 import type { AppFeature } from '../../types/feature';
@@ -43,7 +45,9 @@ export const projectsFeature: AppFeature = {
   accountSections: [{ component: ProjectsSection, order: 30 }],
   rowEditors: { tasks: TaskFormDialog },
   getPrefetchQueries: () => [
-    getProjectListQuery({ status: 'active' }),
+    addDetailQueries(getProjectListQuery({ status: 'active' }), ({ id }) => [
+      getBoardColumnListQuery(id),
+    ]),
     getTaskListQuery({ done: 'false', projectStatus: 'active' }),
     getPipelineListQuery('project'),
   ],

@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { hasPermission } from '../../../server/src/domain/permissions.ts';
-import { getQuoteListQuery, getQuoteSummaryQuery } from '../../api/quotes';
+import { addDetailQueries } from '../../api/queries';
+import { getQuoteListQuery, getQuoteQuery, getQuoteSummaryQuery } from '../../api/quotes';
 import { getQuoteTemplateListQuery } from '../../api/quoteTemplates';
 import type { AppFeature } from '../../types/feature';
 import { NewQuoteDialog } from './NewQuoteDialog';
@@ -60,6 +61,10 @@ export const quotesFeature: AppFeature = {
   dealSections: [{ component: QuotesSection, order: 20, permission }],
   getPrefetchQueries: ({ member }) =>
     hasPermission(member.role, permission)
-      ? [getQuoteListQuery({}), getQuoteSummaryQuery(), getQuoteTemplateListQuery()]
+      ? [
+          addDetailQueries(getQuoteListQuery({}), ({ id }) => [getQuoteQuery(id)]),
+          getQuoteSummaryQuery(),
+          getQuoteTemplateListQuery(),
+        ]
       : [],
 };
