@@ -90,7 +90,11 @@ export const SINGLE_BILLS: (CostPlan & { dayOffset: number; isUnpaid?: boolean }
   },
 ];
 
-export const EXPENSES: (CostPlan & { dayOffset: number; person: PersonKey })[] = [
+export const EXPENSES: (CostPlan & {
+  dayOffset: number;
+  person: PersonKey;
+  receiptName?: string;
+})[] = [
   {
     dayOffset: -280,
     person: 'jonas',
@@ -157,6 +161,7 @@ export const EXPENSES: (CostPlan & { dayOffset: number; person: PersonKey })[] =
     person: 'elias',
     supplier: 'City Taxi',
     description: 'Checkout review at Pellava Home',
+    receiptName: 'taxi-receipt.png',
     amount: '45',
     vatPct: '14',
     shares: [['Webshop relaunch', 100]],

@@ -1,8 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import { addDays, lightFormat, parseISO } from 'date-fns';
 import { getMonth, listMonthsUntil } from '../../../server/src/domain/periods.ts';
 import { allocateAmount } from '../../../server/src/domain/splits.ts';
 import { EXPENSES, MONTHLY_BILLS, SINGLE_BILLS, type CostPlan } from './billPlans.ts';
-import type { DemoContext } from './context.ts';
+import type { DemoClient, DemoContext } from './context.ts';
 
 const HISTORY_MONTH_COUNT = 12;
 const PAYMENT_TERM_DAYS = 14;
@@ -46,12 +47,20 @@ async function seedMonthlyBills(context: DemoContext): Promise<void> {
   }
 }
 
+async function uploadReceipt(client: DemoClient, fileName: string): Promise<string> {
+  const content = await readFile(new URL(`files/${fileName}`, import.meta.url));
+  const file = await client.upload(fileName, new Blob([content], { type: 'image/png' }));
+  return file.id;
+}
+
 async function seedExpenses(context: DemoContext): Promise<void> {
   const { clients, getDate } = context;
   for (const plan of EXPENSES) {
     const date = getDate(plan.dayOffset);
-    const expense = { ...buildCost(context, plan), kind: 'expense', date };
-    const { id } = await clients[plan.person].post('/bills', expense);
+    const client = clients[plan.person];
+    const receiptFileId = plan.receiptName && (await uploadReceipt(client, plan.receiptName));
+    const expense = { ...buildCost(context, plan), kind: 'expense', date, receiptFileId };
+    const { id } = await client.post('/bills', expense);
     const paidDate = getDueDate(date);
     if (paidDate < getDate(0)) {
       await clients.helmi.patch(`/bills/${id}`, { paidDate });

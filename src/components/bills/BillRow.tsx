@@ -13,18 +13,22 @@ import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { BillIcon } from './BillIcon';
 import { describeProjects, getBillBadge } from './billLabels';
+import { sumProjectSplits } from './splitRows';
 
 interface BillRowProps {
   bill: LocalRow<Bill>;
+  /** Shows this project's share instead of the whole amount. */
+  projectId?: string;
   isSelected?: boolean;
   onPress(): void;
 }
 
-export function BillRow({ bill, isSelected, onPress }: BillRowProps): ReactElement {
+export function BillRow({ bill, projectId, isSelected, onPress }: BillRowProps): ReactElement {
   const { tw } = useTheme();
   const { member } = useSession();
   const today = useToday();
   const isColleagueExpense = bill.kind === 'expense' && bill.submitterId !== member.id;
+  const amount = projectId ? sumProjectSplits(bill, projectId, 'amount') : bill.amount;
   return (
     <ListRow
       leading={<BillIcon kind={bill.kind} />}
@@ -35,7 +39,7 @@ export function BillRow({ bill, isSelected, onPress }: BillRowProps): ReactEleme
       ])}
       trailing={
         <View style={tw`items-end gap-0.5`}>
-          <Text variant="strong">{formatMoney(bill.amount, bill.currency)}</Text>
+          <Text variant="strong">{formatMoney(amount, bill.currency)}</Text>
           {bill.isPending ? <PendingBadge /> : <Badge {...getBillBadge(bill, today)} />}
         </View>
       }

@@ -1,3 +1,4 @@
+import { sumAmounts } from '../../../server/src/domain/money.ts';
 import { allocateAmount, calculateNetAmount } from '../../../server/src/domain/splits.ts';
 import type { Bill, Split } from '../../api/bills';
 
@@ -6,6 +7,15 @@ export type SplitTarget = Pick<Split, 'projectId' | 'projectName' | 'accountName
 
 export function hasInvoicedSplit({ splits }: Pick<Bill, 'splits'>): boolean {
   return splits.some(split => split.invoiceId);
+}
+
+export function sumProjectSplits(
+  { splits }: Bill,
+  projectId: string,
+  field: 'amount' | 'net',
+): string {
+  const projectSplits = splits.filter(split => split.projectId === projectId);
+  return sumAmounts(projectSplits.map(split => split[field])).toFixed();
 }
 
 /** The splits as they show until the server answers with their ids. */

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Coins from 'lucide-react-native/icons/coins';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
+import { useNavigator } from '../../hooks/useNavigator';
 import { useRecordQuery } from '../../hooks/useRecordQuery';
 import { useToday } from '../../hooks/useToday';
 import type { BillListParams, BillView } from '../../types/routes/bills';
@@ -43,6 +45,7 @@ export function BillFilterBar({ params, summary, onChange }: BillFilterBarProps)
   const { tw } = useTheme();
   const { can } = useSession();
   const { isWide } = useLayout();
+  const navigator = useNavigator();
   const months = listMonthsUntil(getMonth(useToday()), OFFERED_MONTH_COUNT).reverse();
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
 
@@ -75,6 +78,13 @@ export function BillFilterBar({ params, summary, onChange }: BillFilterBarProps)
         {projectId ? (
           <ProjectChip projectId={projectId} onPress={() => onChange({ projectId: undefined })} />
         ) : null}
+        {can('exchangeRates:edit') && (
+          <Chip
+            label="Exchange rates"
+            icon={Coins}
+            onPress={() => navigator.navigate('ExchangeRates')}
+          />
+        )}
       </View>
       {isChoosingMonth && (
         <SelectDialog<string | null>

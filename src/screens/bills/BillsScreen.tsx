@@ -1,5 +1,4 @@
 import Camera from 'lucide-react-native/icons/camera';
-import Coins from 'lucide-react-native/icons/coins';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
@@ -43,11 +42,12 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>): ReactE
   const params = route.params ?? {};
   const { tw } = useTheme();
   const { can } = useSession();
-  const { isWide } = useLayout();
+  const { isWide, isCompact } = useLayout();
   const { inputProps, search } = useSearch();
   const [newKind, setNewKind] = useState<Bill['kind']>();
 
   const isCompanyView = can('bills:edit');
+  const companyTitle = isCompact ? 'Bills' : 'Bills & expenses';
   const view = getViewDefinition(params);
   const filter = { ...buildScopeFilter(params), ...view.filter, search };
   const bills = usePagedQuery(getBillListQuery(filter, useToday()), { keepsPreviousData: true });
@@ -101,6 +101,7 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>): ReactE
         renderItem={bill => (
           <BillRow
             bill={bill}
+            projectId={params.projectId}
             isSelected={bill.id === selectedId}
             onPress={() => openBill(bill.id)}
           />
@@ -129,16 +130,9 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>): ReactE
 
   return (
     <Screen
-      title={isCompanyView ? 'Bills & expenses' : 'My expenses'}
+      title={isCompanyView ? companyTitle : 'Expenses'}
       subtitle={summary && describeUnpaid(summary, isCompanyView)}
       primaryAction={expenseAction}
-      menuActions={[
-        can('exchangeRates:edit') && {
-          label: 'Exchange rates',
-          icon: Coins,
-          onPress: () => navigation.navigate('ExchangeRates'),
-        },
-      ]}
     >
       <FixedPage>
         <BillFilterBar

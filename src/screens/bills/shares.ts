@@ -26,6 +26,11 @@ export interface SplitDraft {
 
 type BillTotal = Pick<Bill, 'amount' | 'currency'>;
 
+/** Pads a single decimal, so that `602.4` reads as an amount: `602.40`. */
+export function formatShareText(value: string | undefined): string {
+  return formatDecimalInput(value).replace(/[.,]\d$/, fraction => `${fraction}0`);
+}
+
 export function formatShareOfTotal(amount: string, total: string): string {
   return `${formatNumber((Number(amount) / Number(total)) * 100, 1)}%`;
 }
@@ -73,7 +78,7 @@ export function changeUnit(draft: SplitDraft, bill: BillTotal, unit: ShareUnit):
   const values = getShareValues(draft, bill, unit);
   const shares = draft.shares.map((share, index) => ({
     ...share,
-    text: formatDecimalInput(values[index]),
+    text: formatShareText(values[index]),
   }));
   return { unit, shares };
 }
@@ -90,7 +95,7 @@ export function splitEvenly({ shares }: SplitDraft, bill: BillTotal): SplitDraft
   const evenShares = shares.map(share =>
     share.invoiceId
       ? share
-      : { ...share, text: formatDecimalInput(amounts[openShares.indexOf(share)]) },
+      : { ...share, text: formatShareText(amounts[openShares.indexOf(share)]) },
   );
   return { unit: 'amount', shares: evenShares };
 }
@@ -103,7 +108,7 @@ export function replaceShare(draft: SplitDraft, share: Share, changes: Partial<S
 /** The new share starts with what is not allocated yet. */
 export function addShare(draft: SplitDraft, bill: BillTotal, target: SplitTarget): SplitDraft {
   const remainder = getRemainder(draft, bill);
-  const text = remainder.gt(0) ? formatDecimalInput(remainder.toFixed()) : '';
+  const text = remainder.gt(0) ? formatShareText(remainder.toFixed()) : '';
   return { ...draft, shares: [...draft.shares, { ...target, text }] };
 }
 
@@ -117,5 +122,5 @@ export function findBalancingShare(draft: SplitDraft, bill: BillTotal): Share | 
 
 export function addRemainder(draft: SplitDraft, bill: BillTotal, share: Share): SplitDraft {
   const value = getRemainder(draft, bill).plus(parseShare(share));
-  return replaceShare(draft, share, { text: formatDecimalInput(value.toFixed()) });
+  return replaceShare(draft, share, { text: formatShareText(value.toFixed()) });
 }

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { sumAmounts } from '../../../server/src/domain/money.ts';
 import { getBillListQuery, type Bill } from '../../api/bills';
 import type { Project } from '../../api/projects';
 import { BillFormDialog } from '../../components/bills/BillFormDialog';
 import { BillIcon } from '../../components/bills/BillIcon';
 import { getSplitBadge } from '../../components/bills/billLabels';
+import { sumProjectSplits } from '../../components/bills/splitRows';
 import { SectionCard } from '../../components/states/SectionCard';
 import { Badge, PendingBadge } from '../../components/ui/Badge';
 import { ListRow } from '../../components/ui/ListRow';
@@ -33,9 +33,8 @@ function ProjectBillRow({
   const { isCompact } = useLayout();
   const navigator = useNavigator();
   const today = useToday();
-  const splits = bill.splits.filter(split => split.projectId === projectId);
-  const net = sumAmounts(splits.map(split => split.net)).toFixed();
-  const [firstSplit] = splits;
+  const net = sumProjectSplits(bill, projectId, 'net');
+  const firstSplit = bill.splits.find(split => split.projectId === projectId);
   return (
     <ListRow
       leading={<BillIcon kind={bill.kind} />}

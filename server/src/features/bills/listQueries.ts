@@ -1,4 +1,4 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { combineConditions, createSearchPattern } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
@@ -45,10 +45,20 @@ export async function listBills(
   return createPage(rows, limit);
 }
 
-/** Each bill is converted to the base currency and rounded before it is summed. */
+/**
+ * Each bill is converted to the base currency and rounded before it is summed.
+ * With `projectId`, only that project's share of it counts.
+ */
 export function getBillSummary(transaction: Transaction, filter: BillFilter): Promise<BillSummary> {
   const { baseCurrency } = transaction;
   const digits = sql`${getFractionDigits(baseCurrency)}::integer`;
+
+  const shareJoin = sql`
+    CROSS JOIN LATERAL (
+      SELECT sum(amount) AS amount, sum(net) AS net
+      FROM splits
+      WHERE bill_id = bills.id AND project_id = ${filter.projectId}) AS share`;
+  const source = filter.projectId ? sql`share` : sql`bills`;
 
   function sumInBaseCurrency(column: Sql, condition = sql`true`): Sql {
     return sql`round(coalesce(
@@ -57,12 +67,12 @@ export function getBillSummary(transaction: Transaction, filter: BillFilter): Pr
 
   return transaction.queryRow(sql`
     SELECT ${baseCurrency}::text AS currency, count(*) AS count,
-      ${sumInBaseCurrency(sql`net`)} AS net,
-      ${sumInBaseCurrency(sql`amount`)} AS total,
-      ${sumInBaseCurrency(sql`amount`, IS_UNPAID)} AS unpaid_total,
+      ${sumInBaseCurrency(sql`${source}.net`)} AS net,
+      ${sumInBaseCurrency(sql`${source}.amount`)} AS total,
+      ${sumInBaseCurrency(sql`${source}.amount`, IS_UNPAID)} AS unpaid_total,
       count(*) FILTER (WHERE ${IS_UNPAID} AND kind = 'bill') AS unpaid_bill_count,
       count(*) FILTER (WHERE ${IS_UNPAID} AND kind = 'expense') AS unreimbursed_count,
       count(*) FILTER (WHERE ${createOverdueCondition(transaction)}) AS overdue_count
-    FROM bills
+    FROM bills ${filter.projectId ? shareJoin : empty}
     WHERE ${createFilterCondition(transaction, filter)}`);
 }

@@ -104,7 +104,9 @@ const filterFields = {
   status: z.enum(BILL_STATUS_FILTERS).optional(),
   from: dateField.optional(),
   to: dateField.optional(),
-  projectId: idField.optional().describe('Bills with a split on this project.'),
+  projectId: idField
+    .optional()
+    .describe("Bills with a split on this project; sums count the project's share."),
   submitterId: idField.optional(),
 };
 

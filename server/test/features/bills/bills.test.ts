@@ -95,6 +95,18 @@ test("a month's summary adds its bills and expenses in the base currency", async
   });
 });
 
+test("a project's summary adds only its share of each bill", async () => {
+  const manager = await createWorkspace();
+  const project = await createProject(manager);
+  await createBill(manager, {
+    splits: [{ projectId: project.id, amount: '100' }, { amount: '200' }],
+  });
+
+  const response = await manager.get(`/bills/summary?projectId=${project.id}`);
+
+  expect(response.body).toMatchObject({ count: 1, net: '100.00' });
+});
+
 test('a stored bill locks the base currency', async () => {
   const manager = await createWorkspace();
   await createBill(manager);
