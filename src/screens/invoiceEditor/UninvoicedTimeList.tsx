@@ -53,7 +53,7 @@ export function UninvoicedTimeList({ work }: { work: UninvoicedWork }): ReactEle
               entries={line.timeEntryIds.flatMap(id => entriesById.get(id) ?? [])}
               currency={currency}
               selection={selection}
-              isInitiallyExpanded={lines.length === 1}
+              isInitiallyExpanded={lines.length + work.splits.length === 1}
             />
           )}
         />

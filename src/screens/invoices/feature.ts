@@ -1,5 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { getInvoiceListQuery, getInvoiceSummaryQuery } from '../../api/invoices';
+import { getInvoiceListQuery, getInvoiceQuery, getInvoiceSummaryQuery } from '../../api/invoices';
+import { getPaymentsQuery } from '../../api/payments';
+import { addDetailQueries } from '../../api/queries';
 import { hasPermission } from '../../../server/src/domain/permissions.ts';
 import type { AppFeature } from '../../types/feature';
 import { InvoiceDetailScreen } from './InvoiceDetailScreen';
@@ -31,6 +33,12 @@ export const invoicesFeature: AppFeature = {
   accountSections: [{ component: InvoicesSection, order: 40, permission }],
   getPrefetchQueries: ({ member }) =>
     hasPermission(member.role, permission)
-      ? [getInvoiceListQuery({}), getInvoiceSummaryQuery({})]
+      ? [
+          addDetailQueries(getInvoiceListQuery({}), ({ id }) => [
+            getInvoiceQuery(id),
+            getPaymentsQuery(id),
+          ]),
+          getInvoiceSummaryQuery({}),
+        ]
       : [],
 };
