@@ -1,6 +1,16 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, useState } from 'react';
 import { App } from './src/App';
-import { nativeDeviceServices } from './src/services/native/nativeDeviceServices';
+import { saveBackgroundStop } from './src/screens/deviceNotifications/timerStops';
+import { createNativeDeviceServices } from './src/services/native/nativeDeviceServices';
+import { listenToNotificationEvents } from './src/services/native/notificationEvents';
 
-registerRootComponent(() => createElement(App, { deviceServices: nativeDeviceServices }));
+// Registered outside React: Android delivers a notification's action without mounting the app.
+listenToNotificationEvents(stop => saveBackgroundStop(createNativeDeviceServices(), stop));
+
+function Root() {
+  const [deviceServices] = useState(createNativeDeviceServices);
+  return createElement(App, { deviceServices });
+}
+
+registerRootComponent(Root);

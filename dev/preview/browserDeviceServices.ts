@@ -1,5 +1,7 @@
 import type { DeviceServices, ListableStorage } from '../../src/services/deviceServices';
+import { createLinkInbox } from '../../src/services/linkInbox';
 import { browserFileServices } from './browserFileServices';
+import { browserNotificationServices } from './browserNotificationServices';
 import { browserSharingServices } from './browserSharingServices';
 
 declare const SERVER_PORT: string;
@@ -32,4 +34,6 @@ export const browserDeviceServices: DeviceServices = {
   createUuid: () => crypto.randomUUID(),
   files: browserFileServices,
   sharing: browserSharingServices,
+  notifications: browserNotificationServices,
+  links: createLinkInbox(),
 };

@@ -57,4 +57,6 @@ export const browserFileServices: FileServices = {
     }
     return createLocalFile(await response.blob(), name);
   },
+  // Downloads are held in memory and end with the page.
+  clearDownloads: async () => undefined,
 };

@@ -10,6 +10,7 @@ import { useSession } from '../context/session';
 import { useLayout } from '../hooks/useLayout';
 import { leaveScreen, useNavigator } from '../hooks/useNavigator';
 import type { DrawerParams } from './navigationRef';
+import { useBackToDashboard } from './useBackToDashboard';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,6 +30,7 @@ export function MainStack({ navigation }: DrawerScreenProps<DrawerParams>): Reac
   const { isCompact } = useLayout();
   const screens = useFeatures().flatMap(feature => feature.screens ?? []);
   const drawer = useMemo(() => ({ openDrawer: () => navigation.openDrawer() }), [navigation]);
+  useBackToDashboard();
 
   return (
     <DrawerContext value={drawer}>

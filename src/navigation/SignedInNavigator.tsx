@@ -1,5 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/theme';
@@ -7,33 +7,26 @@ import { useContributions } from '../hooks/useContributions';
 import { useLayout } from '../hooks/useLayout';
 import { createNavigationTheme } from '../theme/navigationTheme';
 import { PHONE_DRAWER_WIDTH, RAIL_WIDTH, SIDEBAR_WIDTH } from '../theme/theme';
-import { FEATURES } from './features';
 import { MainStack } from './MainStack';
 import { navigationRef, type DrawerParams } from './navigationRef';
 import { Sidebar } from './Sidebar';
+import { useSignedInLinking } from './useSignedInLinking';
 
 const Drawer = createDrawerNavigator<DrawerParams>();
-
-const PATHS_BY_ROUTE = Object.fromEntries(
-  FEATURES.flatMap(feature => feature.screens ?? []).map(screen => [screen.name, screen.path]),
-);
-
-const LINKING: LinkingOptions<DrawerParams> = {
-  prefixes: ['millrace://'],
-  config: { screens: { Main: { screens: PATHS_BY_ROUTE } } },
-};
 
 export function SignedInNavigator(): ReactElement {
   const theme = useTheme();
   const { isCompact, isRail } = useLayout();
   const insets = useSafeAreaInsets();
   const backgroundComponents = useContributions('backgroundComponents');
+  const { linking, onReady } = useSignedInLinking();
   const permanentWidth = isRail ? RAIL_WIDTH : SIDEBAR_WIDTH;
 
   return (
     <NavigationContainer
       ref={navigationRef}
-      linking={LINKING}
+      linking={linking}
+      onReady={onReady}
       theme={createNavigationTheme(theme)}
       documentTitle={{ enabled: false }}
     >

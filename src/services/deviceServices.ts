@@ -1,4 +1,6 @@
 import type { AxiosAdapter } from 'axios';
+import type { LinkInbox } from './linkInbox';
+import type { NotificationServices } from './notificationServices';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -35,13 +37,18 @@ export interface FileServices {
   /** Copies a picked file out of the cache, which the system may clear at any time. */
   keepFile(file: LocalFile): Promise<LocalFile>;
   removeFile(file: LocalFile): Promise<void>;
-  /** Posts `file` as the multipart field `file`. Rejects only when no response arrives. */
+  /**
+   * Posts `file` as the multipart field `file`. Rejects only when no response arrives.
+   * A file that no longer exists resolves as a 410 with the code `file_missing`.
+   */
   uploadFile(
     request: TransferRequest & { file: LocalFile; fields?: Record<string, string> },
     onProgress?: (fraction: number) => void,
   ): Promise<TransferResponse>;
   /** Saves a 200 response in the cache directory; returns any other response. */
   downloadFile(request: TransferRequest & { name: string }): Promise<LocalFile | TransferResponse>;
+  /** Removes every downloaded or shared file from the cache directory. */
+  clearDownloads(): Promise<void>;
 }
 
 export interface SharingServices {
@@ -67,4 +74,6 @@ export interface DeviceServices {
   createUuid(): string;
   files: FileServices;
   sharing: SharingServices;
+  notifications: NotificationServices;
+  links: LinkInbox;
 }

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { createLinkInbox } from '../services/linkInbox';
+import { createFakeNotifications } from './fakeNotifications';
 
 export const SERVER_URL = 'https://millrace.example';
 
@@ -68,7 +70,10 @@ export function createFakeDevice(httpAdapter) {
       removeFile: jest.fn(async () => undefined),
       uploadFile: jest.fn(),
       downloadFile: jest.fn(),
+      clearDownloads: jest.fn(async () => undefined),
     },
+    notifications: createFakeNotifications(),
+    links: createLinkInbox(),
     sharing: {
       printHtml: jest.fn(async () => undefined),
       sharePdf: jest.fn(async () => undefined),

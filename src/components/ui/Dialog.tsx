@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { IconButton } from './Button';
+import { DialogScrollView } from './DialogScrollView';
 import { FeedbackHost } from './FeedbackHost';
 import { ModalSheet } from './ModalSheet';
 import { Text } from './Text';
@@ -32,16 +33,7 @@ export function Dialog(props: DialogProps): ReactElement {
         </View>
         <IconButton icon={X} label="Close" variant="plain" onPress={onClose} />
       </View>
-      {isBare ? (
-        children
-      ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={tw`gap-3.5 px-5 pb-5 pt-2`}
-        >
-          {children}
-        </ScrollView>
-      )}
+      {isBare ? children : <DialogScrollView>{children}</DialogScrollView>}
       {footer ? <View style={tw`gap-3 border-t border-border px-5 py-3.5`}>{footer}</View> : null}
     </ModalSheet>
   );

@@ -1,7 +1,6 @@
-import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { createNavigationTheme } from '../../theme/navigationTheme';
 import { AcceptInvitationScreen } from './AcceptInvitationScreen';
@@ -9,38 +8,19 @@ import { CreateWorkspaceScreen } from './CreateWorkspaceScreen';
 import { ResetPasswordScreen } from './ResetPasswordScreen';
 import type { AuthRoutes } from './routes';
 import { SignInScreen } from './SignInScreen';
+import { useDeviceCleanup } from './useDeviceCleanup';
+import { useSignedOutLinking } from './useSignedOutLinking';
 
 const Stack = createNativeStackNavigator<AuthRoutes>();
 
-let handledLaunchUrl: string | null = null;
-
-/** The system keeps reporting the launch URL, which would reopen a used invitation after sign-out. */
-async function getUnhandledLaunchUrl(): Promise<string | null> {
-  const launchUrl = await Linking.getInitialURL();
-  const isHandled = launchUrl === handledLaunchUrl;
-  handledLaunchUrl = launchUrl;
-  return isHandled ? null : launchUrl;
-}
-
-const LINKING: LinkingOptions<AuthRoutes> = {
-  prefixes: ['millrace://'],
-  getInitialURL: getUnhandledLaunchUrl,
-  config: {
-    initialRouteName: 'SignIn',
-    screens: {
-      SignIn: '',
-      CreateWorkspace: 'sign-up',
-      AcceptInvitation: 'invitations',
-      ResetPassword: 'reset-password',
-    },
-  },
-};
-
 export function SignedOutNavigator(): ReactElement {
   const theme = useTheme();
+  const linking = useSignedOutLinking();
+  useDeviceCleanup();
+
   return (
     <NavigationContainer
-      linking={LINKING}
+      linking={linking}
       theme={createNavigationTheme(theme)}
       documentTitle={{ enabled: false }}
     >

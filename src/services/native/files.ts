@@ -1,10 +1,27 @@
 import { randomUUID } from 'expo-crypto';
 import BlobUtil from 'react-native-blob-util';
 import type { FileServices } from '../deviceServices';
-import { convertToPath, convertToUri, createCachePath, getKeptDirectory } from './paths';
+import {
+  convertToPath,
+  convertToUri,
+  createCachePath,
+  getDownloadDirectory,
+  getKeptDirectory,
+} from './paths';
 import { pickFile, pickImage, takePhoto } from './pickers';
 
 const { fs } = BlobUtil;
+
+const MISSING_FILE_RESPONSE = {
+  status: 410,
+  text: JSON.stringify({ code: 'file_missing', detail: 'The file to upload does not exist.' }),
+};
+
+async function removePath(path: string): Promise<void> {
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
+}
 
 export const nativeFileServices: FileServices = {
   takePhoto,
@@ -18,8 +35,14 @@ export const nativeFileServices: FileServices = {
     await fs.cp(convertToPath(file.uri), path);
     return { ...file, uri: convertToUri(path) };
   },
-  removeFile: file => fs.unlink(convertToPath(file.uri)),
+  removeFile: file => removePath(convertToPath(file.uri)),
+  clearDownloads: () => removePath(getDownloadDirectory()),
   async uploadFile({ url, headers, file, fields = {} }, onProgress) {
+    const path = convertToPath(file.uri);
+    // Given a missing path, the library uploads an empty part on Android.
+    if (!(await fs.exists(path))) {
+      return MISSING_FILE_RESPONSE;
+    }
     const parts = [
       ...Object.entries(fields).map(([name, data]) => ({ name, data })),
       {
@@ -27,7 +50,7 @@ export const nativeFileServices: FileServices = {
         // The library writes the name into the part's header without escaping it.
         filename: file.name.replace(/["\r\n\\]/g, '_'),
         type: file.contentType,
-        data: BlobUtil.wrap(convertToPath(file.uri)),
+        data: BlobUtil.wrap(path),
       },
     ];
     const response = await BlobUtil.fetch(
@@ -45,7 +68,11 @@ export const nativeFileServices: FileServices = {
     if (status !== 200) {
       return { status, text: await fs.readFile(path, 'utf8') };
     }
-    const contentType = responseHeaders['Content-Type'] ?? responseHeaders['content-type'];
-    return { uri: convertToUri(path), name, contentType, size: Number((await fs.stat(path)).size) };
+    const contentType =
+      responseHeaders['Content-Type'] ??
+      responseHeaders['content-type'] ??
+      'application/octet-stream';
+    const { size } = await fs.stat(path);
+    return { uri: convertToUri(path), name, contentType, size: Number(size) };
   },
 };

@@ -7,6 +7,10 @@ export function getKeptDirectory(): string {
   return `${BlobUtil.fs.dirs.DocumentDir}/${KEPT_DIRECTORY_NAME}`;
 }
 
+export function getDownloadDirectory(): string {
+  return `${BlobUtil.fs.dirs.CacheDir}/downloads`;
+}
+
 export function convertToUri(path: string): string {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 }
@@ -20,7 +24,7 @@ export function convertToPath(uri: string): string {
 
 /** A new path in the cache that ends in `name`, which the share sheet shows. */
 export async function createCachePath(name: string): Promise<string> {
-  const directory = `${BlobUtil.fs.dirs.CacheDir}/downloads/${randomUUID()}`;
+  const directory = `${getDownloadDirectory()}/${randomUUID()}`;
   await BlobUtil.fs.mkdir(directory);
   return `${directory}/${name.replace(/[/\\:*?"<>|%#]|^\./g, '_')}`;
 }

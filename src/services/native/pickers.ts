@@ -7,6 +7,7 @@ import {
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { LocalFile } from '../deviceServices';
+import { waitForModalDismissal } from './presentation';
 
 const IMAGE_OPTIONS = {
   mediaType: 'photo',
@@ -42,17 +43,20 @@ export async function takePhoto(): Promise<LocalFile | 'cameraUnavailable' | nul
   if ((await request(permission)) !== RESULTS.GRANTED) {
     return 'cameraUnavailable';
   }
+  await waitForModalDismissal();
   const response = await launchCamera(IMAGE_OPTIONS);
   return response.errorCode ? 'cameraUnavailable' : getPickedImage(response);
 }
 
 export async function pickImage(): Promise<LocalFile | null> {
+  await waitForModalDismissal();
   return getPickedImage(
     await launchImageLibrary({ ...IMAGE_OPTIONS, assetRepresentationMode: 'compatible' }),
   );
 }
 
 export async function pickFile(): Promise<LocalFile | null> {
+  await waitForModalDismissal();
   try {
     const [{ uri, name, type, size }] = await pick();
     const fileName = name ?? 'file';

@@ -1,19 +1,23 @@
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Linking } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import Share from 'react-native-share';
+import Share, { type ShareOptions } from 'react-native-share';
 import type { SharingServices } from '../deviceServices';
 import { convertToPath, convertToUri, createCachePath } from './paths';
+import { waitForModalDismissal } from './presentation';
 
 // A4 in points. iOS ignores the document's @page margins and takes these.
 const PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
-async function shareUri(url: string, type: string): Promise<void> {
-  await Share.open({ url, type, failOnCancel: false });
+/** Without an `anchor` option the library centres the iPad popover and hides its arrow. */
+async function openShareSheet(options: ShareOptions): Promise<void> {
+  await waitForModalDismissal();
+  await Share.open({ ...options, failOnCancel: false });
 }
 
 export const nativeSharingServices: SharingServices = {
   async printHtml(html) {
+    await waitForModalDismissal();
     try {
       await printAsync({ html, ...PAGE });
     } catch (error) {
@@ -29,11 +33,14 @@ export const nativeSharingServices: SharingServices = {
     const { uri } = await printToFileAsync({ html, ...PAGE });
     const path = await createCachePath(`${name}.pdf`);
     await BlobUtil.fs.mv(convertToPath(uri), path);
-    await shareUri(convertToUri(path), 'application/pdf');
+    await openShareSheet({ url: convertToUri(path), type: 'application/pdf' });
   },
-  shareFile: file => shareUri(file.uri, file.contentType),
-  async shareLink(url, title) {
-    await Share.open({ message: url, title, subject: title, failOnCancel: false });
+  async shareFile({ uri, name, contentType }) {
+    // The library's Android file provider serves the cache directory, but not a kept file.
+    const path = await createCachePath(name);
+    await BlobUtil.fs.cp(convertToPath(uri), path);
+    await openShareSheet({ url: convertToUri(path), type: contentType });
   },
+  shareLink: (url, title) => openShareSheet({ message: url, title, subject: title }),
   openUrl: url => Linking.openURL(url),
 };
