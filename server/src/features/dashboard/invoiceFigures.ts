@@ -1,11 +1,15 @@
 import type { Transaction } from '../../database/transaction.ts';
-import { getMonth, getMonthRange, listMonthsUntil } from '../../domain/periods.ts';
+import { getMonth, getMonthRange } from '../../domain/periods.ts';
+import { getDefaultRange } from '../../domain/reports.ts';
 import { getInvoiceSummary } from '../invoices/listQueries.ts';
-import type { Receivables, Revenue } from './schemas.ts';
+import { sumField } from '../reports/figures.ts';
+import { listForecastItems, sumForecastByMonth, type ForecastMonth } from '../reports/forecastService.ts';
+import { listReadyAccounts } from '../uninvoicedWork/readyQueries.ts';
+import { getLongestOverdueDayCount } from './queries.ts';
+import type { ReadyToInvoice, Receivables, Revenue } from './schemas.ts';
 
-const REVENUE_MONTH_COUNT = 6;
-
-async function getRevenue(transaction: Transaction, month: string): Promise<Revenue> {
+export async function getRevenue(transaction: Transaction): Promise<Revenue> {
+  const month = getMonth(transaction.today);
   const { from, to } = getMonthRange(month);
   const { net, total, count } = await getInvoiceSummary(transaction, {
     status: 'paid',
@@ -15,19 +19,26 @@ async function getRevenue(transaction: Transaction, month: string): Promise<Reve
   return { month, net, gross: total, invoiceCount: count };
 }
 
-export async function listRevenueByMonth(transaction: Transaction): Promise<Revenue[]> {
-  const revenues: Revenue[] = [];
-  for (const month of listMonthsUntil(getMonth(transaction.today), REVENUE_MONTH_COUNT)) {
-    revenues.push(await getRevenue(transaction, month));
-  }
-  return revenues;
-}
-
 export async function getReceivables(transaction: Transaction): Promise<Receivables> {
   const { sent, overdue, draft } = (await getInvoiceSummary(transaction, {})).byStatus;
   return {
     outstanding: { balance: sent.balance, invoiceCount: sent.count },
     overdue: { balance: overdue.balance, invoiceCount: overdue.count },
+    longestOverdueDayCount: await getLongestOverdueDayCount(transaction),
     draftCount: draft.count,
   };
+}
+
+export async function getReadyToInvoice(transaction: Transaction): Promise<ReadyToInvoice> {
+  const rows = await listReadyAccounts(transaction, undefined);
+  return {
+    net: sumField(rows, 'baseNet', transaction.baseCurrency),
+    accountCount: new Set(rows.map(row => row.accountId)).size,
+  };
+}
+
+export async function getForecast(transaction: Transaction): Promise<ForecastMonth[]> {
+  const range = getDefaultRange('forecast', transaction.today);
+  const items = await listForecastItems(transaction, range);
+  return sumForecastByMonth(items, range, transaction.baseCurrency);
 }
