@@ -12,5 +12,6 @@ export function getDashboardQuery(): QueryDefinition<Dashboard> {
     'projects',
     'timeEntries',
     'invoices',
+'bills','deals','stages','pipelines','goals','quotes','invitations',
   ]);
 }

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../context/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { buildSegmentPath, stackValues, type Scale } from './chartGeometry';
+import { arrangeValues, buildSegmentPath, type Scale } from './chartGeometry';
 import type { ChartBar, ChartSeries } from './chartTypes';
 
 export const PLOT_HEIGHT = 150;
@@ -16,6 +16,7 @@ interface ChartColumnProps {
   series: ChartSeries[];
   scale: Scale;
   barWidth: number;
+  isGrouped: boolean;
   totalText: string;
   /** What a screen reader announces. */
   description: string;
@@ -24,9 +25,10 @@ interface ChartColumnProps {
 }
 
 export function ChartColumn(props: ChartColumnProps): ReactElement {
-  const { bar, series, scale, barWidth, totalText, isSelected } = props;
+  const { bar, series, scale, barWidth, isGrouped, totalText, isSelected } = props;
   const { tw, colors } = useTheme();
-  const segments = stackValues(bar.values);
+  const segments = arrangeValues(bar.values, isGrouped);
+  const segmentWidth = isGrouped ? barWidth / segments.length : barWidth;
   const highestEnd = Math.max(0, ...segments.map(segment => segment.end));
   const lowestEnd = Math.min(0, ...segments.map(segment => segment.end));
 
@@ -43,10 +45,11 @@ export function ChartColumn(props: ChartColumnProps): ReactElement {
           <Path
             key={series[index]?.label}
             fill={colors[series[index]?.color ?? 'chart-1']}
+            transform={`translate(${isGrouped ? index * segmentWidth : 0} 0)`}
             d={buildSegmentPath(
               { start: scale.getOffset(start), end: scale.getOffset(end) },
-              barWidth,
-              end === highestEnd || end === lowestEnd,
+              segmentWidth,
+              isGrouped || end === highestEnd || end === lowestEnd,
             )}
           />
         ))}

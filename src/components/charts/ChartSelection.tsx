@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/theme';
+import { joinParts } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import type { ChartBar, ChartSeries } from './chartTypes';
@@ -21,7 +22,7 @@ export function ChartSelection(props: ChartSelectionProps): ReactElement {
       style={tw`flex-row items-center gap-2 border-t border-border bg-surface-muted py-2 pl-4 pr-2`}
     >
       <View aria-live="polite" style={tw`flex-1`}>
-        <Text variant="strong">{bar.title}</Text>
+        <Text variant="strong">{joinParts([bar.title, bar.note])}</Text>
         <View style={tw`flex-row flex-wrap gap-x-4`}>
           {series.map(({ label, color }, index) => (
             <View key={label} style={tw`flex-row items-center gap-1.5`}>

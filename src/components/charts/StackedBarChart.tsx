@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { ChartColumn, PLOT_HEIGHT } from './ChartColumn';
-import { createScale, formatCompactNumber, stackValues } from './chartGeometry';
+import { arrangeValues, createScale, formatCompactNumber } from './chartGeometry';
 import { AXIS_WIDTH, ChartGrid } from './ChartGrid';
 import { ChartSelection } from './ChartSelection';
 import type { ChartBar, ChartSeries } from './chartTypes';
 
 const MAX_BAR_WIDTH = 44;
+const MIN_COLUMN_WIDTH = 40;
 const BAR_SHARE_OF_COLUMN = 0.6;
 
 interface StackedBarChartProps {
@@ -15,12 +16,15 @@ interface StackedBarChartProps {
   label: string;
   series: ChartSeries[];
   bars: ChartBar[];
+  /** Draws the series side by side; the figure above a bar is then the first series' value. */
+  isGrouped?: boolean;
   /** The bar that is selected until the user taps another. Defaults to the first. */
   initialKey?: string;
   /** Formats an exact value. */
   formatValue(value: number): string;
   /** Formats the total above a bar. Defaults to `62k`. */
   formatTotal?(total: number): string;
+  onSelect?(bar: ChartBar): void;
   /** Opens the rows behind the selected bar. */
   openAction?: { label: string; onPress(bar: ChartBar): unknown };
 }
@@ -28,18 +32,26 @@ interface StackedBarChartProps {
 /** Fills the bottom of a `Card`. Values may be negative. */
 export function StackedBarChart(props: StackedBarChartProps): ReactElement {
   const { label, series, bars, initialKey, formatValue, formatTotal = formatCompactNumber } = props;
+  const { isGrouped = false } = props;
   const { tw } = useTheme();
   const [tappedKey, setTappedKey] = useState<string>();
   const [plotWidth, setPlotWidth] = useState(0);
 
   const findBar = (key?: string): ChartBar | undefined => bars.find(bar => bar.key === key);
   const selectedBar = findBar(tappedKey) ?? findBar(initialKey) ?? bars[0];
-  const stackEnds = bars.flatMap(bar => stackValues(bar.values).map(segment => segment.end));
+  const stackEnds = bars.flatMap(bar => arrangeValues(bar.values, isGrouped).map(segment => segment.end));
   const scale = createScale(stackEnds, PLOT_HEIGHT);
-  const barWidth = Math.min(MAX_BAR_WIDTH, (plotWidth / bars.length) * BAR_SHARE_OF_COLUMN);
+  const columnWidth = Math.max(MIN_COLUMN_WIDTH, plotWidth / bars.length);
+  const maxBarWidth = MAX_BAR_WIDTH * (isGrouped ? series.length : 1);
+  const barWidth = Math.min(maxBarWidth, columnWidth * BAR_SHARE_OF_COLUMN);
+
+  function selectBar(bar: ChartBar): void {
+    setTappedKey(bar.key);
+    props.onSelect?.(bar);
+  }
 
   function renderColumn(bar: ChartBar): ReactElement {
-    const total = bar.values.reduce((sum, value) => sum + value, 0);
+    const total = (isGrouped ? bar.values.slice(0, 1) : bar.values).reduce((sum, value) => sum + value, 0);
     return (
       <ChartColumn
         key={bar.key}
@@ -47,10 +59,11 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
         series={series}
         scale={scale}
         barWidth={barWidth}
+        isGrouped={isGrouped}
         totalText={total === 0 ? '' : formatTotal(total)}
         description={`${bar.title}, ${formatValue(total)}`}
         isSelected={bar === selectedBar}
-        onPress={() => setTappedKey(bar.key)}
+        onPress={() => selectBar(bar)}
       />
     );
   }
@@ -59,14 +72,15 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
     <>
       <View style={tw`mb-3 ml-2 mr-4`}>
         <ChartGrid scale={scale} />
-        <View
-          role="radiogroup"
-          aria-label={label}
+        <ScrollView
+          horizontal
           onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
-          style={[tw`flex-row`, { marginLeft: AXIS_WIDTH }]}
+          style={{ marginLeft: AXIS_WIDTH }}
         >
-          {bars.map(renderColumn)}
-        </View>
+          <View role="radiogroup" aria-label={label} style={[tw`flex-row`, { width: columnWidth * bars.length }]}>
+            {bars.map(renderColumn)}
+          </View>
+        </ScrollView>
       </View>
       {selectedBar && (
         <ChartSelection

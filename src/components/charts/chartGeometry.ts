@@ -31,6 +31,11 @@ export function stackValues(values: number[]): Segment[] {
   });
 }
 
+/** Side by side, every value starts at 0. */
+export function arrangeValues(values: number[], isGrouped: boolean): Segment[] {
+  return isGrouped ? values.map(end => ({ start: 0, end })) : stackValues(values);
+}
+
 export function createScale(values: number[], plotHeight: number): Scale {
   const minimum = Math.min(0, ...values);
   const maximum = Math.max(minimum < 0 ? 0 : 1, ...values);

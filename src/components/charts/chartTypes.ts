@@ -13,4 +13,6 @@ export interface ChartBar {
   title: string;
   /** One value per series. */
   values: number[];
+  /** Follows the title above the exact values. */
+  note?: string;
 }

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { Columns } from '../../components/layout/Panes';
 import { MetricGrid } from '../../components/ui/MetricCard';
-import type { CardProps } from './cardProps';
+import { ActivitiesCard } from './ActivitiesCard';
 import { AttentionCard } from './AttentionCard';
+import { BillableHoursTile } from './BillableHoursTile';
+import type { CardProps } from './cardProps';
+import { ExpenditureTile } from './ExpenditureTile';
+import { ForecastCard } from './ForecastCard';
 import { GettingStartedCard } from './GettingStartedCard';
+import { GoalsCard } from './GoalsCard';
+import { OpenQuotesTile } from './OpenQuotesTile';
 import { OwnTasksCard } from './OwnTasksCard';
-import { ProjectHoursCard } from './ProjectHoursCard';
-import { ReadyToInvoiceCard } from './ReadyToInvoiceCard';
-import { RevenueCard } from './RevenueCard';
-import { MonthHoursTile } from './MonthHoursTile';
-import { OutstandingTile } from './OutstandingTile';
-import { ReadyToInvoiceTile } from './ReadyToInvoiceTile';
+import { PipelineCard } from './PipelineCard';
+import { PipelineTile } from './PipelineTile';
 import { RevenueTile } from './RevenueTile';
 
 /** The dashboard of the roles that may read invoices. */
@@ -19,22 +21,23 @@ export function CompanyOverview(props: CardProps): ReactElement {
     <>
       <MetricGrid>
         <RevenueTile {...props} />
-        <OutstandingTile {...props} />
-        <ReadyToInvoiceTile {...props} />
-        <MonthHoursTile label="Hours this month" {...props} />
+        {props.dashboard.expenditure ? <ExpenditureTile {...props} /> : <OpenQuotesTile {...props} />}
+        <PipelineTile {...props} />
+        <BillableHoursTile {...props} />
       </MetricGrid>
       <Columns
         main={
           <>
-            <GettingStartedCard {...props} />
-            <RevenueCard {...props} />
+            <ForecastCard {...props} />
             <AttentionCard {...props} />
+            <GettingStartedCard {...props} />
+            <ActivitiesCard />
           </>
         }
         side={
           <>
-            <ReadyToInvoiceCard {...props} />
-            <ProjectHoursCard {...props} />
+            <PipelineCard {...props} />
+            <GoalsCard {...props} />
             <OwnTasksCard isHiddenWhenEmpty />
           </>
         }

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AccountFormDialog } from '../../components/accounts/AccountFormDialog';
+import { DealFormDialog } from '../../components/deals/DealFormDialog';
 import { Card, CardHeader } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
@@ -10,14 +11,14 @@ import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useNavigator } from '../../hooks/useNavigator';
 import type { CardProps } from './cardProps';
-import { SET_UP_STEPS, type SetUpStep } from './setUpSteps';
+import { SET_UP_STEPS, type SetUpForm, type SetUpStep } from './setUpSteps';
 
 /** Shown until the workspace has sent an invoice or the member's steps are done. */
 export function GettingStartedCard({ dashboard: { firstUse } }: CardProps): ReactElement | null {
   const { tw } = useTheme();
   const { can } = useSession();
   const navigator = useNavigator();
-  const [isAccountFormOpen, setIsAccountFormOpen] = useState(false);
+  const [openForm, setOpenForm] = useState<SetUpForm>();
   const steps = SET_UP_STEPS.filter(step => can(step.permission));
   const doneCount = steps.filter(step => firstUse[step.flag]).length;
   if (firstUse.hasSentInvoice || doneCount === steps.length) {
@@ -37,7 +38,7 @@ export function GettingStartedCard({ dashboard: { firstUse } }: CardProps): Reac
         subtitle={subtitle}
         leading={<IconTile icon={icon} />}
         hasChevron
-        onPress={() => step.start({ navigator, openAccountForm: () => setIsAccountFormOpen(true) })}
+        onPress={() => step.start({ navigator, openForm: setOpenForm })}
       />
     );
   }
@@ -54,7 +55,8 @@ export function GettingStartedCard({ dashboard: { firstUse } }: CardProps): Reac
         }
       />
       {steps.map(renderStep)}
-      {isAccountFormOpen && <AccountFormDialog onClose={() => setIsAccountFormOpen(false)} />}
+      {openForm === 'account' && <AccountFormDialog onClose={() => setOpenForm(undefined)} />}
+{openForm === 'deal' && <DealFormDialog onClose={() => setOpenForm(undefined)} />}
     </Card>
   );
 }

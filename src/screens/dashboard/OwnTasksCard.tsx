@@ -26,7 +26,7 @@ export function OwnTasksCard(props: { isHiddenWhenEmpty?: boolean }): ReactEleme
     return null;
   }
 
-  function renderTask({ title, projectId, projectName, end }: Schemas['Task']): ReactElement {
+  function renderTask({ id, title, projectName, end }: Schemas['Task']): ReactElement {
     const isLate = end !== null && end < today;
     const dueText = end && `${isLate ? 'was due' : 'due'} ${formatShortDate(end, today)}`;
     return (
@@ -35,7 +35,7 @@ export function OwnTasksCard(props: { isHiddenWhenEmpty?: boolean }): ReactEleme
         subtitle={joinParts([projectName, dueText])}
         leading={<IconTile icon={ListTodo} tone={isLate ? 'danger' : 'neutral'} />}
         hasChevron
-        onPress={() => navigator.navigate('ProjectDetail', { projectId, tab: 'Tasks' })}
+        onPress={() => navigator.navigate('TaskDetail', { taskId: id })}
       />
     );
   }

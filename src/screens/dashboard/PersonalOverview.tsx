@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Columns } from '../../components/layout/Panes';
 import { MetricGrid } from '../../components/ui/MetricCard';
 import { useSession } from '../../context/session';
+import { ActivitiesCard } from './ActivitiesCard';
 import type { CardProps } from './cardProps';
 import { OwnTasksCard } from './OwnTasksCard';
 import { OwnWeekCard } from './OwnWeekCard';
@@ -25,10 +26,10 @@ export function PersonalOverview(props: CardProps): ReactElement {
         main={
           <>
             <OwnWeekCard {...props} />
-            <ProjectHoursCard memberId={member.id} {...props} />
+            <ProjectHoursCard {...props} />
           </>
         }
-        side={<OwnTasksCard />}
+        side={<><OwnTasksCard /><ActivitiesCard /></>}
       />
     </>
   );

@@ -1,34 +1,42 @@
 import type { ReactElement } from 'react';
 import { getMonth, getMonthRange } from '../../../server/src/domain/periods.ts';
+import { BarList } from '../../components/charts/BarList';
+import { Card, CardHeader } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import { useSession } from '../../context/session';
+import { useTheme } from '../../context/theme';
 import { useNavigator } from '../../hooks/useNavigator';
 import { formatDate } from '../../utils/dates';
+import { joinParts } from '../../utils/text';
 import type { CardProps } from './cardProps';
 import { formatHours } from './hoursText';
-import { TopProjectsCard } from './TopProjectsCard';
 
-interface ProjectHoursCardProps extends CardProps {
-  /** The signed-in member's id for their own hours; absent for the whole team's. */
-  memberId?: string;
-}
-
-export function ProjectHoursCard({ dashboard, memberId }: ProjectHoursCardProps): ReactElement {
+export function ProjectHoursCard({ dashboard: { ownHours, today } }: CardProps): ReactElement {
+  const { tw } = useTheme();
+  const { member } = useSession();
   const navigator = useNavigator();
-  const { topProjects, projectCount } = memberId ? dashboard.ownHours : dashboard.teamHours;
-  const range = getMonthRange(getMonth(dashboard.today));
+  const { topProjects, projectCount } = ownHours;
+  const filter = { ...getMonthRange(getMonth(today)), memberId: member.id };
+  const rankText = projectCount > topProjects.length && `top ${topProjects.length} of ${projectCount}`;
   return (
-    <TopProjectsCard
-      title={memberId ? 'Your projects' : 'Hours by project'}
-      subtitle={formatDate(dashboard.today, 'MMMM')}
-      projectCount={projectCount}
-      color="chart-3"
-      emptyMessage="Start the timer on a project, and its hours show here."
-      rows={topProjects.map(({ id, name, minutes }) => ({
-        key: id,
-        label: name,
-        value: minutes,
-        valueText: formatHours(minutes),
-        onPress: () => navigator.navigate('Time', { ...range, projectId: id, memberId }),
-      }))}
-    />
+    <Card>
+      <CardHeader title="Your projects" subtitle={joinParts([formatDate(today, 'MMMM'), rankText], ', ')} />
+      {topProjects.length > 0 ? (
+        <BarList
+          color="chart-3"
+          rows={topProjects.map(({ id, name, minutes }) => ({
+            key: id,
+            label: name,
+            value: minutes,
+            valueText: formatHours(minutes),
+            onPress: () => navigator.navigate('Time', { ...filter, projectId: id }),
+          }))}
+        />
+      ) : (
+        <Text color="secondary" style={tw`px-4 pb-4`}>
+          Start the timer on a project, and its hours show here.
+        </Text>
+      )}
+    </Card>
   );
 }

@@ -1,7 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Send from 'lucide-react-native/icons/send';
 import Timer from 'lucide-react-native/icons/timer';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { Permission } from '../../../server/src/domain/permissions.ts';
 import type { Navigator } from '../../hooks/useNavigator';
 import type { Tone } from '../../theme/palette';
@@ -18,20 +21,56 @@ interface AttentionItem {
   onPress(): void;
 }
 
-/** Most urgent first. */
-export function listAttentionItems(
+function listQuoteItems({ dashboard: { quotes } }: CardProps, navigator: Navigator): AttentionItem[] {
+  const items: AttentionItem[] = [];
+  if (quotes?.pendingCount) {
+    items.push({
+      title: `${formatCount(quotes.pendingCount, 'quote waits', 'quotes wait')} for your approval`,
+      subtitle: quotes.pendingAccountNames.join(', '),
+      icon: FileCheck,
+      tone: 'warning',
+      permission: 'quotes:approve',
+      onPress: () => navigator.navigate('Quotes', { view: 'pending' }),
+    });
+  }
+  if (quotes?.approvedCount) {
+    items.push({
+      title: `${formatCount(quotes.approvedCount, 'approved quote')} to send`,
+      subtitle: 'Ready for the customer',
+      icon: Send,
+      tone: 'success',
+      permission: 'sales:edit',
+      onPress: () => navigator.navigate('Quotes', { view: 'approved' }),
+    });
+  }
+  return items;
+}
+
+function listInvoiceItems(
   { dashboard: { receivables, readyToInvoice }, currency }: CardProps,
   navigator: Navigator,
 ): AttentionItem[] {
   const items: AttentionItem[] = [];
   if (receivables?.overdue.invoiceCount) {
+    const { balance, invoiceCount } = receivables.overdue;
+    const ageText = formatCount(receivables.longestOverdueDayCount, 'day');
     items.push({
-      title: `${formatWholeMoney(receivables.overdue.balance, currency)} is overdue`,
-      subtitle: `${formatCount(receivables.overdue.invoiceCount, 'invoice')} past the due date`,
+      title: `${formatWholeMoney(balance, currency)} is overdue`,
+      subtitle: `${formatCount(invoiceCount, 'invoice,', 'invoices, the oldest')} by ${ageText}`,
       icon: CircleAlert,
       tone: 'danger',
       permission: 'invoices:read',
       onPress: () => navigator.navigate('Invoices', { status: 'overdue' }),
+    });
+  }
+  if (readyToInvoice && Number(readyToInvoice.net) > 0) {
+    items.push({
+      title: `${formatWholeMoney(readyToInvoice.net, currency)} is ready to invoice`,
+      subtitle: `Time and expenses for ${formatCount(readyToInvoice.accountCount, 'account')}`,
+      icon: Timer,
+      tone: 'info',
+      permission: 'invoices:edit',
+      onPress: () => navigator.navigate('ReadyToInvoice'),
     });
   }
   if (receivables?.draftCount) {
@@ -44,15 +83,38 @@ export function listAttentionItems(
       onPress: () => navigator.navigate('Invoices', { status: 'draft' }),
     });
   }
-  if (readyToInvoice && Number(readyToInvoice.net) > 0) {
+  return items;
+}
+
+function listBillItems({ dashboard: { payables } }: CardProps, navigator: Navigator): AttentionItem[] {
+  const items: AttentionItem[] = [];
+  if (payables?.overdueCount) {
     items.push({
-      title: `${formatWholeMoney(readyToInvoice.net, currency)} is ready to invoice`,
-      subtitle: `Time on ${formatCount(readyToInvoice.projectCount, 'project')}`,
-      icon: Timer,
-      tone: 'info',
-      permission: 'invoices:edit',
-      onPress: () => navigator.navigate('InvoiceCreator'),
+      title: `${formatCount(payables.overdueCount, 'overdue bill')} to pay`,
+      subtitle: 'Past the supplier’s due date',
+      icon: Wallet,
+      tone: 'danger',
+      permission: 'bills:edit',
+      onPress: () => navigator.navigate('Bills', { view: 'overdue' }),
+    });
+  }
+  if (payables?.unreimbursedCount) {
+    items.push({
+      title: `${formatCount(payables.unreimbursedCount, 'expense')} to reimburse`,
+      subtitle: 'Paid by members of the team',
+      icon: Wallet,
+      tone: 'neutral',
+      permission: 'bills:edit',
+      onPress: () => navigator.navigate('Bills', { view: 'reimburse' }),
     });
   }
   return items;
+}
+
+export function listAttentionItems(props: CardProps, navigator: Navigator): AttentionItem[] {
+  return [
+    ...listQuoteItems(props, navigator),
+    ...listInvoiceItems(props, navigator),
+    ...listBillItems(props, navigator),
+  ];
 }

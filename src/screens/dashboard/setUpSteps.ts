@@ -3,11 +3,14 @@ import Building from 'lucide-react-native/icons/building-complex';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Send from 'lucide-react-native/icons/send';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import Timer from 'lucide-react-native/icons/timer';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { Permission } from '../../../server/src/domain/permissions.ts';
 import type { Navigator } from '../../hooks/useNavigator';
 import type { Schemas } from '../../types/api';
+
+export type SetUpForm = 'account' | 'deal';
 
 export interface SetUpStep {
   /** Set once the step is done. */
@@ -16,21 +19,29 @@ export interface SetUpStep {
   subtitle: string;
   icon: LucideIcon;
   permission: Permission;
-  start(controls: { navigator: Navigator; openAccountForm(): void }): void;
+  start(controls: { navigator: Navigator; openForm(form: SetUpForm): void }): void;
 }
 
 export const SET_UP_STEPS: SetUpStep[] = [
   {
     flag: 'hasAccount',
-    title: 'Add first account',
+    title: 'Add an account',
     subtitle: 'A customer that you work for',
     icon: Building,
     permission: 'accounts:edit',
-    start: ({ openAccountForm }) => openAccountForm(),
+    start: ({ openForm }) => openForm('account'),
+  },
+  {
+    flag: 'hasDeal',
+    title: 'Create a deal',
+    subtitle: 'Follow it through your pipeline',
+    icon: SquareKanban,
+    permission: 'sales:edit',
+    start: ({ openForm }) => openForm('deal'),
   },
   {
     flag: 'hasProject',
-    title: 'Add first project',
+    title: 'Create a project',
     subtitle: 'With its hourly rate and team',
     icon: FolderKanban,
     permission: 'projects:edit',
@@ -55,7 +66,7 @@ export const SET_UP_STEPS: SetUpStep[] = [
   {
     flag: 'hasColleague',
     title: 'Invite your team',
-    subtitle: 'Done when the first colleague joins',
+    subtitle: 'Each colleague gets a role',
     icon: UserPlus,
     permission: 'settings:edit',
     start: ({ navigator }) => navigator.navigate('Settings', { page: 'members' }),

@@ -20,7 +20,7 @@ export const cashPlanRoutes = [
   defineRoute({
     operationId: 'setOpeningBalance',
     summary: 'Set the balance that the cash flow starts from',
-    method: 'put',
+    method: 'post',
     path: '/opening-balance',
     permission: 'bills:edit',
     body: openingBalanceInputSchema,
