@@ -31,13 +31,13 @@ test('a new firm tracks time, invoices it and sees the payment as revenue', asyn
   });
 
   await test.step('add an account', async () => {
-    await tapButton(page, /^Add first account/);
+    await tapButton(page, /^Add an account/);
     await fillField(page, 'Name', 'Halden Foods');
     await fillField(page, 'Billing e-mail', billingEmail);
     await fillField(page, 'VAT rate', '25');
     await tapButton(page, 'Save');
 
-    await expect(getVisibleText(page, '1 of 6 steps done')).toBeVisible();
+    await expect(getVisibleText(page, '1 of 7 steps done')).toBeVisible();
   });
 
   await test.step('add a project', async () => {
@@ -58,11 +58,13 @@ test('a new firm tracks time, invoices it and sees the payment as revenue', asyn
     await page.clock.fastForward(TRACKED_MILLISECONDS);
     await tapButton(page, 'Stop timer');
 
-    await expect(getButton(page, 'Ready to invoice, €120, 1:30 h on 1 project')).toBeVisible();
+    await expect(getButton(page, /^€120 is ready to invoice/)).toBeVisible();
   });
 
   await test.step('invoice the time and send the invoice', async () => {
-    await tapButton(page, 'Loyalty pilot, €120');
+    await openSection(page, 'Projects');
+ await tapButton(page, /^Loyalty pilot/);
+ await tapButton(page, 'Invoice €120');
     await expect(getVisibleText(page, '1:30 h selected')).toBeVisible();
     await tapButton(page, 'Create invoice');
     await tapButton(page, 'Send');
@@ -92,7 +94,7 @@ test('a new firm tracks time, invoices it and sees the payment as revenue', asyn
 
   await test.step('the dashboard shows the revenue and opens its invoice', async () => {
     await openSection(page, 'Dashboard');
-    await expect(getButton(page, 'Ready to invoice, €0, No uninvoiced time')).toBeVisible();
+    await expect(getVisibleText(page, 'Nothing to invoice yet')).toBeVisible();
     await tapButton(page, 'Revenue this month, €120, €150 with VAT');
 
     await expect(getButton(page, /^Halden Foods.*INV-0001/)).toBeVisible();

@@ -70,7 +70,7 @@ function listInvoiceItems(
       icon: Timer,
       tone: 'info',
       permission: 'invoices:edit',
-      onPress: () => navigator.navigate('ReadyToInvoice'),
+      onPress: () => navigator.navigate('ReadyToInvoice', {}),
     });
   }
   if (receivables?.draftCount) {

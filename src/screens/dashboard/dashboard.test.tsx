@@ -4,7 +4,6 @@ import { renderApp } from '../../testing/renderApp';
 
 const NO_HOURS = { minutes: 0, billableMinutes: 0, projectCount: 0, topProjects: [] };
 const JANUARY = { month: '2027-01', net: '200.00', gross: '248.00', invoiceCount: 1 };
-const DECEMBER = { month: '2026-12', net: '1234.56', gross: '1530.85', invoiceCount: 2 };
 
 const MEMBER_DASHBOARD = {
   today: '2027-01-11',
@@ -18,19 +17,22 @@ const MANAGER_DASHBOARD = {
   ...MEMBER_DASHBOARD,
   firstUse: { ...MEMBER_DASHBOARD.firstUse, hasSentInvoice: true },
   revenue: JANUARY,
-  revenueByMonth: [DECEMBER, JANUARY],
+  forecast: [
+{ month: '2027-01', scheduled: '0.00', uninvoiced: '80.00', total: '80.00' },
+{ month: '2027-02', scheduled: '1234.56', uninvoiced: '0.00', total: '1234.56' }],
   receivables: {
     outstanding: { balance: '500.00', invoiceCount: 2 },
     overdue: { balance: '148.00', invoiceCount: 1 },
+    longestOverdueDayCount: 3,
     draftCount: 0,
   },
-  readyToInvoice: { net: '0.00', minutes: 0, projectCount: 0, topProjects: [] },
+  readyToInvoice: { net: '0.00', accountCount: 0 },
 };
 
 function renderDashboard(dashboard, role = 'manager') {
   return renderApp({
     role,
-    handlers: { 'GET /dashboard': dashboard, 'GET /tasks': createPage([]) },
+    handlers: { 'GET /dashboard': dashboard, 'GET /tasks': createPage([]), 'GET /activities': createPage([]) },
   });
 }
 
@@ -49,7 +51,7 @@ test('the revenue tile shows the amount before VAT and the amount with it', asyn
 test('tapping a bar shows its exact value', async () => {
   await renderDashboard(MANAGER_DASHBOARD);
 
-  await pressControl('radio', /^December 2026/);
+  await pressControl('radio', /^February 2027/);
 
   expect(screen.getByText('€1,234.56')).toBeOnTheScreen();
 });
@@ -72,7 +74,7 @@ test('the New menu opens the form of the chosen record', async () => {
 test("a new workspace's checklist opens the form of its first step", async () => {
   await renderDashboard({ ...MANAGER_DASHBOARD, firstUse: {} });
 
-  await pressControl('button', /^Add first account/);
+  await pressControl('button', /^Add an account/);
 
   expect(await screen.findByText('New account')).toBeOnTheScreen();
 });
