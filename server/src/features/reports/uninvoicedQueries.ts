@@ -17,7 +17,8 @@ const UNINVOICED_RATE_MINUTES = sql`
   coalesce((
     SELECT sum(minutes * bill_rate)
     FROM time_entries
-    WHERE project_id = projects.id AND billable AND invoice_id IS NULL), 0)
+    WHERE project_id = projects.id AND billable AND invoice_id IS NULL
+      AND NOT is_invoiced_externally), 0)
   + coalesce(draft_time.rate_minutes, 0)`;
 
 const SELECT_DRAFT_TIME = sql`
