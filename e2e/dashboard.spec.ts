@@ -14,7 +14,9 @@ test('a new workspace shows zeros and prompts', async ({ page }) => {
   await expect(getButton(page, 'Add first project')).toBeVisible();
 });
 
-test('deals of 1000 at 20% and 2000 at 50% show 1200 on the tile and its board', async ({ page }) => {
+test('deals of 1000 at 20% and 2000 at 50% show 1200 on the tile and its board', async ({
+  page,
+}) => {
   const manager = await createWorkspace();
   const [demo, proposal] = await replaceSalesStages(manager, [
     { name: 'Demo', probability: 20 },
@@ -32,10 +34,17 @@ test('deals of 1000 at 20% and 2000 at 50% show 1200 on the tile and its board',
 test('a forecast bar opens the rows of its month', async ({ page }) => {
   const manager = await createWorkspace();
   const { id: accountId } = await manager.post('/accounts', { name: 'Halden Foods' });
-  await manager.post('/projects', { name: 'Webshop', accountId, billingType: 'fixed', fixedPrice: '9000' });
+  await manager.post('/projects', {
+    name: 'Webshop',
+    accountId,
+    billingType: 'fixed',
+    fixedPrice: '9000',
+  });
   await openApp(page, manager);
 
   await tapButton(page, 'Show details');
 
-  await expect(getButton(page, /^Halden Foods, Uninvoiced work · Webshop.*€9,000\.00/)).toBeVisible();
+  await expect(
+    getButton(page, /^Halden Foods, Uninvoiced work · Webshop.*€9,000\.00/),
+  ).toBeVisible();
 });

@@ -63,8 +63,8 @@ test('a new firm tracks time, invoices it and sees the payment as revenue', asyn
 
   await test.step('invoice the time and send the invoice', async () => {
     await openSection(page, 'Projects');
- await tapButton(page, /^Loyalty pilot/);
- await tapButton(page, 'Invoice €120');
+    await tapButton(page, /^Loyalty pilot/);
+    await tapButton(page, 'Invoice €120');
     await expect(getVisibleText(page, '1:30 h selected')).toBeVisible();
     await tapButton(page, 'Create invoice');
     await tapButton(page, 'Send');

@@ -12,6 +12,12 @@ export function getDashboardQuery(): QueryDefinition<Dashboard> {
     'projects',
     'timeEntries',
     'invoices',
-'bills','deals','stages','pipelines','goals','quotes','invitations',
+    'bills',
+    'deals',
+    'stages',
+    'pipelines',
+    'goals',
+    'quotes',
+    'invitations',
   ]);
 }

@@ -31,6 +31,9 @@ export function getReportQuery(
   return defineQuery(request, TABLES_BY_REPORT[name]);
 }
 
-export function exportReport(name: ReportName, query: ListFilter<'/reports/{name}/csv'>): ApiRequest {
+export function exportReport(
+  name: ReportName,
+  query: ListFilter<'/reports/{name}/csv'>,
+): ApiRequest {
   return createRequest('get', '/reports/{name}/csv', { path: { name }, query });
 }

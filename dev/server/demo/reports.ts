@@ -12,5 +12,8 @@ export async function seedReports({ clients, getDate }: DemoContext): Promise<vo
   for (const { dayOfMonth, ...cost } of FIXED_COSTS) {
     await clients.helmi.post('/fixed-costs', { ...cost, start: `${firstMonth}-${dayOfMonth}` });
   }
-  await clients.helmi.post('/opening-balance', { date: `${getMonth(getDate(0))}-01`, amount: '148500' });
+  await clients.helmi.post('/opening-balance', {
+    date: `${getMonth(getDate(0))}-01`,
+    amount: '148500',
+  });
 }

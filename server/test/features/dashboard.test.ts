@@ -24,9 +24,9 @@ test('a new workspace has zero figures and no first-use flag', async () => {
     revenue: { net: '0.00', gross: '0.00' },
     receivables: { outstanding: { balance: '0.00' }, overdue: { balance: '0.00' } },
     expenditure: { net: '0.00', gross: '0.00' },
- pipeline: { value: '0.00' },
- goals: [],
- forecast: Array(6).fill({ total: '0.00' }),
+    pipeline: { value: '0.00' },
+    goals: [],
+    forecast: Array(6).fill({ total: '0.00' }),
     readyToInvoice: { net: '0.00' },
     teamHours: { minutes: 0 },
   });

@@ -3,7 +3,13 @@ import { expect, test } from 'vitest';
 import { roundAmount, sumAmounts } from '../../src/domain/money.ts';
 import { createBill } from '../factories/bills.ts';
 import { createDeal, listSalesStages } from '../factories/deals.ts';
-import { buildLine, createCreditNote, createPayment, createRecurringInvoice, createSentInvoice } from '../factories/invoices.ts';
+import {
+  buildLine,
+  createCreditNote,
+  createPayment,
+  createRecurringInvoice,
+  createSentInvoice,
+} from '../factories/invoices.ts';
 import { createProject } from '../factories/projects.ts';
 import { getReport, listCells } from '../factories/reports.ts';
 import { createTimeEntry } from '../factories/timeEntries.ts';
@@ -28,7 +34,9 @@ async function createDashboard(createRecords) {
 async function sumList(client, path, field) {
   const { items } = await getBody(client.get(path));
   expect(items).toHaveLength(CURRENCIES.length);
-  return sumAmounts(items.map(row => roundAmount(new Big(row[field]).times(row.rateToBase), 'EUR')));
+  return sumAmounts(
+    items.map(row => roundAmount(new Big(row[field]).times(row.rateToBase), 'EUR')),
+  );
 }
 
 async function createPartlyCreditedInvoice(manager, fields) {

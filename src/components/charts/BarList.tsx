@@ -37,7 +37,11 @@ export function BarList({ rows, color }: { rows: BarListRow[]; color?: ColorName
             <Text variant="strong">{valueText}</Text>
           </View>
           <View aria-hidden>
-            <ProgressBar label={label} fraction={maximum > 0 ? Math.max(0, value) / maximum : 0} color={color} />
+            <ProgressBar
+              label={label}
+              fraction={maximum > 0 ? Math.max(0, value) / maximum : 0}
+              color={color}
+            />
           </View>
         </Touchable>
       ))}

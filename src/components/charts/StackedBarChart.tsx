@@ -39,7 +39,9 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
 
   const findBar = (key?: string): ChartBar | undefined => bars.find(bar => bar.key === key);
   const selectedBar = findBar(tappedKey) ?? findBar(initialKey) ?? bars[0];
-  const stackEnds = bars.flatMap(bar => arrangeValues(bar.values, isGrouped).map(segment => segment.end));
+  const stackEnds = bars.flatMap(bar =>
+    arrangeValues(bar.values, isGrouped).map(segment => segment.end),
+  );
   const scale = createScale(stackEnds, PLOT_HEIGHT);
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, plotWidth / bars.length);
   const maxBarWidth = MAX_BAR_WIDTH * (isGrouped ? series.length : 1);
@@ -51,7 +53,10 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
   }
 
   function renderColumn(bar: ChartBar): ReactElement {
-    const total = (isGrouped ? bar.values.slice(0, 1) : bar.values).reduce((sum, value) => sum + value, 0);
+    const total = (isGrouped ? bar.values.slice(0, 1) : bar.values).reduce(
+      (sum, value) => sum + value,
+      0,
+    );
     return (
       <ChartColumn
         key={bar.key}
@@ -77,7 +82,11 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
           onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
           style={{ marginLeft: AXIS_WIDTH }}
         >
-          <View role="radiogroup" aria-label={label} style={[tw`flex-row`, { width: columnWidth * bars.length }]}>
+          <View
+            role="radiogroup"
+            aria-label={label}
+            style={[tw`flex-row`, { width: columnWidth * bars.length }]}
+          >
             {bars.map(renderColumn)}
           </View>
         </ScrollView>

@@ -16,7 +16,9 @@ export function BillableHoursTile({ dashboard: { teamHours, today } }: CardProps
     <MetricCard
       label="Billable hours"
       value={`${minutes === 0 ? 0 : Math.round((billableMinutes / minutes) * 100)}%`}
-      caption={minutes === 0 ? 'No time tracked yet' : `${billableText} of ${trackedText} h this month`}
+      caption={
+        minutes === 0 ? 'No time tracked yet' : `${billableText} of ${trackedText} h this month`
+      }
       icon={Timer}
       tone="info"
       onPress={() => navigator.navigate('Time', getMonthRange(getMonth(today)))}

@@ -21,7 +21,11 @@ export function CompanyOverview(props: CardProps): ReactElement {
     <>
       <MetricGrid>
         <RevenueTile {...props} />
-        {props.dashboard.expenditure ? <ExpenditureTile {...props} /> : <OpenQuotesTile {...props} />}
+        {props.dashboard.expenditure ? (
+          <ExpenditureTile {...props} />
+        ) : (
+          <OpenQuotesTile {...props} />
+        )}
         <PipelineTile {...props} />
         <BillableHoursTile {...props} />
       </MetricGrid>

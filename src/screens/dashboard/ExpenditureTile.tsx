@@ -15,7 +15,9 @@ export function ExpenditureTile({ dashboard, currency }: CardProps): ReactElemen
     <MetricCard
       label="Expenditure"
       value={formatWholeMoney(net, currency)}
-      caption={billCount === 0 ? 'No bills this month' : `${formatWholeMoney(gross, currency)} with VAT`}
+      caption={
+        billCount === 0 ? 'No bills this month' : `${formatWholeMoney(gross, currency)} with VAT`
+      }
       icon={Wallet}
       tone="danger"
       onPress={() => navigator.navigate('Bills', { month })}

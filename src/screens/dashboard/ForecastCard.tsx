@@ -32,7 +32,10 @@ export function ForecastCard({ dashboard, currency }: CardProps): ReactElement |
 
   return (
     <Card>
-      <CardHeader title="Invoicing forecast" subtitle={`Next six months, before VAT, in ${currency}`} />
+      <CardHeader
+        title="Invoicing forecast"
+        subtitle={`Next six months, before VAT, in ${currency}`}
+      />
       {forecast.some(({ total }) => Number(total) !== 0) ? (
         <StackedBarChart
           label="Invoicing forecast by month"

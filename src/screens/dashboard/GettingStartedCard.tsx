@@ -56,7 +56,7 @@ export function GettingStartedCard({ dashboard: { firstUse } }: CardProps): Reac
       />
       {steps.map(renderStep)}
       {openForm === 'account' && <AccountFormDialog onClose={() => setOpenForm(undefined)} />}
-{openForm === 'deal' && <DealFormDialog onClose={() => setOpenForm(undefined)} />}
+      {openForm === 'deal' && <DealFormDialog onClose={() => setOpenForm(undefined)} />}
     </Card>
   );
 }

@@ -29,10 +29,16 @@ export function GoalsCard({ dashboard: { goals, today } }: CardProps): ReactElem
     <Card style={tw`pb-2`}>
       <CardHeader
         title={`${formatDate(today, 'MMMM')} goals`}
-        trailing={<Button label={linkLabel} variant="link" onPress={() => navigator.navigate('Goals')} />}
+        trailing={
+          <Button label={linkLabel} variant="link" onPress={() => navigator.navigate('Goals')} />
+        }
       />
       {shownGoals.map(goal => (
-        <GoalRow key={goal.id} goal={goal} onPress={() => navigator.navigate('Goals', { goalId: goal.id })} />
+        <GoalRow
+          key={goal.id}
+          goal={goal}
+          onPress={() => navigator.navigate('Goals', { goalId: goal.id })}
+        />
       ))}
       {goals.length === 0 && (
         <Text color="secondary" style={tw`px-4 pb-2`}>

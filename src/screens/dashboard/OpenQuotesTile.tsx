@@ -5,7 +5,10 @@ import { useNavigator } from '../../hooks/useNavigator';
 import { formatCount, formatWholeMoney } from '../../utils/numbers';
 import type { CardProps } from './cardProps';
 
-export function OpenQuotesTile({ dashboard: { quotes }, currency }: CardProps): ReactElement | null {
+export function OpenQuotesTile({
+  dashboard: { quotes },
+  currency,
+}: CardProps): ReactElement | null {
   const navigator = useNavigator();
   if (!quotes) {
     return null;

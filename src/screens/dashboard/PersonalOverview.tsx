@@ -29,7 +29,12 @@ export function PersonalOverview(props: CardProps): ReactElement {
             <ProjectHoursCard {...props} />
           </>
         }
-        side={<><OwnTasksCard /><ActivitiesCard /></>}
+        side={
+          <>
+            <OwnTasksCard />
+            <ActivitiesCard />
+          </>
+        }
       />
     </>
   );

@@ -8,7 +8,10 @@ import type { CardProps } from './cardProps';
 import { listPipelinesWithDeals } from './pipelineGroups';
 
 /** The board shows one pipeline at a time, so a value from several first lists its parts. */
-export function PipelineTile({ dashboard: { pipeline }, currency }: CardProps): ReactElement | null {
+export function PipelineTile({
+  dashboard: { pipeline },
+  currency,
+}: CardProps): ReactElement | null {
   const navigator = useNavigator();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!pipeline) {

@@ -17,10 +17,14 @@ export function ProjectHoursCard({ dashboard: { ownHours, today } }: CardProps):
   const navigator = useNavigator();
   const { topProjects, projectCount } = ownHours;
   const filter = { ...getMonthRange(getMonth(today)), memberId: member.id };
-  const rankText = projectCount > topProjects.length && `top ${topProjects.length} of ${projectCount}`;
+  const rankText =
+    projectCount > topProjects.length && `top ${topProjects.length} of ${projectCount}`;
   return (
     <Card>
-      <CardHeader title="Your projects" subtitle={joinParts([formatDate(today, 'MMMM'), rankText], ', ')} />
+      <CardHeader
+        title="Your projects"
+        subtitle={joinParts([formatDate(today, 'MMMM'), rankText], ', ')}
+      />
       {topProjects.length > 0 ? (
         <BarList
           color="chart-3"

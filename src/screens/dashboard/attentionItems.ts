@@ -21,7 +21,10 @@ interface AttentionItem {
   onPress(): void;
 }
 
-function listQuoteItems({ dashboard: { quotes } }: CardProps, navigator: Navigator): AttentionItem[] {
+function listQuoteItems(
+  { dashboard: { quotes } }: CardProps,
+  navigator: Navigator,
+): AttentionItem[] {
   const items: AttentionItem[] = [];
   if (quotes?.pendingCount) {
     items.push({
@@ -86,7 +89,10 @@ function listInvoiceItems(
   return items;
 }
 
-function listBillItems({ dashboard: { payables } }: CardProps, navigator: Navigator): AttentionItem[] {
+function listBillItems(
+  { dashboard: { payables } }: CardProps,
+  navigator: Navigator,
+): AttentionItem[] {
   const items: AttentionItem[] = [];
   if (payables?.overdueCount) {
     items.push({

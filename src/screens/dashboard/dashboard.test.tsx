@@ -18,8 +18,9 @@ const MANAGER_DASHBOARD = {
   firstUse: { ...MEMBER_DASHBOARD.firstUse, hasSentInvoice: true },
   revenue: JANUARY,
   forecast: [
-{ month: '2027-01', scheduled: '0.00', uninvoiced: '80.00', total: '80.00' },
-{ month: '2027-02', scheduled: '1234.56', uninvoiced: '0.00', total: '1234.56' }],
+    { month: '2027-01', scheduled: '0.00', uninvoiced: '80.00', total: '80.00' },
+    { month: '2027-02', scheduled: '1234.56', uninvoiced: '0.00', total: '1234.56' },
+  ],
   receivables: {
     outstanding: { balance: '500.00', invoiceCount: 2 },
     overdue: { balance: '148.00', invoiceCount: 1 },
@@ -32,7 +33,11 @@ const MANAGER_DASHBOARD = {
 function renderDashboard(dashboard, role = 'manager') {
   return renderApp({
     role,
-    handlers: { 'GET /dashboard': dashboard, 'GET /tasks': createPage([]), 'GET /activities': createPage([]) },
+    handlers: {
+      'GET /dashboard': dashboard,
+      'GET /tasks': createPage([]),
+      'GET /activities': createPage([]),
+    },
   });
 }
 

@@ -11,7 +11,9 @@ export interface PipelineGroup {
 /** The pipelines that have open deals, in the order of the board's selector. */
 export function listPipelinesWithDeals({ stages }: PipelineSummary): PipelineGroup[] {
   const namesById = new Map(
-    stages.filter(stage => stage.dealCount > 0).map(stage => [stage.pipelineId, stage.pipelineName]),
+    stages
+      .filter(stage => stage.dealCount > 0)
+      .map(stage => [stage.pipelineId, stage.pipelineName]),
   );
   return Array.from(namesById, ([id, name]) => {
     const ownStages = stages.filter(stage => stage.pipelineId === id);

@@ -12,11 +12,17 @@ import { useToday } from '../../hooks/useToday';
 import { formatShortDate } from '../../utils/dates';
 import { formatWholeMoney } from '../../utils/numbers';
 
-function describePlan({ openingBalance, fixedCosts }: CashPlan, today: string, currency: string): string {
+function describePlan(
+  { openingBalance, fixedCosts }: CashPlan,
+  today: string,
+  currency: string,
+): string {
   if (!openingBalance) {
     return 'Enter your bank balance to see what is left each month';
   }
-  const currentCosts = fixedCosts.filter(({ start, end }) => start <= today && (end ?? today) >= today);
+  const currentCosts = fixedCosts.filter(
+    ({ start, end }) => start <= today && (end ?? today) >= today,
+  );
   const monthlyAmount = sumAmounts(currentCosts.map(cost => cost.amount)).toFixed();
   const balanceText = formatWholeMoney(openingBalance.amount, currency);
   const dateText = formatShortDate(openingBalance.date, today);

@@ -57,7 +57,11 @@ export function CashPlanScreen(): ReactElement {
               <Card>
                 <ListRow
                   title="Opening balance"
-                  subtitle={openingBalance ? `At the start of ${formatDate(openingBalance.date)}` : 'Not entered yet'}
+                  subtitle={
+                    openingBalance
+                      ? `At the start of ${formatDate(openingBalance.date)}`
+                      : 'Not entered yet'
+                  }
                   leading={<IconTile icon={Landmark} />}
                   trailing={openingBalance && renderAmount(openingBalance.amount)}
                   isFirst
@@ -66,7 +70,10 @@ export function CashPlanScreen(): ReactElement {
                 />
               </Card>
               <Card>
-                <CardHeader title="Fixed monthly costs" subtitle="Only what you don’t record as bills" />
+                <CardHeader
+                  title="Fixed monthly costs"
+                  subtitle="Only what you don’t record as bills"
+                />
                 {fixedCosts.map(renderCost)}
                 {fixedCosts.length === 0 && (
                   <StateMessage
@@ -82,7 +89,10 @@ export function CashPlanScreen(): ReactElement {
       </ScrollPage>
       {costForm && <FixedCostFormDialog {...costForm} onClose={() => setCostForm(undefined)} />}
       {isBalanceFormOpen && (
-        <OpeningBalanceFormDialog row={query.data?.openingBalance} onClose={() => setIsBalanceFormOpen(false)} />
+        <OpeningBalanceFormDialog
+          row={query.data?.openingBalance}
+          onClose={() => setIsBalanceFormOpen(false)}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { object } from 'yup';
-import { createFixedCost, deleteFixedCost, updateFixedCost, type FixedCost } from '../../api/cashPlan';
+import {
+  createFixedCost,
+  deleteFixedCost,
+  updateFixedCost,
+  type FixedCost,
+} from '../../api/cashPlan';
 import { DateField } from '../../components/forms/DateField';
 import { FieldRow } from '../../components/forms/Field';
 import { FormDialog } from '../../components/forms/FormDialog';
@@ -50,7 +55,8 @@ export function FixedCostFormDialog({ row, onClose }: FixedCostFormDialogProps):
   async function confirmDeletion(cost: FixedCost): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: `Delete ${cost.name}?`,
-      message: 'It also leaves the past months of the cash flow. To keep those, give it an end date.',
+      message:
+        'It also leaves the past months of the cash flow. To keep those, give it an end date.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

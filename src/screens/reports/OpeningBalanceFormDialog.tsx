@@ -17,7 +17,10 @@ interface OpeningBalanceFormDialogProps {
   onClose(): void;
 }
 
-export function OpeningBalanceFormDialog({ row, onClose }: OpeningBalanceFormDialogProps): ReactElement {
+export function OpeningBalanceFormDialog({
+  row,
+  onClose,
+}: OpeningBalanceFormDialogProps): ReactElement {
   const { baseCurrency } = useSession().workspace;
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();
@@ -39,7 +42,11 @@ export function OpeningBalanceFormDialog({ row, onClose }: OpeningBalanceFormDia
   return (
     <FormDialog form={form} title="Opening balance" width={440} onClose={onClose}>
       <DecimalField name="amount" label="Balance" suffix={baseCurrency} allowsNegative />
-      <DateField name="date" label="Date" hint="Payments made on this day and later are added to the balance." />
+      <DateField
+        name="date"
+        label="Date"
+        hint="Payments made on this day and later are added to the balance."
+      />
     </FormDialog>
   );
 }

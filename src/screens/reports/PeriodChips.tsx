@@ -1,7 +1,11 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactElement } from 'react';
 import type { DateRange } from '../../../server/src/domain/periods.ts';
-import { getPresetRange, PERIOD_PRESETS, type ReportName } from '../../../server/src/domain/reports.ts';
+import {
+  getPresetRange,
+  PERIOD_PRESETS,
+  type ReportName,
+} from '../../../server/src/domain/reports.ts';
 import { ChipGroup } from '../../components/ui/Chip';
 import { useToday } from '../../hooks/useToday';
 import { PeriodFormDialog } from './PeriodFormDialog';

@@ -44,7 +44,13 @@ export function PeriodFormDialog(props: PeriodFormDialogProps): ReactElement {
     },
   });
   return (
-    <FormDialog form={form} title="Custom period" submitLabel="Show report" width={440} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title="Custom period"
+      submitLabel="Show report"
+      width={440}
+      onClose={onClose}
+    >
       {isSingleDay ? (
         <DateField name="to" label="Balances on" />
       ) : (

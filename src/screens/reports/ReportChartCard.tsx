@@ -23,7 +23,8 @@ export function ReportChartCard(props: ReportChartCardProps): ReactElement {
   const { baseCurrency } = useSession().workspace;
   const today = useToday();
   const openLink = useOpenReportLink(report);
-  const formatValue = (value: number): string => formatReportValue(String(value), format, baseCurrency);
+  const formatValue = (value: number): string =>
+    formatReportValue(String(value), format, baseCurrency);
 
   return (
     <Card>
@@ -42,11 +43,16 @@ export function ReportChartCard(props: ReportChartCardProps): ReactElement {
         <StackedBarChart
           label={title}
           isGrouped={layout === 'grouped'}
-          series={series.map((label, index) => ({ label, color: index === 0 ? 'chart-1' : 'chart-2' }))}
+          series={series.map((label, index) => ({
+            label,
+            color: index === 0 ? 'chart-1' : 'chart-2',
+          }))}
           bars={bars.map(bar => ({
             ...bar,
             values: bar.values.map(Number),
-            note: bar.closingBalance && `Closing balance ${formatMoney(bar.closingBalance, baseCurrency)}`,
+            note:
+              bar.closingBalance &&
+              `Closing balance ${formatMoney(bar.closingBalance, baseCurrency)}`,
           }))}
           initialKey={barKey ?? getMonth(today)}
           formatValue={formatValue}

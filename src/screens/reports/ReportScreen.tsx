@@ -30,7 +30,9 @@ function KnownReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactE
   const { from = defaultRange.from, to = defaultRange.to } = route.params;
   const { title, basis, icon, tone, emptyMessage } = REPORT_CATALOG[name];
   const filter = { from, to, barKey };
-  const query = useApiQuery(getReportQuery(name, { ...filter, offset }), { keepsPreviousData: true });
+  const query = useApiQuery(getReportQuery(name, { ...filter, offset }), {
+    keepsPreviousData: true,
+  });
 
   function changeFilter(changes: Partial<ReportParams>): void {
     setOffset(0);
@@ -55,7 +57,12 @@ function KnownReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactE
               <ReportMetrics metrics={report.metrics} />
               {report.rowCount === 0 && !barKey ? (
                 <Card>
-                  <StateMessage icon={icon} tone={tone} title="Nothing in this period" message={emptyMessage} />
+                  <StateMessage
+                    icon={icon}
+                    tone={tone}
+                    title="Nothing in this period"
+                    message={emptyMessage}
+                  />
                 </Card>
               ) : (
                 <ReportChartCard

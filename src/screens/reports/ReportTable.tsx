@@ -24,7 +24,10 @@ export function ReportTable({ report }: { report: Report }): ReactElement {
   const openLink = useOpenReportLink(report);
   const [nameColumn, ...captionColumns] = report.columns.filter(({ format }) => format === 'text');
   const valueColumns = report.columns.filter(({ format }) => format !== 'text');
-  const valuesWidth = valueColumns.reduce((sum, { format }) => sum + COLUMN_WIDTHS[format] + CELL_GAP, 0);
+  const valuesWidth = valueColumns.reduce(
+    (sum, { format }) => sum + COLUMN_WIDTHS[format] + CELL_GAP,
+    0,
+  );
   const isTable = contentWidth >= valuesWidth + MIN_TITLE_WIDTH;
 
   function formatCell({ cells }: ReportRow, { key, format }: ReportColumn): string {
@@ -66,8 +69,13 @@ export function ReportTable({ report }: { report: Report }): ReactElement {
     const { link, cells } = row;
     const onPress = link && (() => openLink(link));
     if (isTable) {
-      const label = joinParts([cells.name, getCaption(row), describeValues(row, valueColumns)], ', ');
-      return <TableRow key={index} columns={tableColumns} item={row} label={label} onPress={onPress} />;
+      const label = joinParts(
+        [cells.name, getCaption(row), describeValues(row, valueColumns)],
+        ', ',
+      );
+      return (
+        <TableRow key={index} columns={tableColumns} item={row} label={label} onPress={onPress} />
+      );
     }
     const primaryColumn = valueColumns.find(column => column.isPrimary);
     const otherColumns = valueColumns.filter(column => column !== primaryColumn);

@@ -19,7 +19,14 @@ export function ReportTile({ title, summary, icon, tone, onPress }: ReportTilePr
   if (isCompact) {
     return (
       <Card>
-        <ListRow title={title} subtitle={summary} leading={iconTile} isFirst hasChevron onPress={onPress} />
+        <ListRow
+          title={title}
+          subtitle={summary}
+          leading={iconTile}
+          isFirst
+          hasChevron
+          onPress={onPress}
+        />
       </Card>
     );
   }

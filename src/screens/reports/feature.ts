@@ -13,6 +13,13 @@ export const reportsFeature: AppFeature = {
     { name: 'CashPlan', component: CashPlanScreen, path: 'cash-plan', permission: 'bills:edit' },
   ],
   sidebarItems: [
-    { route: 'Reports', label: 'Reports', icon: ChartLine, section: 'Finance', permission, order: 30 },
+    {
+      route: 'Reports',
+      label: 'Reports',
+      icon: ChartLine,
+      section: 'Finance',
+      permission,
+      order: 30,
+    },
   ],
 };

@@ -1,7 +1,14 @@
 import { idParamsSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
 import { deleteFixedCost, findOpeningBalance, listFixedCosts } from './queries.ts';
-import { cashPlanSchema, fixedCostChangesSchema, fixedCostSchema, newFixedCostSchema, openingBalanceInputSchema, openingBalanceSchema } from './schemas.ts';
+import {
+  cashPlanSchema,
+  fixedCostChangesSchema,
+  fixedCostSchema,
+  newFixedCostSchema,
+  openingBalanceInputSchema,
+  openingBalanceSchema,
+} from './schemas.ts';
 import { changeFixedCost, createFixedCost, setOpeningBalance } from './service.ts';
 
 export const cashPlanRoutes = [

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { amountField, dateField, idField, nameField, signedAmountField } from '../../http/fields.ts';
+import {
+  amountField,
+  dateField,
+  idField,
+  nameField,
+  signedAmountField,
+} from '../../http/fields.ts';
 
 export const fixedCostSchema = z
   .object({
@@ -24,7 +30,12 @@ export const cashPlanSchema = z
   .meta({ id: 'CashPlan' });
 
 export const fixedCostChangesSchema = z
-  .strictObject({ name: nameField, amount: amountField, start: dateField, end: dateField.nullable() })
+  .strictObject({
+    name: nameField,
+    amount: amountField,
+    start: dateField,
+    end: dateField.nullable(),
+  })
   .partial();
 
 export const newFixedCostSchema = fixedCostChangesSchema.extend({

@@ -3,7 +3,13 @@ import type { Transaction } from '../../database/transaction.ts';
 import { roundAmount } from '../../domain/money.ts';
 import { InvalidFieldError } from '../../errors.ts';
 import { getFixedCost, insertFixedCost, updateFixedCost, upsertOpeningBalance } from './queries.ts';
-import type { FixedCost, FixedCostChanges, NewFixedCost, OpeningBalance, OpeningBalanceInput } from './schemas.ts';
+import type {
+  FixedCost,
+  FixedCostChanges,
+  NewFixedCost,
+  OpeningBalance,
+  OpeningBalanceInput,
+} from './schemas.ts';
 
 function normalizeFixedCost(cost: FixedCost, currency: string): FixedCost {
   if (cost.end && cost.end < cost.start) {

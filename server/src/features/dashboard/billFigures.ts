@@ -10,6 +10,8 @@ export async function getExpenditure(transaction: Transaction): Promise<Expendit
 }
 
 export async function getPayables(transaction: Transaction): Promise<Payables> {
-  const { overdueCount, unreimbursedCount } = await getBillSummary(transaction, { status: 'unpaid' });
+  const { overdueCount, unreimbursedCount } = await getBillSummary(transaction, {
+    status: 'unpaid',
+  });
   return { overdueCount, unreimbursedCount };
 }

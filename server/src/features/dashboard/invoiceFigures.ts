@@ -3,7 +3,11 @@ import { getMonth, getMonthRange } from '../../domain/periods.ts';
 import { getDefaultRange } from '../../domain/reports.ts';
 import { getInvoiceSummary } from '../invoices/listQueries.ts';
 import { sumField } from '../reports/figures.ts';
-import { listForecastItems, sumForecastByMonth, type ForecastMonth } from '../reports/forecastService.ts';
+import {
+  listForecastItems,
+  sumForecastByMonth,
+  type ForecastMonth,
+} from '../reports/forecastService.ts';
 import { listReadyAccounts } from '../uninvoicedWork/readyQueries.ts';
 import { getLongestOverdueDayCount } from './queries.ts';
 import type { ReadyToInvoice, Receivables, Revenue } from './schemas.ts';

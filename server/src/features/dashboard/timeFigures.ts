@@ -18,7 +18,9 @@ export async function getMonthHours(
     minutes: summary.minutes,
     billableMinutes: summary.billableMinutes,
     projectCount: summary.groups.length,
-    topProjects: summary.groups.slice(0, TOP_PROJECT_COUNT).map(({ key, name, minutes }) => ({ id: key ?? '', name: name ?? '', minutes })),
+    topProjects: summary.groups
+      .slice(0, TOP_PROJECT_COUNT)
+      .map(({ key, name, minutes }) => ({ id: key ?? '', name: name ?? '', minutes })),
   };
 }
 

@@ -44,7 +44,11 @@ export async function buildForecastReport(
     metrics: [
       { label: 'Expected', format: 'money', value: sumField(months, 'total', currency) },
       { label: 'Scheduled', format: 'money', value: sumField(months, 'scheduled', currency) },
-      { label: 'Uninvoiced work', format: 'money', value: sumField(months, 'uninvoiced', currency) },
+      {
+        label: 'Uninvoiced work',
+        format: 'money',
+        value: sumField(months, 'uninvoiced', currency),
+      },
     ],
     chart: {
       layout: 'stacked',

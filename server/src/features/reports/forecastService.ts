@@ -29,7 +29,11 @@ export interface ForecastMonth {
 }
 
 /** Returns the share at an index. The first shares take the minor units that do not divide. */
-function divideEvenly(amount: string, shareCount: number, currency: string): (index: number) => Big {
+function divideEvenly(
+  amount: string,
+  shareCount: number,
+  currency: string,
+): (index: number) => Big {
   const fractionDigits = getFractionDigits(currency);
   const minorUnit = new Big(10).pow(-fractionDigits);
   const share = new Big(amount).div(shareCount).round(fractionDigits, Big.roundDown);

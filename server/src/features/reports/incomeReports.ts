@@ -1,6 +1,12 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { getMonth, type DateRange } from '../../domain/periods.ts';
-import { calculatePercent, createMonthBar, createRankingBars, listMonths, sumField } from './figures.ts';
+import {
+  calculatePercent,
+  createMonthBar,
+  createRankingBars,
+  listMonths,
+  sumField,
+} from './figures.ts';
 import { listAccountIncome, listDocumentIncome } from './invoiceQueries.ts';
 import type { ReportColumn, ReportContent, ReportRow } from './schemas.ts';
 

@@ -48,7 +48,11 @@ export async function buildPayrollReport(
     metrics: [
       { label: 'Hours', format: 'hours', value: convertToHours(sumMinutes(members, 'minutes')) },
       { label: 'Cost', format: 'money', value: sumField(members, 'cost', currency) },
-      { label: 'To reimburse', format: 'money', value: sumField(members, 'unreimbursed', currency) },
+      {
+        label: 'To reimburse',
+        format: 'money',
+        value: sumField(members, 'unreimbursed', currency),
+      },
     ],
     chart: {
       layout: 'ranking',

@@ -11,7 +11,14 @@ import { buildAccountIncomeReport, buildMonthIncomeReport } from './incomeReport
 import { buildPayrollReport } from './payrollReport.ts';
 import { buildProfitabilityReport } from './profitabilityReport.ts';
 import { buildReceivablesReport } from './receivablesReport.ts';
-import type { Report, ReportColumn, ReportContent, ReportFilter, ReportQuery, ReportRow } from './schemas.ts';
+import type {
+  Report,
+  ReportColumn,
+  ReportContent,
+  ReportFilter,
+  ReportQuery,
+  ReportRow,
+} from './schemas.ts';
 import { buildUtilizationReport } from './utilizationReport.ts';
 
 type ReportBuilder = (transaction: Transaction, range: DateRange) => Promise<ReportContent>;

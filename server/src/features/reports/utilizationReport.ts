@@ -1,7 +1,13 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { calculateCapacity } from '../../domain/capacity.ts';
 import type { DateRange } from '../../domain/periods.ts';
-import { calculatePercent, convertToHours, createRankingBars, getEarlierDate, sumMinutes } from './figures.ts';
+import {
+  calculatePercent,
+  convertToHours,
+  createRankingBars,
+  getEarlierDate,
+  sumMinutes,
+} from './figures.ts';
 import { listMemberWork } from './memberQueries.ts';
 import type { ReportColumn, ReportContent, ReportRow } from './schemas.ts';
 

@@ -1,7 +1,17 @@
 import { expect, test } from 'vitest';
 import { createBill } from '../../factories/bills.ts';
-import { createInvoice, createPayment, createSentInvoice, scheduleInvoice } from '../../factories/invoices.ts';
-import { createFixedCost, getReport, listCells, setOpeningBalance } from '../../factories/reports.ts';
+import {
+  createInvoice,
+  createPayment,
+  createSentInvoice,
+  scheduleInvoice,
+} from '../../factories/invoices.ts';
+import {
+  createFixedCost,
+  getReport,
+  listCells,
+  setOpeningBalance,
+} from '../../factories/reports.ts';
 import { createWorkspace, getBody, getErrorFields } from '../../support/clients.ts';
 import { setClock } from '../../support/testServer.ts';
 
@@ -20,7 +30,10 @@ test('a partial payment counts on its date and the rest on the due date', async 
   const invoice = await createSentInvoice(manager, { dueDate: '2027-02-10' });
   await createPayment(manager, invoice, { amount: '100' });
 
-  expect(await listMovements(manager)).toEqual([['2027-01-11', '100.00'], ['2027-02-10', '148.00']]);
+  expect(await listMovements(manager)).toEqual([
+    ['2027-01-11', '100.00'],
+    ['2027-02-10', '148.00'],
+  ]);
 });
 
 test('an overdue invoice is expected today', async () => {
@@ -43,7 +56,10 @@ test('a bill counts on its paid date, else on its due date', async () => {
   await createBill(manager, { amount: '10', dueDate: '2027-03-01', paidDate: '2027-01-11' });
   await createBill(manager, { amount: '20', dueDate: '2027-03-01' });
 
-  expect(await listMovements(manager)).toEqual([['2027-01-11', '-10.00'], ['2027-03-01', '-20.00']]);
+  expect(await listMovements(manager)).toEqual([
+    ['2027-01-11', '-10.00'],
+    ['2027-03-01', '-20.00'],
+  ]);
 });
 
 test('a fixed cost repeats on its day of the month until its end', async () => {

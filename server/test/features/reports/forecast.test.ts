@@ -3,7 +3,16 @@ import { expect, test } from 'vitest';
 import { sumAmounts } from '../../../src/domain/money.ts';
 import { addMonthsToDate } from '../../../src/domain/recurrence.ts';
 import { createProjectBill } from '../../factories/bills.ts';
-import { buildLine, createInvoice, createRecurringDraft, createRecurringInvoice, createSentInvoice, createWorkspaceWithTime, invoiceProject, scheduleInvoice } from '../../factories/invoices.ts';
+import {
+  buildLine,
+  createInvoice,
+  createRecurringDraft,
+  createRecurringInvoice,
+  createSentInvoice,
+  createWorkspaceWithTime,
+  invoiceProject,
+  scheduleInvoice,
+} from '../../factories/invoices.ts';
 import { createProject } from '../../factories/projects.ts';
 import { getReport, listBarValues } from '../../factories/reports.ts';
 import { createWorkspace, getBody } from '../../support/clients.ts';
@@ -32,7 +41,10 @@ test('work is spread evenly until the end month, to the cent', async () => {
 });
 
 test('work on a project whose end has passed counts in this month', async () => {
-  const { manager } = await createWorkspaceWithTime([60], { start: '2026-01-01', end: '2026-06-30' });
+  const { manager } = await createWorkspaceWithTime([60], {
+    start: '2026-01-01',
+    end: '2026-06-30',
+  });
 
   const [amount] = await listAmounts(manager, 'uninvoiced');
 
@@ -67,7 +79,10 @@ test('a billable split counts before VAT', async () => {
 });
 
 test('a fixed price of 30,000 with a deposit of 9,000 leaves 21,000', async () => {
-  const { manager, project } = await createWorkspaceWithTime([], { billingType: 'fixed', fixedPrice: '30000' });
+  const { manager, project } = await createWorkspaceWithTime([], {
+    billingType: 'fixed',
+    fixedPrice: '30000',
+  });
   const lines = [buildLine({ qty: '1', unitPrice: '9000' })];
   await createSentInvoice(manager, { accountId: project.accountId, projectId: project.id, lines });
 

@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { createAccount } from '../../factories/accounts.ts';
-import { buildLine, createCreditNote, createInvoice, createPayment, createSentInvoice } from '../../factories/invoices.ts';
+import {
+  buildLine,
+  createCreditNote,
+  createInvoice,
+  createPayment,
+  createSentInvoice,
+} from '../../factories/invoices.ts';
 import { getReport, listBarValues, listCells } from '../../factories/reports.ts';
 import { createWorkspace, getErrorFields } from '../../support/clients.ts';
 import { setClock } from '../../support/testServer.ts';
@@ -39,7 +45,10 @@ test('an invoice counts as invoiced and as paid in different months', async () =
 
   const report = await getReport(manager, 'income-by-month', TWO_MONTHS);
 
-  expect(listBarValues(report)).toEqual([['200.00', '0.00'], ['0.00', '200.00']]);
+  expect(listBarValues(report)).toEqual([
+    ['200.00', '0.00'],
+    ['0.00', '200.00'],
+  ]);
 });
 
 test('a credit note lowers both amounts in its own month', async () => {
@@ -51,7 +60,10 @@ test('a credit note lowers both amounts in its own month', async () => {
 
   const report = await getReport(manager, 'income-by-month', TWO_MONTHS);
 
-  expect(listBarValues(report)).toEqual([['200.00', '200.00'], ['-200.00', '-200.00']]);
+  expect(listBarValues(report)).toEqual([
+    ['200.00', '200.00'],
+    ['-200.00', '-200.00'],
+  ]);
 });
 
 test('a draft is not invoiced', async () => {
@@ -70,7 +82,10 @@ test('accounts are ranked by what they were invoiced', async () => {
 
   const report = await getReport(manager, 'income-by-account');
 
-  expect(listCells(report)).toMatchObject([{ invoiced: '600.00', share: '75.0' }, { invoiced: '200.00', share: '25.0' }]);
+  expect(listCells(report)).toMatchObject([
+    { invoiced: '600.00', share: '75.0' },
+    { invoiced: '200.00', share: '25.0' },
+  ]);
 });
 
 test('barKey limits the rows and totals to one bar', async () => {
@@ -110,5 +125,8 @@ test("the CSV export holds the report's rows, with a formula as text", async () 
 
   const { text } = await manager.get('/reports/receivables/csv');
 
-  expect(text.trim().split('\r\n')).toEqual(['Account,Invoice,Due,Days late,Balance (EUR)', "'=Kivi,INV-0001,2027-01-25,,248.00"]);
+  expect(text.trim().split('\r\n')).toEqual([
+    'Account,Invoice,Due,Days late,Balance (EUR)',
+    "'=Kivi,INV-0001,2027-01-25,,248.00",
+  ]);
 });

@@ -16,7 +16,10 @@ async function getMemberCells(client, name, memberId) {
 }
 
 test('a fixed price of 30,000 and a cost of 15,000 give a margin of 50%', async () => {
-  const { manager, project } = await createWorkspaceWithTime([], { billingType: 'fixed', fixedPrice: '30000' });
+  const { manager, project } = await createWorkspaceWithTime([], {
+    billingType: 'fixed',
+    fixedPrice: '30000',
+  });
   await createProjectBill(manager, project, { amount: '15000' });
 
   const report = await getReport(manager, 'profitability');
@@ -71,7 +74,9 @@ test('payroll has the hours, their cost and the expenses to reimburse', async ()
 
   const report = await getReport(manager, 'payroll');
 
-  expect(listCells(report)).toMatchObject([{ hours: '1.50', cost: '60.00', unreimbursed: '45.00' }]);
+  expect(listCells(report)).toMatchObject([
+    { hours: '1.50', cost: '60.00', unreimbursed: '45.00' },
+  ]);
 });
 
 test('payroll counts an entry in the month of the time zone of the workspace', async () => {
