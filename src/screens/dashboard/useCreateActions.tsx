@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useContributions } from '../../hooks/useContributions';
 import { useNavigator } from '../../hooks/useNavigator';
@@ -13,7 +14,10 @@ export function useCreateActions(): { actions: Action[]; dialog: ReactElement | 
   const actions = useContributions('createActions').map(action => ({
     label: action.label,
     icon: action.icon,
-    onPress: () => ('route' in action ? navigator.navigate(action.route) : setOpenAction(action)),
+    onPress: () =>
+      'route' in action
+        ? navigator.dispatch(CommonActions.navigate(action.route))
+        : setOpenAction(action),
   }));
   const dialog = openAction && <openAction.dialog onClose={() => setOpenAction(undefined)} />;
   return { actions, dialog };

@@ -38,7 +38,7 @@ export function PeriodFormDialog(props: PeriodFormDialogProps): ReactElement {
   const form = useForm({
     initialValues: range,
     schema: isSingleDay ? daySchema : rangeSchema,
-    onSubmit({ from, to }) {
+    async onSubmit({ from, to }) {
       onChange({ from: isSingleDay ? to : from, to });
       onClose();
     },
