@@ -98,7 +98,7 @@ export async function buildCashFlowReport(
     ],
     chart: {
       layout: 'stacked',
-      title: 'By month',
+      title: 'In, out and net change',
       format: 'money',
       series: ['In', 'Out'],
       bars: listMonths(range).map(month => {

@@ -5,7 +5,7 @@ import { getMonth, listMonthsUntil, type DateRange } from '../../domain/periods.
 import { countMonthsBetween } from '../../domain/recurrence.ts';
 import type { ReportBar, ReportRow } from './schemas.ts';
 
-const RANKING_BAR_COUNT = 8;
+const RANKING_BAR_COUNT = 5;
 
 export function listMonths({ from, to }: DateRange): string[] {
   return listMonthsUntil(getMonth(to), countMonthsBetween(from, to) + 1);
