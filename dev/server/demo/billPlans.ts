@@ -85,7 +85,7 @@ export const SINGLE_BILLS: (CostPlan & { dayOffset: number; isUnpaid?: boolean }
     dayOffset: -2,
     supplier: 'Rautio Motion',
     description: 'Logo animation',
-    amount: '4392.50',
+    amount: '3263',
     shares: [['Brand refresh', 100]],
   },
 ];

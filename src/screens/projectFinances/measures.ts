@@ -21,7 +21,8 @@ export function listMeasures(
   const hours: Measure = {
     key: 'hours',
     label: 'Hours',
-    total: finances.minutes / 60,
+    // Rounded as it is shown, so that the hours used and the hours left add up to the budget.
+    total: Number((finances.minutes / 60).toFixed(1)),
     formatValue: value => `${formatNumber(value, 1)} h`,
     ...buildBudgetTrend(dailyHours, project.budgetHours, project, today),
   };
