@@ -55,6 +55,8 @@ export async function hasStoredAmounts(transaction: Transaction): Promise<boolea
       OR EXISTS (SELECT FROM orders)
       OR EXISTS (SELECT FROM projects)
       OR EXISTS (SELECT FROM bills)
+      OR EXISTS (SELECT FROM fixed_costs)
+      OR EXISTS (SELECT FROM opening_balances)
       OR EXISTS (SELECT FROM invoices) AS has_amounts`);
   return hasAmounts;
 }
