@@ -1,0 +1,4 @@
+export const aliases = {
+  'getInvoiceUbl.{id}': 'sentInvoice',
+  'checkInvoiceUbl.{id}': 'sentInvoice',
+};
