@@ -11,6 +11,7 @@ import { OUTGOING_MAIL_LIMIT } from '../../http/rateLimiter.ts';
 import { defineJob } from '../../jobs/job.ts';
 import { attemptDelivery } from '../../mail/deliveryAttempt.ts';
 import { createDocumentAttachments } from '../../mail/documentAttachments.ts';
+import { createUblAttachments } from '../eInvoices/service.ts';
 import { buildInvoiceMail } from './invoiceMail.ts';
 import {
   findWaitingMail,
@@ -35,12 +36,16 @@ async function deliverMail(
   }
 
   await dependencies.rateLimiter.consume(OUTGOING_MAIL_LIMIT, actor.workspaceId);
-  const attachments = await createDocumentAttachments(dependencies, loadedInvoice.document);
+  const pdfAttachments = await createDocumentAttachments(dependencies, loadedInvoice.document);
+  // A reminder has no XML, which the customer's system would book as a second invoice.
+  const ublAttachments = isReminder
+    ? []
+    : await createUblAttachments(dependencies, actor, { invoiceId, creditNoteId });
   const url = await createInvoiceLink(dependencies, actor, invoiceId);
   await dependencies.mailer.send({
     ...buildInvoiceMail(loadedInvoice, url, isReminder),
     to: recipientEmails,
-    attachments,
+    attachments: [...(pdfAttachments ?? []), ...ublAttachments],
   });
   return 'delivered';
 }
