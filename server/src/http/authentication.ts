@@ -1,3 +1,4 @@
+import { subMinutes } from 'date-fns';
 import type { Request } from 'express';
 import sql from 'sql-template-tag';
 import { createQueryRunner } from '../database/queryRunner.ts';
@@ -5,6 +6,17 @@ import type { MemberActor } from '../database/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from '../errors.ts';
 import { hashToken } from '../secrets.ts';
+
+/** The dot is not in the base64url alphabet, so no session token has this prefix. */
+export const API_KEY_PREFIX = 'millrace.';
+
+// Routes that control access to the workspace, through which a key could outlive its revocation.
+// Matched against `<METHOD> <declared route path>`.
+const SESSION_ONLY_ROUTE_PATTERNS = [
+  /^\w+ \/(auth|profile|invitations|api-keys|integrations)(\/|$)/,
+  /^(POST|PUT|PATCH|DELETE) \/members(\/|$)/,
+  /^POST \/workspace\/delete$/,
+];
 
 /** The active member whose unexpired session has `token`. */
 export function findActorByToken(
@@ -22,14 +34,54 @@ export function findActorByToken(
       AND members.active`);
 }
 
+/**
+ * The key's creator with the key's role, while the creator is an active manager.
+ * Records the use at most once a minute.
+ */
+function findActorByApiKey(
+  { pool, clock }: Dependencies,
+  token: string,
+): Promise<MemberActor | undefined> {
+  const now = clock.now();
+  return createQueryRunner(pool).queryOptionalRow<MemberActor>(sql`
+    WITH actor AS (
+      SELECT api_keys.id AS session_id, api_keys.workspace_id, api_keys.member_id, api_keys.role,
+        workspaces.time_zone, workspaces.base_currency
+      FROM api_keys
+      JOIN members
+        ON (members.workspace_id, members.id) = (api_keys.workspace_id, api_keys.member_id)
+      JOIN workspaces ON workspaces.id = api_keys.workspace_id
+      WHERE api_keys.token_hash = ${hashToken(token)}
+        AND members.active AND members.role = 'manager'
+    ), recorded_use AS (
+      UPDATE api_keys SET last_used_at = ${now}
+      FROM actor
+      WHERE (api_keys.workspace_id, api_keys.id) = (actor.workspace_id, actor.session_id)
+        AND (last_used_at IS NULL OR last_used_at < ${subMinutes(now, 1)})
+    )
+    SELECT * FROM actor`);
+}
+
+function requireApiKeyRoute(request: Request): void {
+  const route = `${request.method} ${request.route.path}`;
+  if (SESSION_ONLY_ROUTE_PATTERNS.some(pattern => pattern.test(route))) {
+    throw new ApiError('forbidden', `${route} requires a session token, not an API key.`);
+  }
+}
+
 export async function authenticateRequest(
   dependencies: Dependencies,
   request: Request,
 ): Promise<MemberActor> {
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const actor = token && (await findActorByToken(dependencies, token));
+  const isApiKey = token?.startsWith(API_KEY_PREFIX);
+  const findActor = isApiKey ? findActorByApiKey : findActorByToken;
+  const actor = token && (await findActor(dependencies, token));
   if (!actor) {
     throw new ApiError('unauthenticated', 'The Authorization header has no valid bearer token.');
+  }
+  if (isApiKey) {
+    requireApiKeyRoute(request);
   }
   return actor;
 }
