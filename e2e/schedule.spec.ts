@@ -21,7 +21,7 @@ function getDate(dayOffset) {
   return lightFormat(addDays(startOfISOWeek(today), dayOffset), 'yyyy-MM-dd');
 }
 
-async function allocate(manager, name, start, end) {
+async function createAllocation(manager, name, start, end) {
   const project = await manager.post('/projects', { name, billingType: 'internal' });
   return manager.post('/allocations', {
     memberId: manager.member.id,
@@ -51,7 +51,7 @@ async function dragBar(page, grabFraction, dayOffset, barName = BAR_NAME) {
 
 test('dragging a bar moves its allocation by working days', async ({ page }) => {
   const manager = await createWorkspace();
-  const { id } = await allocate(manager, 'Webshop', 0, 3);
+  const { id } = await createAllocation(manager, 'Webshop', 0, 3);
   await openApp(page, manager, '/schedule');
 
   const drop = await dragBar(page, 0.5, 2);
@@ -65,7 +65,7 @@ test('dragging a bar moves its allocation by working days', async ({ page }) => 
 
 test("dragging a bar's end changes only the last day", async ({ page }) => {
   const manager = await createWorkspace();
-  const { id } = await allocate(manager, 'Webshop', 0, 3);
+  const { id } = await createAllocation(manager, 'Webshop', 0, 3);
   await openApp(page, manager, '/schedule');
 
   const drop = await dragBar(page, 0.95, 3);
@@ -78,7 +78,7 @@ test("dragging a bar's end changes only the last day", async ({ page }) => {
 
 test("dragging a task's start in its project's row changes the task", async ({ page }) => {
   const manager = await createWorkspace();
-  const { projectId } = await allocate(manager, 'Webshop', 0, 3);
+  const { projectId } = await createAllocation(manager, 'Webshop', 0, 3);
   const period = { start: getDate(7), end: getDate(10) };
   const { id } = await manager.post('/tasks', { projectId, title: 'Wireframes', ...period });
   await openApp(page, manager, '/schedule');
@@ -112,8 +112,8 @@ test('a schedule of 500 people mounts only the rows near the viewport', async ({
 
 test('over-allocation shows before the bar is dropped', async ({ page }) => {
   const manager = await createWorkspace();
-  await allocate(manager, 'Webshop', 0, 3);
-  await allocate(manager, 'Portal', 7, 11);
+  await createAllocation(manager, 'Webshop', 0, 3);
+  await createAllocation(manager, 'Portal', 7, 11);
   await openApp(page, manager, '/schedule');
 
   await dragBar(page, 0.5, 3);
@@ -123,7 +123,7 @@ test('over-allocation shows before the bar is dropped', async ({ page }) => {
 
 test('on a phone the name column stays in view while the days scroll', async ({ page }) => {
   const manager = await createWorkspace();
-  await allocate(manager, 'Webshop', 22, 25);
+  await createAllocation(manager, 'Webshop', 22, 25);
   await page.setViewportSize(PHONE);
   await openApp(page, manager, '/schedule');
 
