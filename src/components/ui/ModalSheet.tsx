@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { SHADOWS } from '../../theme/theme';
+import { registerOpenSheet } from './openSheets';
 
 const FADE_DURATION_MS = 140;
 
@@ -34,6 +35,8 @@ export function ModalSheet({
   const { isCompact } = useLayout();
   const insets = useSafeAreaInsets();
   const [opacity] = useState(() => new Animated.Value(0));
+
+  useEffect(() => registerOpenSheet(), []);
 
   useEffect(() => {
     Animated.timing(opacity, {

@@ -1,10 +1,11 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { runWhenSheetsAreClosed } from '../../components/ui/openSheets';
 import { useDeviceServices } from '../../context/deviceServices';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import type { NotificationTarget } from '../../services/notificationServices';
 
-/** Opens what a pressed notification is about. */
+/** Opens what a pressed notification is about, once no dialog is open. */
 export function NotificationPresses(): null {
   const { notifications } = useDeviceServices();
   const openRecord = useOpenRecord();
@@ -13,7 +14,11 @@ export function NotificationPresses(): null {
     target.type === 'timer' ? linkTo('/time') : openRecord(target.type, target.id),
   );
 
-  useEffect(() => notifications.subscribeToPresses(target => openTarget(target)), [notifications]);
+  useEffect(
+    () =>
+      notifications.subscribeToPresses(target => runWhenSheetsAreClosed(() => openTarget(target))),
+    [notifications],
+  );
 
   return null;
 }

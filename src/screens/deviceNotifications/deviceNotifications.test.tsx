@@ -87,6 +87,18 @@ test('pressing a reminder opens its activity', async () => {
   expect(await screen.findByDisplayValue('Call Anna')).toBeOnTheScreen();
 });
 
+test('a reminder pressed over a dialog opens its activity when the dialog closes', async () => {
+  const { device } = await renderWithReminder('accounts');
+  fireEvent.press(screen.getAllByRole('button', { name: 'New account' })[0]);
+  await act(async () =>
+    device.notifications.pressNotification({ type: 'activity', id: 'activity-1' }),
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByDisplayValue('Call Anna')).toBeOnTheScreen();
+});
+
 test('the end of the session cancels every reminder', async () => {
   const { device } = await renderWithReminder('settings');
 

@@ -6,8 +6,8 @@ import type { SharingServices } from '../deviceServices';
 import { convertToPath, convertToUri, createCachePath } from './paths';
 import { waitForModalDismissal } from './presentation';
 
-// A4 in points. iOS ignores the document's @page margins and takes these.
-const PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
+// A4 in points. iOS ignores the document's @page margins and takes these (16 mm, 20 mm below).
+const PAGE = { width: 595, height: 842, margins: { top: 45, right: 45, bottom: 57, left: 45 } };
 
 /** Without an `anchor` option the library centres the iPad popover and hides its arrow. */
 async function openShareSheet(options: ShareOptions): Promise<void> {
