@@ -33,7 +33,7 @@ export function getChatSummaryQuery(): QueryDefinition<Schemas['ChatSummary']> {
 
 export function getMessageListQuery(channelId: string): PagedQueryDefinition<Message> {
   const request = createRequest('get', '/channels/{id}/messages', { path: { id: channelId } });
-  return definePagedQuery(request, ['messages', 'members']);
+  return definePagedQuery(request, ['messages', 'members'], { prefetchPageCount: 1 });
 }
 
 export function createChannel(body: RequestBody<'post', '/channels'>): ApiRequest<Channel> {

@@ -1,3 +1,4 @@
+import { getChannelListQuery, getMessageListQuery } from '../api/chat';
 import { getInvoiceListQuery, getInvoiceQuery } from '../api/invoices';
 import { addDetailQueries } from '../api/queries';
 import { createPage } from '../testing/fakeServer';
@@ -43,6 +44,21 @@ test('after a change only the detail of the changed row is fetched again', async
   await prefetchQueries(engine, [INVOICE_LIST], () => true);
 
   expect(getRoutes(server)).toEqual(['GET /invoices', 'GET /invoices/second']);
+});
+
+test("a channel's messages are fetched again after a later message", async () => {
+  const latestSentAt = new Date(Date.now() + 60_000).toISOString();
+  const { engine, server } = await openEngine({
+    'GET /channels': createPage([{ id: 'news', latestSentAt }]),
+    'GET /channels/news/messages': createPage([]),
+  });
+  const channels = addDetailQueries(getChannelListQuery({}), ({ id }) => [getMessageListQuery(id)]);
+  await prefetchQueries(engine, [channels], () => true);
+  await engine.queryClient.invalidateQueries();
+
+  await prefetchQueries(engine, [channels], () => true);
+
+  expect(server.getRequests('GET /channels/news/messages')).toHaveLength(2);
 });
 
 test('the prefetch stops when the server is out of reach', async () => {

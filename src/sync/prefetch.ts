@@ -26,16 +26,19 @@ function prefetchQuery(queryClient: QueryClient, definition: Definition): Promis
 
 /**
  * Any change to a table invalidates the details of all its rows. To spare the network, a detail is
- * fetched again only when it is old or disagrees with its list row.
+ * fetched again only when it is old, disagrees with its list row, or predates an instant in that
+ * row, such as a channel's `latestSentAt`.
  */
 function isDetailOutdated(queryClient: QueryClient, detail: Definition, row: Row): boolean {
   const state = queryClient.getQueryState<Record<string, unknown>>(getQueryKey(detail));
   if (!state?.data || Date.now() - state.dataUpdatedAt > MAX_DETAIL_AGE_MS) {
     return true;
   }
-  const { data } = state;
-  return Object.entries(row).some(
-    ([field, value]) => field in data && JSON.stringify(data[field]) !== JSON.stringify(value),
+  const { data, dataUpdatedAt } = state;
+  return Object.entries(row).some(([field, value]) =>
+    field in data
+      ? JSON.stringify(data[field]) !== JSON.stringify(value)
+      : field.endsWith('At') && Date.parse(value) > dataUpdatedAt,
   );
 }
 

@@ -4,10 +4,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { describeError } from '../../api/errorMessages';
 import { hasErrorCode } from '../../api/errors';
+import { useTheme } from '../../context/theme';
 import type { DataState } from '../../hooks/useApiQuery';
 import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 import { Skeleton } from './Skeleton';
 import { StateMessage } from './StateMessage';
 
@@ -24,10 +28,23 @@ export function NotAllowedMessage({ children }: PropsWithChildren): ReactElement
   );
 }
 
+function OfflineLine({ message }: { message: string }): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`flex-row items-center gap-2.5 px-4 pb-4 pt-2`}>
+      <Icon icon={CloudOff} color="secondary" size={16} />
+      <Text color="secondary" style={tw`flex-1`}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 interface MissingDataViewProps {
   query: DataState<unknown>;
   /** Completes "Couldn’t load …", such as `invoices` or `this account`. */
   subject: string;
+  /** Set for a section of a page, whose offline state is then a single line. */
   skeletonRowCount?: number;
 }
 
@@ -46,8 +63,12 @@ export function MissingDataView({
     return <StateMessage icon={SearchX} tone="neutral" title="Removed" message={message} />;
   }
   if (isPaused) {
-    const message = `Connect to load ${subject}. It isn’t saved on this device yet.`;
-    return <StateMessage icon={CloudOff} tone="warning" title="You’re offline" message={message} />;
+    const message = `Connect to load ${subject}.`;
+    return skeletonRowCount ? (
+      <OfflineLine message={message} />
+    ) : (
+      <StateMessage icon={CloudOff} tone="warning" title="You’re offline" message={message} />
+    );
   }
   if (error) {
     return (

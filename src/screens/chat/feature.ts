@@ -1,5 +1,6 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { getChannelListQuery, getChatSummaryQuery } from '../../api/chat';
+import { getChannelListQuery, getChatSummaryQuery, getMessageListQuery } from '../../api/chat';
+import { addDetailQueries } from '../../api/queries';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AppFeature } from '../../types/feature';
 import { ChannelScreen } from './ChannelScreen';
@@ -26,5 +27,7 @@ export const chatFeature: AppFeature = {
     },
   ],
   projectTabs: [{ name: 'Chat', component: ProjectChatTab, order: 60 }],
-  getPrefetchQueries: () => [getChannelListQuery({})],
+  getPrefetchQueries: () => [
+    addDetailQueries(getChannelListQuery({}), ({ id }) => [getMessageListQuery(id)]),
+  ],
 };

@@ -1,0 +1,240 @@
+import { expect, test } from '@playwright/test';
+import { addMember, createWorkspace } from './support/api';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getVisibleText,
+  openApp,
+  tapButton,
+} from './support/app';
+import { createDeals } from './support/deals';
+import { PHONE } from './support/environment';
+import { reconnect, restartOffline, waitForCachedUrls } from './support/offline';
+
+const OFFLINE_BANNER = 'Offline – changes will sync';
+const REFUSAL_BANNER = '1 change couldn’t be saved Review';
+
+function createLines(description) {
+  return [{ description, qty: '1', unitPrice: '100' }];
+}
+
+async function createRecordOfEachKind(manager) {
+  const [{ id: dealId, accountId }] = await createDeals(manager, ['Webshop']);
+  const project = await manager.post('/projects', { name: 'Loyalty pilot', accountId });
+  const task = await manager.post('/tasks', {
+    projectId: project.id,
+    title: 'Wireframes',
+    description: 'Checkout first',
+    assigneeId: manager.member.id,
+  });
+  const product = await manager.post('/products', { name: 'Kiosk', price: '100' });
+  const quote = await manager.post('/quotes', { dealId, lines: createLines('Discovery') });
+  const order = await manager.post('/orders', { dealId, lines: createLines('Installation') });
+  const invoice = await manager.post('/invoices', { accountId, lines: createLines('Hosting') });
+  return { dealId, accountId, project, task, product, quote, order, invoice };
+}
+
+/** Leaves the device offline on the account list, with a new account in the queue. */
+async function addAccountOffline(page, user) {
+  await openApp(page, user, '/accounts');
+  await waitForCachedUrls(page, ['/accounts']);
+  await restartOffline(page, '/accounts');
+  await tapButton(page, 'New account');
+  await fillField(page, 'Name', 'Halden Foods');
+  await tapButton(page, 'Save');
+  await expect(getVisibleText(page, 'Pending')).toBeVisible();
+}
+
+/** Opens Pending changes with an edit that the server refused, since the account was deleted. */
+async function openRefusedEdit(page, manager) {
+  const account = await manager.post('/accounts', { name: 'Halden Foods' });
+  await openApp(page, manager, '/accounts');
+  await waitForCachedUrls(page, ['/accounts']);
+  await restartOffline(page, '/accounts');
+  await manager.delete(`/accounts/${account.id}`);
+  await tapButton(page, 'Edit account');
+  await fillField(page, 'City', 'Turku');
+  await tapButton(page, 'Save');
+  await expect(getVisibleText(page, 'Pending')).toBeVisible();
+  await reconnect(page);
+  await tapButton(page, REFUSAL_BANNER);
+  await expect(page.getByText('This has been removed.')).toBeVisible();
+  return account;
+}
+
+async function getStoredKeysOf(page, user) {
+  const keys = await page.evaluate(() => Object.keys(localStorage));
+  return keys.filter(key => key.includes(user.member.id));
+}
+
+test('a cold start without a connection opens the main lists and their details', async ({
+  page,
+}) => {
+  const manager = await createWorkspace();
+  const { dealId, accountId, project, task, product, quote, order, invoice } =
+    await createRecordOfEachKind(manager);
+  const documentPaths = [`/quotes/${quote.id}`, `/orders/${order.id}`, `/invoices/${invoice.id}`];
+  await page.setViewportSize(PHONE);
+  await openApp(page, manager);
+  await waitForCachedUrls(page, [...documentPaths, `/projects/${project.id}/board-columns`]);
+
+  await restartOffline(page, '/');
+
+  await expect(getVisibleText(page, OFFLINE_BANNER)).toBeVisible();
+  for (const [path, text] of [
+    ['/accounts', 'Kivi Lifts'],
+    [`/accounts/${accountId}`, 'Webshop'],
+    ['/pipelines', 'Webshop'],
+    [`/deals/${dealId}`, 'Kivi Lifts'],
+    ['/quotes', 'Kivi Lifts'],
+    [`/quotes/${quote.id}`, 'Discovery'],
+    ['/products', 'Kiosk'],
+    [`/products/${product.id}`, 'Kiosk'],
+    [`/orders/${order.id}`, 'Installation'],
+    ['/projects', 'Loyalty pilot'],
+    [`/projects/${project.id}/Board`, 'Wireframes'],
+    [`/tasks/${task.id}`, 'Checkout first'],
+    ['/invoices', 'Kivi Lifts'],
+    [`/invoices/${invoice.id}`, 'Hosting'],
+  ]) {
+    await page.goto(path);
+    await expect(page.getByText(text).filter({ visible: true }).first(), path).toBeVisible();
+  }
+});
+
+test('a search without a connection says that it covers only saved rows', async ({ page }) => {
+  const manager = await createWorkspace();
+  await manager.post('/accounts', { name: 'Halden Foods' });
+  await openApp(page, manager, '/accounts');
+  await waitForCachedUrls(page, ['/accounts']);
+  await restartOffline(page, '/accounts');
+
+  await page.getByLabel('Search accounts').fill('hald');
+
+  await expect(page.getByText('Only the accounts saved on this device are shown.')).toBeVisible();
+  await expect(getButton(page, 'Halden Foods')).toBeVisible();
+});
+
+test('a queued account survives a restart and syncs once', async ({ page }) => {
+  const manager = await createWorkspace();
+  await addAccountOffline(page, manager);
+
+  await page.reload();
+  await expect(getButton(page, 'Halden Foods')).toContainText('Pending');
+  await reconnect(page);
+
+  await expect(getVisibleText(page, 'Pending')).toBeHidden();
+  expect((await manager.get('/accounts')).items).toHaveLength(1);
+});
+
+test('a refused change is edited and then saved', async ({ page }) => {
+  const manager = await createWorkspace();
+  const { id, name } = await openRefusedEdit(page, manager);
+  await manager.post('/accounts', { id, name });
+
+  await tapButton(page, 'Edit');
+  await fillField(page, 'Name', 'Halden Foods Oy');
+  await tapButton(page, 'Save');
+
+  await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
+  expect(await manager.get(`/accounts/${id}`)).toMatchObject({
+    name: 'Halden Foods Oy',
+    city: 'Turku',
+  });
+});
+
+test('a refused new deal is saved after choosing another account', async ({ page }) => {
+  const manager = await createWorkspace();
+  const removedAccount = await manager.post('/accounts', { name: 'Halden Foods' });
+  await manager.post('/accounts', { name: 'Orbit Marine' });
+  await openApp(page, manager, '/pipelines');
+  await waitForCachedUrls(page, ['/accounts', '/pipelines', '/deals']);
+  await restartOffline(page, '/pipelines');
+  await manager.delete(`/accounts/${removedAccount.id}`);
+  await tapButton(page, 'New deal');
+  await fillField(page, 'Title', 'Webshop');
+  await chooseOption(page, 'Account', 'Halden Foods');
+  await tapButton(page, 'Save');
+  await expect(getVisibleText(page, 'Pending')).toBeVisible();
+  await reconnect(page);
+
+  await tapButton(page, REFUSAL_BANNER);
+  await tapButton(page, 'Edit');
+  await chooseOption(page, 'Account', 'Orbit Marine');
+  await tapButton(page, 'Save');
+
+  await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
+  expect((await manager.get('/deals')).items).toMatchObject([
+    { title: 'Webshop', accountName: 'Orbit Marine' },
+  ]);
+});
+
+test('a refused change is discarded after a confirmation', async ({ page }) => {
+  await openRefusedEdit(page, await createWorkspace());
+
+  await tapButton(page, 'Discard');
+  await expect(getVisibleText(page, 'Discard this change?')).toBeVisible();
+  await tapButton(page, 'Discard');
+
+  await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
+});
+
+test('signing out with an unsynced change warns first', async ({ page }) => {
+  await addAccountOffline(page, await createWorkspace());
+
+  await tapButton(page, 'Your profile');
+  await tapButton(page, /^Sign out, /);
+
+  await expect(page.getByText(/^1 change on this device will be sent/)).toBeVisible();
+});
+
+test("signing out removes the member's data from the device", async ({ page }) => {
+  const manager = await createWorkspace();
+  await openApp(page, manager, '/accounts');
+  await waitForCachedUrls(page, ['/accounts']);
+
+  await tapButton(page, 'Your profile');
+  await tapButton(page, /^Sign out, /);
+  await tapButton(page, 'Sign out');
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  expect(await getStoredKeysOf(page, manager)).toEqual([]);
+});
+
+test('approving a quote offline says that it needs a connection', async ({ page }) => {
+  const manager = await createWorkspace();
+  const { quote } = await createRecordOfEachKind(manager);
+  await manager.post(`/quotes/${quote.id}/submit`);
+  await openApp(page, manager, `/quotes/${quote.id}`);
+  await waitForCachedUrls(page, [`/quotes/${quote.id}`]);
+  await restartOffline(page, `/quotes/${quote.id}`);
+
+  await tapButton(page, /^Approve/);
+
+  await expect(page.getByText(/^This needs a connection/)).toBeVisible();
+});
+
+test("the dashboard follows another member's invoice", async ({ page }) => {
+  const manager = await createWorkspace();
+  const { invoice } = await createRecordOfEachKind(manager);
+  await openApp(page, await addMember(manager, 'finance'));
+  await expect(getButton(page, /^Outstanding/)).toContainText('€0');
+
+  await manager.post(`/invoices/${invoice.id}/send`, { recipientEmails: [] });
+
+  await expect(getButton(page, /^Outstanding/)).toContainText('€100');
+});
+
+test('a role change removes invoices from the screen and the device', async ({ page }) => {
+  const manager = await createWorkspace();
+  const { invoice } = await createRecordOfEachKind(manager);
+  const finance = await addMember(manager, 'finance');
+  await openApp(page, finance, `/invoices/${invoice.id}`);
+  await waitForCachedUrls(page, ['/invoices', `/invoices/${invoice.id}`]);
+
+  await manager.patch(`/members/${finance.member.id}`, { role: 'member' });
+
+  await expect(getVisibleText(page, 'Not allowed')).toBeVisible();
+  expect((await getStoredKeysOf(page, finance)).join()).not.toContain('/invoices');
+});
