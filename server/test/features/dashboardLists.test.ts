@@ -110,3 +110,15 @@ test('each forecast month equals the rows of its bar', async () => {
 
   expect(dashboard.forecast.map(month => month.total)).toEqual(sums.map(sum => sum.toFixed(2)));
 });
+
+test('the amount ready to invoice equals the accounts of its list', async () => {
+  const { manager, dashboard } = await createDashboard(async (client, fields) => {
+    const project = await createProject(client, { ...fields, billRate: '97' });
+    await createTimeEntry(client, { projectId: project.id, minutes: 50 });
+  });
+
+  const { items } = await getBody(manager.get('/uninvoiced-work/accounts?until=2027-01-11'));
+
+  expect(items).toHaveLength(CURRENCIES.length);
+  expect(dashboard.readyToInvoice.net).toBe(sumAmounts(items.map(row => row.baseNet)).toFixed(2));
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { ChartColumn, PLOT_HEIGHT } from './ChartColumn';
@@ -16,7 +16,7 @@ interface StackedBarChartProps {
   label: string;
   series: ChartSeries[];
   bars: ChartBar[];
-  /** Draws the series side by side; the figure above a bar is then the first series' value. */
+  /** Draws the series side by side, without a total. */
   isGrouped?: boolean;
   /** The bar that is selected until the user taps another. Defaults to the first. */
   initialKey?: string;
@@ -35,6 +35,7 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
   const { isGrouped = false } = props;
   const { tw } = useTheme();
   const [tappedKey, setTappedKey] = useState<string>();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [plotWidth, setPlotWidth] = useState(0);
 
   const findBar = (key?: string): ChartBar | undefined => bars.find(bar => bar.key === key);
@@ -47,16 +48,20 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
   const maxBarWidth = MAX_BAR_WIDTH * (isGrouped ? series.length : 1);
   const barWidth = Math.min(maxBarWidth, columnWidth * BAR_SHARE_OF_COLUMN);
 
+  function revealSelectedBar(): void {
+    const selectedIndex = bars.findIndex(bar => bar === selectedBar);
+    const x = Math.max(0, (selectedIndex + 1) * columnWidth - plotWidth);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
   function selectBar(bar: ChartBar): void {
     setTappedKey(bar.key);
     props.onSelect?.(bar);
   }
 
   function renderColumn(bar: ChartBar): ReactElement {
-    const total = (isGrouped ? bar.values.slice(0, 1) : bar.values).reduce(
-      (sum, value) => sum + value,
-      0,
-    );
+    const total = bar.values.reduce((sum, value) => sum + value, 0);
+    const announcedValues = isGrouped ? bar.values : [total];
     return (
       <ChartColumn
         key={bar.key}
@@ -65,8 +70,8 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
         scale={scale}
         barWidth={barWidth}
         isGrouped={isGrouped}
-        totalText={total === 0 ? '' : formatTotal(total)}
-        description={`${bar.title}, ${formatValue(total)}`}
+        totalText={isGrouped || total === 0 ? '' : formatTotal(total)}
+        description={[bar.title, ...announcedValues.map(formatValue)].join(', ')}
         isSelected={bar === selectedBar}
         onPress={() => selectBar(bar)}
       />
@@ -78,7 +83,9 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
       <View style={tw`mb-3 ml-2 mr-4`}>
         <ChartGrid scale={scale} />
         <ScrollView
+          ref={scrollViewRef}
           horizontal
+          onContentSizeChange={revealSelectedBar}
           onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
           style={{ marginLeft: AXIS_WIDTH }}
         >

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Report, ReportColumn, ReportRow } from '../../api/reports';
-import { ListRow } from '../../components/ui/ListRow';
 import { TableHeader, TableRow, TitleCell, type Column } from '../../components/ui/Table';
 import { Text } from '../../components/ui/Text';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { joinParts } from '../../utils/text';
+import { CompactReportRow } from './CompactReportRow';
 import { formatReportValue } from './reportText';
 import { useOpenReportLink } from './useOpenReportLink';
 
@@ -16,7 +16,7 @@ const CELL_GAP = 16;
 /** Room for the row's name and the padding of the page and the card. */
 const MIN_TITLE_WIDTH = 220;
 
-/** A table where its columns fit, else a list whose captions name the figures. */
+/** A table where its columns fit, else a list that leaves out zero figures. */
 export function ReportTable({ report }: { report: Report }): ReactElement {
   const { tw } = useTheme();
   const { contentWidth } = useLayout();
@@ -38,9 +38,10 @@ export function ReportTable({ report }: { report: Report }): ReactElement {
     return joinParts(captionColumns.map(({ key }) => cells[key]));
   }
 
-  function describeValues(row: ReportRow, columns: ReportColumn[]): string {
-    const filledColumns = columns.filter(({ key }) => row.cells[key]);
-    return joinParts(filledColumns.map(column => `${column.label} ${formatCell(row, column)}`));
+  function listFacts(row: ReportRow, columns: ReportColumn[]): { label: string; text: string }[] {
+    return columns
+      .filter(({ key }) => Number(row.cells[key] ?? 0) !== 0)
+      .map(column => ({ label: column.label, text: formatCell(row, column) }));
   }
 
   function renderValue(row: ReportRow, column: ReportColumn): ReactElement {
@@ -68,11 +69,9 @@ export function ReportTable({ report }: { report: Report }): ReactElement {
   function renderRow(row: ReportRow, index: number): ReactElement {
     const { link, cells } = row;
     const onPress = link && (() => openLink(link));
+    const factTexts = listFacts(row, valueColumns).map(fact => `${fact.label} ${fact.text}`);
+    const label = joinParts([cells.name, getCaption(row), ...factTexts], ', ');
     if (isTable) {
-      const label = joinParts(
-        [cells.name, getCaption(row), describeValues(row, valueColumns)],
-        ', ',
-      );
       return (
         <TableRow key={index} columns={tableColumns} item={row} label={label} onPress={onPress} />
       );
@@ -80,11 +79,13 @@ export function ReportTable({ report }: { report: Report }): ReactElement {
     const primaryColumn = valueColumns.find(column => column.isPrimary);
     const otherColumns = valueColumns.filter(column => column !== primaryColumn);
     return (
-      <ListRow
+      <CompactReportRow
         key={index}
         title={cells.name ?? ''}
-        subtitle={joinParts([getCaption(row), describeValues(row, otherColumns)])}
-        trailing={primaryColumn && renderValue(row, primaryColumn)}
+        caption={getCaption(row)}
+        primaryValue={primaryColumn && renderValue(row, primaryColumn)}
+        facts={listFacts(row, otherColumns)}
+        label={label}
         onPress={onPress}
       />
     );

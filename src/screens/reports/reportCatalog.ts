@@ -58,7 +58,7 @@ export const REPORT_CATALOG: Record<ReportName, ReportDescription> = {
     title: 'Invoiced and paid by month',
     group: 'Invoices',
     summary: 'What you sent and what came in',
-    basis: 'Before VAT, less credit notes. An invoice is paid when nothing is left.',
+    basis: 'Before VAT, less credit notes. An invoice counts as paid once it is paid in full.',
     emptyMessage: 'Invoices show here once they are sent.',
     icon: ChartColumn,
     tone: 'accent',

@@ -34,7 +34,7 @@ export async function getReceivables(transaction: Transaction): Promise<Receivab
 }
 
 export async function getReadyToInvoice(transaction: Transaction): Promise<ReadyToInvoice> {
-  const rows = await listReadyAccounts(transaction, undefined);
+  const rows = await listReadyAccounts(transaction, transaction.today);
   return {
     net: sumField(rows, 'baseNet', transaction.baseCurrency),
     accountCount: new Set(rows.map(row => row.accountId)).size,
