@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const DEBOUNCE_MS = 150;
 
-interface SearchState {
+export interface SearchState {
   /** Props for a `SearchInput`. */
   inputProps: { value: string; onChangeText(text: string): void };
   /** The trimmed text, once typing pauses. */

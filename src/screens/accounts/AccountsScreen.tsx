@@ -13,6 +13,7 @@ import { ChipGroup } from '../../components/ui/Chip';
 import { SearchInput } from '../../components/ui/Input';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSearch } from '../../hooks/useSearch';
@@ -39,6 +40,8 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
   const filter = view === 'contacts' ? {} : { search, archived: String(view === 'archived') };
   const accounts = usePagedQuery(getAccountListQuery(filter), { keepsPreviousData: true });
   const selectedId = isWide ? (chosenId ?? accounts.data?.[0]?.id) : undefined;
+  const accountExport = useListExportAction('accounts', filter);
+  const contactExport = useListExportAction('contacts', { search });
   const createAction = can('accounts:edit') && {
     label: 'New account',
     icon: Plus,
@@ -97,6 +100,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
       title="Accounts"
       subtitle="Your customers and their contacts"
       primaryAction={createAction}
+      menuActions={[view === 'contacts' ? contactExport : accountExport]}
     >
       <FixedPage>
         <ChipGroup label="View" options={VIEWS} value={view} onChange={setView} />

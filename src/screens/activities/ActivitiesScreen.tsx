@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../types/navigation';
 import { convertToDate } from '../../utils/dates';
@@ -46,6 +47,7 @@ export function ActivitiesScreen({ navigation, route }: ScreenProps<'Activities'
   const view = isWide && chosenView === 'todo' ? 'day' : chosenView;
   const date = chosenDate ?? today;
   const ownerId = scope === 'mine' ? member.id : undefined;
+  const exportAction = useListExportAction('activities', { ownerId });
   const createAction = {
     label: 'New activity',
     icon: Plus,
@@ -63,6 +65,7 @@ export function ActivitiesScreen({ navigation, route }: ScreenProps<'Activities'
       title="Activities"
       subtitle="Calls, meetings, demos and to-dos"
       primaryAction={createAction}
+      menuActions={[exportAction]}
     >
       <FixedPage>
         <View style={tw`flex-row flex-wrap items-center gap-x-4 gap-y-1`}>

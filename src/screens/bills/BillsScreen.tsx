@@ -22,6 +22,7 @@ import { SearchInput } from '../../components/ui/Input';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSearch } from '../../hooks/useSearch';
@@ -53,6 +54,7 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>): ReactE
   const bills = usePagedQuery(getBillListQuery(filter, useToday()), { keepsPreviousData: true });
   const summary = useApiQuery(getBillSummaryQuery(buildScopeFilter(params))).data;
   const selectedId = isWide ? (params.billId ?? bills.data?.[0]?.id) : undefined;
+  const exportAction = useListExportAction('bills', filter);
   const expenseAction = {
     label: 'New expense',
     icon: Camera,
@@ -133,6 +135,7 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>): ReactE
       title={isCompanyView ? companyTitle : 'Expenses'}
       subtitle={summary && describeUnpaid(summary, isCompanyView)}
       primaryAction={expenseAction}
+      menuActions={[exportAction]}
     >
       <FixedPage>
         <BillFilterBar

@@ -9,7 +9,7 @@ import { Card } from '../../components/ui/Card';
 import { SearchInput } from '../../components/ui/Input';
 import { useTheme } from '../../context/theme';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useSearch } from '../../hooks/useSearch';
+import type { SearchState } from '../../hooks/useSearch';
 import type { Action } from '../../types/action';
 import { DealListRow } from './DealListRow';
 import { getViewListQuery } from './pipelineViews';
@@ -31,19 +31,21 @@ const EMPTY_STATES = {
 interface DealListProps {
   view: keyof typeof EMPTY_STATES;
   filter: DealFilter;
+  search: string;
+  searchInputProps: SearchState['inputProps'];
   createAction: Action | false;
 }
 
-export function DealList({ view, filter, createAction }: DealListProps): ReactElement {
+export function DealList(props: DealListProps): ReactElement {
+  const { view, filter, search, searchInputProps, createAction } = props;
   const { tw } = useTheme();
-  const { inputProps, search } = useSearch();
   const deals = usePagedQuery(getViewListQuery(filter, search), { keepsPreviousData: true });
   const subject = view === 'leads' ? view : `${view} deals`;
   const action = view === 'leads' && createAction && { ...createAction, label: 'Add a lead' };
   return (
     <Card style={tw`flex-1`}>
       <View style={tw`p-3`}>
-        <SearchInput placeholder={`Search ${subject}`} {...inputProps} />
+        <SearchInput placeholder={`Search ${subject}`} {...searchInputProps} />
       </View>
       <PagedList
         query={deals}

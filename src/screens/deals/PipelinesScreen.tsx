@@ -9,15 +9,17 @@ import { MissingDataView } from '../../components/states/QueryView';
 import { Text } from '../../components/ui/Text';
 import { useSession } from '../../context/session';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSearch } from '../../hooks/useSearch';
 import type { ScreenProps } from '../../types/navigation';
 import type { PipelinesParams } from '../../types/routes/deals';
 import { DealBoard } from './DealBoard';
 import { DealList } from './DealList';
 import { FirstDealPrompt } from './FirstDealPrompt';
 import { PipelineToolbar } from './PipelineToolbar';
-import { describeSummary, getViewFilter, PIPELINE_VIEWS } from './pipelineViews';
+import { describeSummary, getListFilter, getViewFilter, PIPELINE_VIEWS } from './pipelineViews';
 
 interface PipelinePageProps {
   pipelines: Pipeline[];
@@ -30,12 +32,17 @@ function PipelinePage({ pipelines, pipeline, params, onChange }: PipelinePagePro
   const { can, workspace } = useSession();
   const { isCompact } = useLayout();
   const [isCreating, setIsCreating] = useState(false);
+  const { inputProps, search } = useSearch();
   const view = PIPELINE_VIEWS.find(name => name === params.view) ?? 'deals';
   const filter = getViewFilter(view, params, pipeline.id);
   const openFilter = getViewFilter('deals', params, pipeline.id);
   const summary = useApiQuery(getPipelineSummaryQuery(filter)).data;
   const openSummary = useApiQuery(getPipelineSummaryQuery(openFilter)).data;
   const summaryText = summary ? describeSummary(view, summary, workspace.baseCurrency) : ' ';
+  const exportAction = useListExportAction(
+    'deals',
+    view === 'deals' ? { ...filter, isLead: 'false' } : getListFilter(filter, search),
+  );
   const createAction = can('sales:edit') && {
     label: view === 'leads' ? 'New lead' : 'New deal',
     icon: Plus,
@@ -43,7 +50,12 @@ function PipelinePage({ pipelines, pipeline, params, onChange }: PipelinePagePro
   };
 
   return (
-    <Screen title="Pipelines" subtitle={summaryText} primaryAction={createAction}>
+    <Screen
+      title="Pipelines"
+      subtitle={summaryText}
+      primaryAction={createAction}
+      menuActions={[exportAction]}
+    >
       <FixedPage>
         <PipelineToolbar
           pipelines={pipelines}
@@ -65,7 +77,14 @@ function PipelinePage({ pipelines, pipeline, params, onChange }: PipelinePagePro
             initialStageId={params.stageId}
           />
         ) : (
-          <DealList key={view} view={view} filter={filter} createAction={createAction} />
+          <DealList
+            key={view}
+            view={view}
+            filter={filter}
+            search={search}
+            searchInputProps={inputProps}
+            createAction={createAction}
+          />
         )}
       </FixedPage>
       {isCreating && (

@@ -5,6 +5,7 @@ import {
   type PipelineSummary,
 } from '../../api/deals';
 import type { PagedQueryDefinition } from '../../api/queries';
+import type { ListFilter } from '../../api/request';
 import type { PipelinesParams, PipelineView } from '../../types/routes/deals';
 import { formatCount, formatWholeMoney } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
@@ -25,12 +26,12 @@ export function getViewFilter(
 }
 
 /** The leads for a filter on open deals, else the won or lost deals. */
+export function getListFilter(filter: DealFilter, search: string): ListFilter<'/deals'> {
+  return { ...filter, search, isLead: filter.status === 'open' ? 'true' : undefined };
+}
+
 export function getViewListQuery(filter: DealFilter, search = ''): PagedQueryDefinition<Deal> {
-  return getDealListQuery({
-    ...filter,
-    search,
-    isLead: filter.status === 'open' ? 'true' : undefined,
-  });
+  return getDealListQuery(getListFilter(filter, search));
 }
 
 export function describeSummary(

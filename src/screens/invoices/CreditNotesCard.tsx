@@ -1,6 +1,9 @@
+import FileCode from 'lucide-react-native/icons/file-code';
 import FileMinus from 'lucide-react-native/icons/file-minus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { getCreditNotesQuery, type CreditNote } from '../../api/creditNotes';
+import type { Invoice } from '../../api/invoices';
+import { EInvoiceDialog } from '../../components/exports/EInvoiceDialog';
 import { QueryView } from '../../components/states/QueryView';
 import { ActionMenu } from '../../components/ui/ActionMenu';
 import { Card, CardHeader } from '../../components/ui/Card';
@@ -19,40 +22,64 @@ const MAIL_LABELS = {
   failed: 'e-mail not delivered',
 };
 
-function CreditNoteItem({ creditNote }: { creditNote: CreditNote }): ReactElement {
+interface CreditNoteItemProps {
+  creditNote: CreditNote;
+  invoice: Invoice;
+}
+
+function CreditNoteItem({ creditNote, invoice }: CreditNoteItemProps): ReactElement {
   const { id, number, kind, date, reason, mailStatus, total, currency } = creditNote;
   const name = `Credit note ${number}`;
-  const { print, sharePdf } = useDocumentActions(`/credit-notes/${id}`, name);
+  const recordPath = `/credit-notes/${id}`;
+  const { print, sharePdf } = useDocumentActions(recordPath, name);
+  const [isEInvoiceOpen, setIsEInvoiceOpen] = useState(false);
+  const eInvoiceAction = {
+    label: 'E-invoice',
+    icon: FileCode,
+    onPress: () => setIsEInvoiceOpen(true),
+  };
   return (
-    <ListRow
-      leading={<IconTile icon={FileMinus} tone="warning" />}
-      title={number}
-      subtitle={joinParts([
-        formatDate(date),
-        kind === 'write_off' && 'write-off',
-        mailStatus && MAIL_LABELS[mailStatus],
-        reason,
-      ])}
-      trailing={<Text variant="strong">{formatMoney(`-${total}`, currency)}</Text>}
-      trailingControl={
-        <ActionMenu
-          title={name}
-          label={`Actions for ${name}`}
-          actions={[sharePdf, print]}
-          isPlain
+    <>
+      <ListRow
+        leading={<IconTile icon={FileMinus} tone="warning" />}
+        title={number}
+        subtitle={joinParts([
+          formatDate(date),
+          kind === 'write_off' && 'write-off',
+          mailStatus && MAIL_LABELS[mailStatus],
+          reason,
+        ])}
+        trailing={<Text variant="strong">{formatMoney(`-${total}`, currency)}</Text>}
+        trailingControl={
+          <ActionMenu
+            title={name}
+            label={`Actions for ${name}`}
+            actions={[sharePdf, print, eInvoiceAction]}
+            isPlain
+          />
+        }
+      />
+      {isEInvoiceOpen && (
+        <EInvoiceDialog
+          recordPath={recordPath}
+          name={name}
+          invoice={invoice}
+          onClose={() => setIsEInvoiceOpen(false)}
         />
-      }
-    />
+      )}
+    </>
   );
 }
 
-export function CreditNotesCard({ invoiceId }: { invoiceId: string }): ReactElement {
-  const query = useApiQuery(getCreditNotesQuery({ invoiceId }));
+export function CreditNotesCard({ invoice }: { invoice: Invoice }): ReactElement {
+  const query = useApiQuery(getCreditNotesQuery({ invoiceId: invoice.id }));
   return (
     <Card>
       <CardHeader title="Credit notes" />
       <QueryView query={query} subject="credit notes" skeletonRowCount={1}>
-        {({ items }) => items.map(item => <CreditNoteItem key={item.id} creditNote={item} />)}
+        {({ items }) =>
+          items.map(item => <CreditNoteItem key={item.id} creditNote={item} invoice={invoice} />)
+        }
       </QueryView>
     </Card>
   );

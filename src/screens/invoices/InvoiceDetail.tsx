@@ -81,7 +81,7 @@ export function InvoiceDetail(props: InvoiceDetailProps): ReactElement {
           onEdit={payment => openDialog({ type: 'payment', payment })}
         />
       )}
-      {hasCreditNotes(invoice) && <CreditNotesCard invoiceId={invoice.id} />}
+      {hasCreditNotes(invoice) && <CreditNotesCard invoice={invoice} />}
       <InvoiceHistory invoice={invoice} />
       {dialog && (
         <InvoiceDialogs invoice={invoice} dialog={dialog} onClose={() => setDialog(null)} />

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { Invoice } from '../../api/invoices';
 import type { Payment } from '../../api/payments';
+import { EInvoiceDialog } from '../../components/exports/EInvoiceDialog';
+import { getInvoiceTitle } from '../../components/invoices/invoiceLabels';
 import { SendInvoiceDialog } from '../../components/invoices/SendInvoiceDialog';
 import { CreditNoteDialog } from './CreditNoteDialog';
 import { PaymentDialog } from './PaymentDialog';
@@ -17,7 +19,7 @@ const DIALOGS_BY_TYPE = {
 };
 
 export type InvoiceDialog =
-  | { type: keyof typeof DIALOGS_BY_TYPE }
+  | { type: keyof typeof DIALOGS_BY_TYPE | 'eInvoice' }
   | { type: 'payment'; payment?: Payment; isRefund?: boolean };
 
 interface InvoiceDialogsProps {
@@ -35,6 +37,16 @@ export function InvoiceDialogs({ dialog, onClose, ...props }: InvoiceDialogsProp
         invoice={invoice}
         payment={dialog.payment}
         isRefund={dialog.isRefund}
+        onClose={onClose}
+      />
+    );
+  }
+  if (dialog.type === 'eInvoice') {
+    return (
+      <EInvoiceDialog
+        recordPath={`/invoices/${invoice.id}`}
+        name={getInvoiceTitle(invoice)}
+        invoice={invoice}
         onClose={onClose}
       />
     );

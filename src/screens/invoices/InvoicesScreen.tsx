@@ -13,6 +13,7 @@ import { SearchInput } from '../../components/ui/Input';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSearch } from '../../hooks/useSearch';
@@ -35,6 +36,7 @@ export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): 
   const summary = useApiQuery(getInvoiceSummaryQuery({ accountId, projectId })).data;
   const firstInvoice = invoices.data?.[0];
   const selectedId = isWide ? (params.invoiceId ?? firstInvoice?.id) : undefined;
+  const exportAction = useListExportAction('invoices', filter);
   const createAction = can('invoices:edit') && {
     label: 'New invoice',
     icon: Plus,
@@ -93,6 +95,7 @@ export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): 
           icon: ListChecks,
           onPress: () => navigation.navigate('ReadyToInvoice', {}),
         },
+        exportAction,
       ]}
     >
       <FixedPage>

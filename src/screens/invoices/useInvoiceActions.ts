@@ -5,6 +5,7 @@ import Building from 'lucide-react-native/icons/building-complex';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
+import FileCode from 'lucide-react-native/icons/file-code';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -120,6 +121,11 @@ export function useInvoiceActions(options: InvoiceActionOptions): InvoiceActions
     menuActions: [
       print,
       canSend && !isVoid && shareLink,
+      !isVoid && {
+        label: 'E-invoice',
+        icon: FileCode,
+        onPress: () => onOpenDialog({ type: 'eInvoice' }),
+      },
       canSend &&
         !isVoid && {
           label: invoice.latestMail ? 'E-mail again' : 'Send by e-mail',

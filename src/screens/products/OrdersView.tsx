@@ -10,6 +10,7 @@ import { PagedList } from '../../components/states/PagedList';
 import { ChipGroup } from '../../components/ui/Chip';
 import { SearchInput } from '../../components/ui/Input';
 import { useSession } from '../../context/session';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useNavigator } from '../../hooks/useNavigator';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -30,6 +31,7 @@ export function OrdersView({ viewControl }: { viewControl: ReactNode }): ReactEl
   const status = filterKey === 'all' ? undefined : filterKey;
   const orders = usePagedQuery(getOrderListQuery({ status, search }), { keepsPreviousData: true });
   const selectedId = isWide ? (chosenId ?? orders.data?.[0]?.id) : undefined;
+  const exportAction = useListExportAction('orders', { status, search });
   const createAction = can('sales:edit') && {
     label: 'New order',
     icon: Plus,
@@ -46,7 +48,12 @@ export function OrdersView({ viewControl }: { viewControl: ReactNode }): ReactEl
   }
 
   return (
-    <Screen title="Orders" subtitle="From draft to delivery" primaryAction={createAction}>
+    <Screen
+      title="Orders"
+      subtitle="From draft to delivery"
+      primaryAction={createAction}
+      menuActions={[exportAction]}
+    >
       <ListDetailPage
         viewControl={viewControl}
         filterControl={

@@ -7,6 +7,7 @@ import { PagedList } from '../../components/states/PagedList';
 import { ChipGroup } from '../../components/ui/Chip';
 import { SearchInput } from '../../components/ui/Input';
 import { useSession } from '../../context/session';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useNavigator } from '../../hooks/useNavigator';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -31,6 +32,7 @@ export function ProductsView({ viewControl }: { viewControl: ReactNode }): React
     keepsPreviousData: true,
   });
   const selectedId = isWide ? (chosenId ?? products.data?.[0]?.id) : undefined;
+  const exportAction = useListExportAction('products', { ...query, search });
   const createAction = can('products:edit') && {
     label: 'New product',
     icon: Plus,
@@ -48,7 +50,12 @@ export function ProductsView({ viewControl }: { viewControl: ReactNode }): React
   }
 
   return (
-    <Screen title="Products" subtitle="Prices and stock" primaryAction={createAction}>
+    <Screen
+      title="Products"
+      subtitle="Prices and stock"
+      primaryAction={createAction}
+      menuActions={[exportAction]}
+    >
       <ListDetailPage
         viewControl={viewControl}
         filterControl={

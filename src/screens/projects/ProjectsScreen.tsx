@@ -11,6 +11,7 @@ import { SearchInput } from '../../components/ui/Input';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSearch } from '../../hooks/useSearch';
@@ -59,6 +60,7 @@ export function ProjectsScreen({ navigation, route }: ScreenProps<'Projects'>): 
     enabled: layout === 'list',
     keepsPreviousData: true,
   });
+  const exportAction = useListExportAction('projects', filter);
   const createAction = can('projects:edit') && {
     label: 'New project',
     icon: Plus,
@@ -67,7 +69,12 @@ export function ProjectsScreen({ navigation, route }: ScreenProps<'Projects'>): 
   const emptyAction = view === 'active' && createAction;
 
   return (
-    <Screen title="Projects" subtitle="Plans, tasks and hours" primaryAction={createAction}>
+    <Screen
+      title="Projects"
+      subtitle="Plans, tasks and hours"
+      primaryAction={createAction}
+      menuActions={[exportAction]}
+    >
       <FixedPage>
         <View style={isCompact ? tw`gap-2` : tw`flex-row items-center justify-between gap-4`}>
           <ChipGroup label="Projects shown" options={VIEWS} value={view} onChange={setView} />

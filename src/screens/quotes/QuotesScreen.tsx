@@ -15,6 +15,7 @@ import { SearchInput } from '../../components/ui/Input';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSearch } from '../../hooks/useSearch';
@@ -40,6 +41,7 @@ export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): Reac
   });
   const summary = useApiQuery(getQuoteSummaryQuery()).data;
   const selectedId = isWide ? (route.params?.quoteId ?? quotes.data?.[0]?.id) : undefined;
+  const exportAction = useListExportAction('quotes', { ...filter, search });
   const createAction = can('sales:edit') && {
     label: 'New quote',
     icon: Plus,
@@ -101,6 +103,7 @@ export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): Reac
       title="Quotes"
       subtitle={summary && describeOpenQuotes(summary, workspace.baseCurrency)}
       primaryAction={createAction}
+      menuActions={[exportAction]}
     >
       <FixedPage>
         <ChipGroup

@@ -13,6 +13,7 @@ import { ChipGroup } from '../../components/ui/Chip';
 import { SearchInput } from '../../components/ui/Input';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSearch } from '../../hooks/useSearch';
@@ -42,10 +43,9 @@ export function MyTasksScreen({ navigation }: ScreenProps<'MyTasks'>): ReactElem
   const [view, setView] = useState<keyof typeof EMPTY_TEXTS>('open');
   const [isFormOpen, setIsFormOpen] = useState(false);
   const done = String(view === 'done');
-  const tasks = usePagedQuery(
-    getTaskListQuery({ assigneeId: member.id, done, projectStatus: 'active', search }),
-    { keepsPreviousData: true },
-  );
+  const filter = { assigneeId: member.id, done, projectStatus: 'active', search } as const;
+  const tasks = usePagedQuery(getTaskListQuery(filter), { keepsPreviousData: true });
+  const exportAction = useListExportAction('tasks', filter);
   const createAction = { label: 'New task', icon: Plus, onPress: () => setIsFormOpen(true) };
 
   function renderTask(task: Task, index: number): ReactElement {
@@ -68,7 +68,12 @@ export function MyTasksScreen({ navigation }: ScreenProps<'MyTasks'>): ReactElem
   }
 
   return (
-    <Screen title="My tasks" subtitle="Across your projects" primaryAction={createAction}>
+    <Screen
+      title="My tasks"
+      subtitle="Across your projects"
+      primaryAction={createAction}
+      menuActions={[exportAction]}
+    >
       <FixedPage>
         <View style={tw`flex-row items-center justify-between gap-3`}>
           <ChipGroup label="Tasks shown" options={VIEWS} value={view} onChange={setView} />

@@ -4,6 +4,7 @@ import { FixedPage } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { useSession } from '../../context/session';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useToday } from '../../hooks/useToday';
 import type { TimeFilterParams } from '../../types/routes/time';
 import { joinParts } from '../../utils/text';
@@ -23,6 +24,7 @@ interface FilteredTimeProps {
 /** The entries behind a figure on another screen, with their total. */
 export function FilteredTime({ filter, onClear }: FilteredTimeProps): ReactElement {
   const { member } = useSession();
+  const exportAction = useListExportAction('time-entries', filter);
   const description = joinParts([
     formatDateRange(filter, useToday()),
     filter.memberId === member.id && 'my time',
@@ -31,7 +33,7 @@ export function FilteredTime({ filter, onClear }: FilteredTimeProps): ReactEleme
   ]);
 
   return (
-    <Screen title="Time" subtitle={description}>
+    <Screen title="Time" subtitle={description} menuActions={[exportAction]}>
       <FixedPage>
         <TimeOverview
           filter={filter}

@@ -12,6 +12,7 @@ import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/Chip';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
+import { useListExportAction } from '../../hooks/useExportAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { OwnGrid } from './OwnGrid';
@@ -48,6 +49,8 @@ export function WeekTime(): ReactElement {
     view === 'own'
       ? { memberId: member.id }
       : { memberId: teamFilter.member?.id, projectId: project?.id, billable };
+  const period = selectedDate && !isGrid ? { from: selectedDate, to: selectedDate } : week;
+  const exportAction = useListExportAction('time-entries', { ...filter, ...period });
 
   function changeWeek(newWeek: Week): void {
     setChosenWeek(newWeek);
@@ -86,6 +89,7 @@ export function WeekTime(): ReactElement {
     <Screen
       title="Time"
       subtitle={isTimeOff ? 'Who is away' : formatDateRange(week, today)}
+      menuActions={[!isTimeOff && exportAction]}
       primaryAction={{
         label: isTimeOff ? 'Add time off' : 'Add time',
         icon: Plus,
