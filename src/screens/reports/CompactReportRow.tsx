@@ -23,7 +23,7 @@ export function CompactReportRow(props: CompactReportRowProps): ReactElement {
     <>
       <View style={tw`flex-row justify-between gap-3`}>
         <TitleCell title={title} subtitle={caption} />
-        {primaryValue}
+        <View style={tw`shrink-0`}>{primaryValue}</View>
       </View>
       {facts.length > 0 && (
         <View style={tw`flex-row flex-wrap gap-x-4 gap-y-0.5`}>
