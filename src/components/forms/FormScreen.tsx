@@ -12,6 +12,9 @@ import type { OptionalActions } from '../ui/ActionMenu';
 import { Button } from '../ui/Button';
 import { FormError } from './FormError';
 
+// The footer rides on the keyboard, so the focused field must clear both.
+const FOOTER_CLEARANCE = 130;
+
 interface FormScreenProps<Values> extends PropsWithChildren {
   form: Form<Values>;
   title: string;
@@ -58,7 +61,7 @@ export function FormScreen<Values extends FormikValues>(
     <FormikProvider value={form}>
       <Screen {...screenProps} footer={footer}>
         <KeyboardAwareScrollView
-          bottomOffset={32}
+          bottomOffset={FOOTER_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ padding: pagePadding, gap }}
         >

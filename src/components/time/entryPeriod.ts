@@ -25,7 +25,12 @@ export interface Period {
 export function getTimeInTimeZone(instant: Date | string, timeZone: string): string {
   const timeFormat =
     timeFormatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
   timeFormatsByTimeZone.set(timeZone, timeFormat);
   return timeFormat.format(new Date(instant));
 }
