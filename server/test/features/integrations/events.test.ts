@@ -21,6 +21,16 @@ async function createPaidInvoice(manager) {
   return invoice;
 }
 
+async function createVoidInvoice(manager) {
+  const invoice = await createSentInvoice(manager);
+  return getBody(manager.post(`/invoices/${invoice.id}/void`));
+}
+
+async function createCompletedProject(manager) {
+  const project = await createProject(manager);
+  return getBody(manager.patch(`/projects/${project.id}`, { status: 'done' }));
+}
+
 async function createCompletedTask(manager) {
   const task = await createTask(manager);
   return getBody(manager.patch(`/tasks/${task.id}`, { done: true }));
@@ -39,11 +49,14 @@ test.each([
   ['quote.sent', createSentQuote],
   ['order.confirmed', createConfirmedOrder],
   ['project.created', createProject],
+  ['project.completed', createCompletedProject],
+  ['task.created', createTask],
   ['task.completed', createCompletedTask],
   ['time_entry.created', createProjectTimeEntry],
   ['bill.created', createBill],
   ['invoice.sent', createSentInvoice],
   ['invoice.paid', createPaidInvoice],
+  ['invoice.voided', createVoidInvoice],
 ])('a filter of %s yields one delivery of that event', async (eventType, createRecord) => {
   const { manager, integration } = await createConnectedWorkspace({ eventTypes: [eventType] });
 
