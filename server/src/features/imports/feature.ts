@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { importRoute } from './routes.ts';
 
-export const importsFeature: Feature = { routes: [] };
+export const importsFeature: Feature = { routes: [importRoute] };

@@ -1,0 +1,3 @@
+export const overrides = {
+  importFile: () => ({ body: { file: 'Name\nSample Ltd' } }),
+};
