@@ -74,7 +74,7 @@ test("a product's stock is its opening movement", async () => {
 
   const [product] = await listItems(manager, '/products');
 
-  expect(await listItems(manager, `/products/${product.id}/stock-movements`)).toMatchObject([{ cause: 'opening', stockAfter: 40 }]);
+  expect(await listItems(manager, `/products/${product.id}/movements`)).toMatchObject([{ cause: 'opening', stockAfter: 40 }]);
 });
 
 test('a project is fixed with a fee and internal without a client', async () => {
