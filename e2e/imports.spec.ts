@@ -9,11 +9,20 @@ const TIME_LINES = [
 ];
 
 async function chooseFile(page, lines) {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Choose file')]);
-  await fileChooser.setFiles({ name: 'time.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tapButton(page, 'Choose file'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'time.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\n')),
+  });
 }
 
-test('a manager imports time after choosing the date order and skipping a bad row', async ({ page }) => {
+test('a manager imports time after choosing the date order and skipping a bad row', async ({
+  page,
+}) => {
   const manager = await createWorkspace();
   await openApp(page, manager, '/settings/import');
   await tapButton(page, /^Time entries/);
@@ -24,5 +33,7 @@ test('a manager imports time after choosing the date order and skipping a bad ro
   await tapButton(page, 'Import 1 time entry');
 
   await expect(getVisibleText(page, '1 time entry imported')).toBeVisible();
-  expect((await manager.get('/time-entries')).items).toMatchObject([{ workDate: '2026-02-03', minutes: 90, projectName: 'Website' }]);
+  expect((await manager.get('/time-entries')).items).toMatchObject([
+    { workDate: '2026-02-03', minutes: 90, projectName: 'Website' },
+  ]);
 });

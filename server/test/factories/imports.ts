@@ -7,7 +7,10 @@ export function sendImport(client, kind, content, options = {}) {
     name,
     typeof value === 'string' ? value : JSON.stringify(value),
   ]);
-  return client.post('/imports').field(Object.fromEntries(fields)).attach('file', bytes, 'data.csv');
+  return client
+    .post('/imports')
+    .field(Object.fromEntries(fields))
+    .attach('file', bytes, 'data.csv');
 }
 
 export function importFile(client, kind, content, options) {

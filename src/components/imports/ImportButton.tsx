@@ -12,5 +12,12 @@ export function ImportButton({ kind }: { kind: ImportKind }): ReactElement | nul
   if (!can('settings:edit')) {
     return null;
   }
-  return <Button label="Import from CSV" icon={FileUp} variant="link" onPress={() => navigator.navigate('Import', { kind })} />;
+  return (
+    <Button
+      label="Import from CSV"
+      icon={FileUp}
+      variant="link"
+      onPress={() => navigator.navigate('Import', { kind })}
+    />
+  );
 }

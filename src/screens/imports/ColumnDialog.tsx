@@ -12,14 +12,26 @@ interface ColumnDialogProps {
   onClose(): void;
 }
 
-export function ColumnDialog({ field, column, columns, state, onClose }: ColumnDialogProps): ReactElement {
-  const options = columns.map(({ name, example }) => ({ value: name, label: name, description: example }));
+export function ColumnDialog({
+  field,
+  column,
+  columns,
+  state,
+  onClose,
+}: ColumnDialogProps): ReactElement {
+  const options = columns.map(({ name, example }) => ({
+    value: name,
+    label: name,
+    description: example,
+  }));
   return (
     <SelectDialog<string | null>
       title={`Column for “${getFieldLabel(field)}”`}
       options={[{ value: null, label: 'No column' }, ...options]}
       value={column}
-      onSelect={name => state.changeChoices({ mapping: { ...state.choices.mapping, [field]: name } })}
+      onSelect={name =>
+        state.changeChoices({ mapping: { ...state.choices.mapping, [field]: name } })
+      }
       onClose={onClose}
     />
   );

@@ -45,8 +45,19 @@ export function FileImport({ title, kind, file, onChooseFile }: FileImportProps)
     }
     if (dryRun.isError) {
       return (
-        <StateMessage icon={FileX} tone="danger" title="This file can’t be previewed" message={describeFileError(dryRun.error)} action={chooseAction}>
-          <Button label="Try again" icon={RefreshCw} variant="link" onPress={() => dryRun.refetch()} />
+        <StateMessage
+          icon={FileX}
+          tone="danger"
+          title="This file can’t be previewed"
+          message={describeFileError(dryRun.error)}
+          action={chooseAction}
+        >
+          <Button
+            label="Try again"
+            icon={RefreshCw}
+            variant="link"
+            onPress={() => dryRun.refetch()}
+          />
         </StateMessage>
       );
     }
@@ -57,10 +68,23 @@ export function FileImport({ title, kind, file, onChooseFile }: FileImportProps)
     <Screen
       title={title}
       subtitle={joinParts([file.name, formatFileSize(file.size)])}
-      footer={reviewedResult && <ImportFooter kind={kind} preview={reviewedResult.preview} state={state} chooseAction={chooseAction} />}
+      footer={
+        reviewedResult && (
+          <ImportFooter
+            kind={kind}
+            preview={reviewedResult.preview}
+            state={state}
+            chooseAction={chooseAction}
+          />
+        )
+      }
     >
       <ScrollPage>
-        {reviewedResult ? <ImportReview kind={kind} result={reviewedResult} state={state} /> : <Card style={tw`grow`}>{renderStatus()}</Card>}
+        {reviewedResult ? (
+          <ImportReview kind={kind} result={reviewedResult} state={state} />
+        ) : (
+          <Card style={tw`grow`}>{renderStatus()}</Card>
+        )}
       </ScrollPage>
     </Screen>
   );

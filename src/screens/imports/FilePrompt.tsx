@@ -1,7 +1,11 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IMPORT_FIELDS, REQUIRED_FIELD_GROUPS, type ImportKind } from '../../../server/src/domain/imports.ts';
+import {
+  IMPORT_FIELDS,
+  REQUIRED_FIELD_GROUPS,
+  type ImportKind,
+} from '../../../server/src/domain/imports.ts';
 import { StateMessage } from '../../components/states/StateMessage';
 import { Badge } from '../../components/ui/Badge';
 import { Card, CardHeader } from '../../components/ui/Card';
@@ -31,7 +35,10 @@ export function FilePrompt({ kind, onChooseFile }: FilePromptProps): ReactElemen
         />
       </Card>
       <Card>
-        <CardHeader title="Columns that can be imported" subtitle="Their names and order in the file are up to you" />
+        <CardHeader
+          title="Columns that can be imported"
+          subtitle="Their names and order in the file are up to you"
+        />
         <View style={tw`flex-row flex-wrap gap-2 px-4 pb-4`}>
           {requiredFields.map(field => (
             <Badge key={field} label={`${getFieldLabel(field)} (needed)`} tone="accent" />

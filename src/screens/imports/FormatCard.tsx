@@ -21,8 +21,17 @@ export function FormatCard({ state }: { state: ImportState }): ReactElement {
       <CardHeader title="File format" subtitle="Change it if the preview looks wrong" />
       {FORMAT_KEYS.map(key => {
         const { label, options } = FORMAT_SETTINGS[key];
-        const chosenOption = options.find(option => option.value === choices[key]) ?? AUTOMATIC_OPTION;
-        return <ListRow key={key} title={label} subtitle={chosenOption.label} hasChevron onPress={() => setEditedKey(key)} />;
+        const chosenOption =
+          options.find(option => option.value === choices[key]) ?? AUTOMATIC_OPTION;
+        return (
+          <ListRow
+            key={key}
+            title={label}
+            subtitle={chosenOption.label}
+            hasChevron
+            onPress={() => setEditedKey(key)}
+          />
+        );
       })}
       {editedKey && (
         <SelectDialog<string | null>

@@ -28,14 +28,24 @@ function getDisabledReason(preview: ImportPreview, skipInvalidRows?: boolean): s
   return preview.newCount === 0 ? 'This file has nothing new to import.' : undefined;
 }
 
-export function ImportFooter({ kind, preview, state, chooseAction }: ImportFooterProps): ReactElement {
+export function ImportFooter({
+  kind,
+  preview,
+  state,
+  chooseAction,
+}: ImportFooterProps): ReactElement {
   const { tw } = useTheme();
   const { isCompact } = useLayout();
   const { commit, dryRun, choices } = state;
   const isCountKnown = preview.questions.length === 0 && preview.newCount > 0;
   return (
     <>
-      {commit.isError && <Notice title="The import didn’t finish" message={`${describeFileError(commit.error)} Trying again creates no duplicates.`} />}
+      {commit.isError && (
+        <Notice
+          title="The import didn’t finish"
+          message={`${describeFileError(commit.error)} Trying again creates no duplicates.`}
+        />
+      )}
       <View style={tw`flex-row items-center justify-end gap-3`}>
         <Button {...chooseAction} isLabelHidden={isCompact} />
         <Button

@@ -24,7 +24,8 @@ export function ImportOutcome({ kind, result, onChooseFile }: ImportOutcomeProps
   const routes = [{ name: KIND_DESCRIPTIONS[kind].route }];
   const details = joinParts(
     [
-      relatedRecords.length > 0 && `Also created: ${relatedRecords.map(formatRelatedCount).join(', ')}.`,
+      relatedRecords.length > 0 &&
+        `Also created: ${relatedRecords.map(formatRelatedCount).join(', ')}.`,
       duplicateCount > 0 && `${formatNumber(duplicateCount)} existed already.`,
       invalidCount > 0 && `Skipped ${formatCount(invalidCount, 'row')} with errors.`,
     ],
@@ -37,7 +38,11 @@ export function ImportOutcome({ kind, result, onChooseFile }: ImportOutcomeProps
       tone="success"
       title={`${formatRecordCount(kind, result.createdCount)} imported`}
       message={details || 'Every row of the file was imported.'}
-      action={{ label: 'View them', icon: ArrowRight, onPress: () => navigator.dispatch(CommonActions.reset({ routes })) }}
+      action={{
+        label: 'View them',
+        icon: ArrowRight,
+        onPress: () => navigator.dispatch(CommonActions.reset({ routes })),
+      }}
     >
       <Button label="Import another file" variant="link" onPress={onChooseFile} />
     </StateMessage>

@@ -15,9 +15,17 @@ export function ImportProgress({ workTitle, uploadFraction }: ImportProgressProp
   const { tw, colors } = useTheme();
   const isUploading = uploadFraction < 1;
   return (
-    <StateMessage icon={FileUp} title={isUploading ? 'Sending the file' : workTitle} message="A large file can take half a minute. Keep the app open.">
+    <StateMessage
+      icon={FileUp}
+      title={isUploading ? 'Sending the file' : workTitle}
+      message="A large file can take half a minute. Keep the app open."
+    >
       <View style={tw`h-6 w-60 justify-center`}>
-        {isUploading ? <ProgressBar label="File sent" fraction={uploadFraction} /> : <ActivityIndicator aria-label={workTitle} color={colors.accent} />}
+        {isUploading ? (
+          <ProgressBar label="File sent" fraction={uploadFraction} />
+        ) : (
+          <ActivityIndicator aria-label={workTitle} color={colors.accent} />
+        )}
       </View>
     </StateMessage>
   );

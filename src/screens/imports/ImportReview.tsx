@@ -35,7 +35,11 @@ export function ImportReview({ kind, result, state }: ImportReviewProps): ReactE
         <MetricCard
           label="Ready to import"
           value={formatNumber(newCount)}
-          caption={duplicateCount > 0 ? `${formatNumber(duplicateCount)} already in Millrace` : 'No duplicates'}
+          caption={
+            duplicateCount > 0
+              ? `${formatNumber(duplicateCount)} already in Millrace`
+              : 'No duplicates'
+          }
           icon={CirclePlus}
           tone="success"
         />
@@ -63,10 +67,17 @@ export function ImportReview({ kind, result, state }: ImportReviewProps): ReactE
   const main = (
     <>
       {questions.map(question => (
-        <QuestionNotice key={question.code + question.field} question={question} preview={preview} state={state} />
+        <QuestionNotice
+          key={question.code + question.field}
+          question={question}
+          preview={preview}
+          state={state}
+        />
       ))}
       {questions.length === 0 && outcome}
-      {(questions.length === 0 || preview.rows.length > 0) && <PreviewCard kind={kind} preview={preview} />}
+      {(questions.length === 0 || preview.rows.length > 0) && (
+        <PreviewCard kind={kind} preview={preview} />
+      )}
       {questions.length === 0 && <RelatedRecordsCard preview={preview} />}
     </>
   );

@@ -27,11 +27,15 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
   }
 
   if (kind && file) {
-    return <FileImport key={file.uri} title={title} kind={kind} file={file} onChooseFile={chooseFile} />;
+    return (
+      <FileImport key={file.uri} title={title} kind={kind} file={file} onChooseFile={chooseFile} />
+    );
   }
   return (
     <Screen title={title} subtitle="From a CSV file">
-      <ScrollPage>{kind ? <FilePrompt kind={kind} onChooseFile={chooseFile} /> : <KindList />}</ScrollPage>
+      <ScrollPage>
+        {kind ? <FilePrompt kind={kind} onChooseFile={chooseFile} /> : <KindList />}
+      </ScrollPage>
     </Screen>
   );
 }

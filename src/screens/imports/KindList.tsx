@@ -10,11 +10,21 @@ export function KindList(): ReactElement {
   const navigator = useNavigator();
   return (
     <Card>
-      <CardHeader title="What would you like to import?" subtitle="You see a preview before anything is saved" />
+      <CardHeader
+        title="What would you like to import?"
+        subtitle="You see a preview before anything is saved"
+      />
       {IMPORT_KINDS.map(kind => {
         const { label, sources, icon } = KIND_DESCRIPTIONS[kind];
         return (
-          <ListRow key={kind} leading={<IconTile icon={icon} size={36} />} title={label} subtitle={sources} hasChevron onPress={() => navigator.push('Import', { kind })} />
+          <ListRow
+            key={kind}
+            leading={<IconTile icon={icon} size={36} />}
+            title={label}
+            subtitle={sources}
+            hasChevron
+            onPress={() => navigator.push('Import', { kind })}
+          />
         );
       })}
     </Card>

@@ -10,7 +10,13 @@ import { ColumnDialog } from './ColumnDialog';
 import { getFieldLabel } from './importLabels';
 import type { ImportState } from './useImport';
 
-export function MappingCard({ result, state }: { result: ImportResult; state: ImportState }): ReactElement {
+export function MappingCard({
+  result,
+  state,
+}: {
+  result: ImportResult;
+  state: ImportState;
+}): ReactElement {
   const { tw } = useTheme();
   const [editedField, setEditedField] = useState<string | null>(null);
   const [showsAllFields, setShowsAllFields] = useState(false);
@@ -28,13 +34,30 @@ export function MappingCard({ result, state }: { result: ImportResult; state: Im
     <Card>
       <CardHeader title="Columns" subtitle="Where each value comes from" />
       {shownFields.map(field => (
-        <ListRow key={field} title={getFieldLabel(field)} subtitle={describeColumn(field)} hasChevron onPress={() => setEditedField(field)} />
+        <ListRow
+          key={field}
+          title={getFieldLabel(field)}
+          subtitle={describeColumn(field)}
+          hasChevron
+          onPress={() => setEditedField(field)}
+        />
       ))}
       {hiddenCount > 0 && (
-        <Button label={`Show ${formatCount(hiddenCount, 'more field')}`} variant="link" onPress={() => setShowsAllFields(true)} style={tw`rounded-none border-t border-border`} />
+        <Button
+          label={`Show ${formatCount(hiddenCount, 'more field')}`}
+          variant="link"
+          onPress={() => setShowsAllFields(true)}
+          style={tw`rounded-none border-t border-border`}
+        />
       )}
       {editedField !== null && (
-        <ColumnDialog field={editedField} column={mapping[editedField] ?? null} columns={preview.columns} state={state} onClose={() => setEditedField(null)} />
+        <ColumnDialog
+          field={editedField}
+          column={mapping[editedField] ?? null}
+          columns={preview.columns}
+          state={state}
+          onClose={() => setEditedField(null)}
+        />
       )}
     </Card>
   );

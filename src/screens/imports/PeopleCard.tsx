@@ -9,7 +9,13 @@ import type { ImportState } from './useImport';
 
 type Person = ImportPreview['people'][number];
 
-export function PeopleCard({ people, state }: { people: Person[]; state: ImportState }): ReactElement {
+export function PeopleCard({
+  people,
+  state,
+}: {
+  people: Person[];
+  state: ImportState;
+}): ReactElement {
   const [editedPerson, setEditedPerson] = useState<Person | null>(null);
   return (
     <Card>
@@ -18,7 +24,9 @@ export function PeopleCard({ people, state }: { people: Person[]; state: ImportS
         <ListRow
           key={person.name}
           title={person.name}
-          subtitle={person.memberName ? `Matched to ${person.memberName}` : 'Added as an inactive member'}
+          subtitle={
+            person.memberName ? `Matched to ${person.memberName}` : 'Added as an inactive member'
+          }
           trailing={!person.memberId && <Badge label="New" tone="warning" />}
           hasChevron
           onPress={() => setEditedPerson(person)}
@@ -30,7 +38,11 @@ export function PeopleCard({ people, state }: { people: Person[]; state: ImportS
           source={MEMBER_SOURCE}
           selectedId={editedPerson.memberId}
           noneLabel="Add as an inactive member"
-          onSelect={member => state.changeChoices({ people: { ...state.choices.people, [editedPerson.name]: member?.id ?? null } })}
+          onSelect={member =>
+            state.changeChoices({
+              people: { ...state.choices.people, [editedPerson.name]: member?.id ?? null },
+            })
+          }
           onClose={() => setEditedPerson(null)}
         />
       )}

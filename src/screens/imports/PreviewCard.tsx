@@ -13,7 +13,13 @@ import { useTheme } from '../../context/theme';
 import { formatRecordCount } from './importKinds';
 import { summarizeRow } from './previewRows';
 
-export function PreviewCard({ kind, preview }: { kind: ImportKind; preview: ImportPreview }): ReactElement {
+export function PreviewCard({
+  kind,
+  preview,
+}: {
+  kind: ImportKind;
+  preview: ImportPreview;
+}): ReactElement {
   const { tw } = useTheme();
   const { workspace } = useSession();
   const { rows } = preview;
@@ -23,13 +29,23 @@ export function PreviewCard({ kind, preview }: { kind: ImportKind; preview: Impo
   if (rows.length === 0) {
     return (
       <Card>
-        <StateMessage icon={Inbox} tone="neutral" title="Nothing to preview" message="No row below the header can be read. Check the columns, or choose another file." />
+        <StateMessage
+          icon={Inbox}
+          tone="neutral"
+          title="Nothing to preview"
+          message="No row below the header can be read. Check the columns, or choose another file."
+        />
       </Card>
     );
   }
   return (
     <Card>
-      <CardHeader title="Preview" subtitle={rows.length < recordCount ? `The first ${rows.length} of ${countText}` : countText} />
+      <CardHeader
+        title="Preview"
+        subtitle={
+          rows.length < recordCount ? `The first ${rows.length} of ${countText}` : countText
+        }
+      />
       {rows.map(({ values, isDuplicate }, index) => {
         const { title, subtitle, figure } = summarizeRow(kind, values, workspace.baseCurrency);
         const trailing = (

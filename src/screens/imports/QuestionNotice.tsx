@@ -18,13 +18,29 @@ interface QuestionNoticeProps {
 
 const NOTICE_STYLE = { tone: 'warning', icon: CircleQuestionMark } as const;
 
-function ColumnQuestion({ question: { field }, preview, state }: QuestionNoticeProps): ReactElement {
+function ColumnQuestion({
+  question: { field },
+  preview,
+  state,
+}: QuestionNoticeProps): ReactElement {
   const { tw } = useTheme();
   const [isChoosing, setIsChoosing] = useState(false);
   return (
-    <Notice {...NOTICE_STYLE} title={`Which column is “${getFieldLabel(field)}”?`} message="Every row needs it, and no column has a name that Millrace knows.">
+    <Notice
+      {...NOTICE_STYLE}
+      title={`Which column is “${getFieldLabel(field)}”?`}
+      message="Every row needs it, and no column has a name that Millrace knows."
+    >
       <Button label="Choose column" onPress={() => setIsChoosing(true)} style={tw`self-start`} />
-      {isChoosing && <ColumnDialog field={field} column={null} columns={preview.columns} state={state} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && (
+        <ColumnDialog
+          field={field}
+          column={null}
+          columns={preview.columns}
+          state={state}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
     </Notice>
   );
 }
@@ -45,7 +61,11 @@ export function QuestionNotice(props: QuestionNoticeProps): ReactElement {
     >
       <View style={tw`flex-row flex-wrap gap-2`}>
         {FORMAT_SETTINGS[key].options.map(option => (
-          <Button key={option.value} label={option.label} onPress={() => props.state.changeChoices({ [key]: option.value })} />
+          <Button
+            key={option.value}
+            label={option.label}
+            onPress={() => props.state.changeChoices({ [key]: option.value })}
+          />
         ))}
       </View>
     </Notice>

@@ -23,7 +23,10 @@ export function formatRelatedCount({ type, count }: RelatedRecords): string {
 }
 
 function formatNames({ names, count }: RelatedRecords): string {
-  return joinParts([...names, count > names.length && `${formatNumber(count - names.length)} more`]);
+  return joinParts([
+    ...names,
+    count > names.length && `${formatNumber(count - names.length)} more`,
+  ]);
 }
 
 export function RelatedRecordsCard({ preview }: { preview: ImportPreview }): ReactElement | null {
@@ -41,7 +44,12 @@ export function RelatedRecordsCard({ preview }: { preview: ImportPreview }): Rea
           <Text variant="caption">{formatNames(records)}</Text>
         </View>
       ))}
-      {nextInvoiceNumber ? <ListRow title={`Your next invoice will be ${nextInvoiceNumber}`} subtitle="So that no number is used twice" /> : null}
+      {nextInvoiceNumber ? (
+        <ListRow
+          title={`Your next invoice will be ${nextInvoiceNumber}`}
+          subtitle="So that no number is used twice"
+        />
+      ) : null}
     </Card>
   );
 }

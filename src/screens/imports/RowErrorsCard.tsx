@@ -14,7 +14,13 @@ import type { ImportState } from './useImport';
 
 const COLLAPSED_ERROR_COUNT = 5;
 
-export function RowErrorsCard({ result, state }: { result: ImportResult; state: ImportState }): ReactElement {
+export function RowErrorsCard({
+  result,
+  state,
+}: {
+  result: ImportResult;
+  state: ImportState;
+}): ReactElement {
   const { tw } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const { errors, preview } = result;
@@ -23,17 +29,33 @@ export function RowErrorsCard({ result, state }: { result: ImportResult; state: 
 
   return (
     <Card>
-      <CardHeader title="Errors" subtitle={errors.length < preview.invalidCount ? `The first ${errors.length}` : 'Row numbers are those of your spreadsheet'} />
+      <CardHeader
+        title="Errors"
+        subtitle={
+          errors.length < preview.invalidCount
+            ? `The first ${errors.length}`
+            : 'Row numbers are those of your spreadsheet'
+        }
+      />
       {shownErrors.map(error => (
         <ListRow
           key={error.rowNumber}
           title={describeRowError(error)}
           subtitle={joinParts([getFieldLabel(error.field), error.value], ': ')}
-          trailing={<View><Badge label={`Row ${error.rowNumber}`} tone="danger" /></View>}
+          trailing={
+            <View>
+              <Badge label={`Row ${error.rowNumber}`} tone="danger" />
+            </View>
+          }
         />
       ))}
       {hiddenCount > 0 && (
-        <Button label={`Show ${formatCount(hiddenCount, 'more error')}`} variant="link" onPress={() => setIsExpanded(true)} style={tw`rounded-none border-t border-border`} />
+        <Button
+          label={`Show ${formatCount(hiddenCount, 'more error')}`}
+          variant="link"
+          onPress={() => setIsExpanded(true)}
+          style={tw`rounded-none border-t border-border`}
+        />
       )}
       <View style={tw`border-t border-border bg-surface-muted px-4 py-2`}>
         <SwitchRow

@@ -20,7 +20,8 @@ const DEAL_OUTCOMES: Record<string, string> = { won: 'Won', lost: 'Lost' };
 export function summarizeRow(kind: ImportKind, values: Values, baseCurrency: string): RowSummary {
   const getText = (key: string): string => String(values[key] ?? '');
   const getDate = (key: string): string => getText(key) && formatDate(getText(key));
-  const getMoney = (key: string): string => getText(key) && formatMoney(getText(key), getText('currency') || baseCurrency);
+  const getMoney = (key: string): string =>
+    getText(key) && formatMoney(getText(key), getText('currency') || baseCurrency);
   const joinTexts = (...keys: string[]): string => joinParts(keys.map(getText));
 
   switch (kind) {
@@ -31,27 +32,45 @@ export function summarizeRow(kind: ImportKind, values: Values, baseCurrency: str
     case 'deals':
       return {
         title: getText('title'),
-        subtitle: joinParts([getText('account'), DEAL_OUTCOMES[getText('status')] ?? getText('stage'), getDate('closedDate') || getDate('expectedClose')]),
+        subtitle: joinParts([
+          getText('account'),
+          DEAL_OUTCOMES[getText('status')] ?? getText('stage'),
+          getDate('closedDate') || getDate('expectedClose'),
+        ]),
         figure: getMoney('value'),
       };
     case 'products':
       return {
         title: getText('name'),
-        subtitle: joinParts([getText('sku'), values.stock === null ? 'Service' : `${getText('stock')} in stock`]),
+        subtitle: joinParts([
+          getText('sku'),
+          values.stock === null ? 'Service' : `${getText('stock')} in stock`,
+        ]),
         figure: formatUnitPrice(getText('price'), baseCurrency),
       };
     case 'projects':
-      return { title: getText('name'), subtitle: joinParts([getText('account') || 'Internal', getDate('start')]), figure: getMoney('fixedPrice') };
+      return {
+        title: getText('name'),
+        subtitle: joinParts([getText('account') || 'Internal', getDate('start')]),
+        figure: getMoney('fixedPrice'),
+      };
     case 'timeEntries':
       return {
         title: joinTexts('account', 'project'),
-        subtitle: joinParts([getDate('workDate'), joinTexts('person', 'note'), values.invoiced === true && 'Invoiced']),
+        subtitle: joinParts([
+          getDate('workDate'),
+          joinTexts('person', 'note'),
+          values.invoiced === true && 'Invoiced',
+        ]),
         figure: formatMinutes(Number(values.minutes)),
       };
     case 'invoices':
       return {
         title: joinTexts('number', 'account'),
-        subtitle: joinParts([getDate('issueDate'), values.isVoid ? 'Void' : `${getMoney('paidAmount')} paid`]),
+        subtitle: joinParts([
+          getDate('issueDate'),
+          values.isVoid ? 'Void' : `${getMoney('paidAmount')} paid`,
+        ]),
         figure: getMoney('total'),
       };
     case 'rates':

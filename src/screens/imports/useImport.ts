@@ -1,7 +1,18 @@
-import { keepPreviousData, useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ImportKind } from '../../../server/src/domain/imports.ts';
-import { createImportFields, IMPORT_REQUEST, type ImportChoices, type ImportResult } from '../../api/imports';
+import {
+  createImportFields,
+  IMPORT_REQUEST,
+  type ImportChoices,
+  type ImportResult,
+} from '../../api/imports';
 import type { LocalFile } from '../../services/deviceServices';
 import { useSyncEngine } from '../../sync/SyncProvider';
 
@@ -19,7 +30,13 @@ export function useImport(kind: ImportKind, file: LocalFile): ImportState {
   const { http, pullChanges } = useSyncEngine();
   const [choices, setChoices] = useState<ImportChoices>({});
   const [uploadFraction, setUploadFraction] = useState(0);
-  const previewFields = createImportFields({ ...choices, markInvoiced: undefined, skipInvalidRows: undefined, kind, dryRun: true });
+  const previewFields = createImportFields({
+    ...choices,
+    markInvoiced: undefined,
+    skipInvalidRows: undefined,
+    kind,
+    dryRun: true,
+  });
 
   function uploadFile(fields: Record<string, string>): Promise<ImportResult> {
     setUploadFraction(0);

@@ -21,7 +21,9 @@ test.each([
 
   await importFile(manager, 'accounts', bytes);
 
-  expect(await listItems(manager, '/accounts')).toMatchObject([{ name: 'Söderström Oy', postalCode: '00530' }]);
+  expect(await listItems(manager, '/accounts')).toMatchObject([
+    { name: 'Söderström Oy', postalCode: '00530' },
+  ]);
 });
 
 test('a UTF-8 character after a long ASCII start is decoded', async () => {
@@ -30,7 +32,9 @@ test('a UTF-8 character after a long ASCII start is decoded', async () => {
 
   await importFile(manager, 'accounts', lines);
 
-  expect(await listItems(manager, '/accounts')).toContainEqual(expect.objectContaining({ name: 'Öljy Oy' }));
+  expect(await listItems(manager, '/accounts')).toContainEqual(
+    expect.objectContaining({ name: 'Öljy Oy' }),
+  );
 });
 
 test('the encoding option overrides detection', async () => {
@@ -56,7 +60,10 @@ test('one invalid row refuses the whole file and is named by its row number', as
 
   const result = await importFile(manager, 'accounts', LINES_WITH_ERROR);
 
-  expect(result).toMatchObject({ createdCount: 0, errors: [{ rowNumber: 4, field: 'billingEmail' }] });
+  expect(result).toMatchObject({
+    createdCount: 0,
+    errors: [{ rowNumber: 4, field: 'billingEmail' }],
+  });
   expect(await listItems(manager, '/accounts')).toEqual([]);
 });
 
@@ -70,7 +77,10 @@ test('skipInvalidRows imports the valid rows', async () => {
 });
 
 test('a required field without a column is a question', async () => {
-  const result = await importFile(await createWorkspace(), 'accounts', ['Firma,Ort', 'Aalto,Espoo']);
+  const result = await importFile(await createWorkspace(), 'accounts', [
+    'Firma,Ort',
+    'Aalto,Espoo',
+  ]);
 
   expect(result.preview.questions).toMatchObject([{ code: 'unmapped_field', field: 'name' }]);
 });

@@ -15,19 +15,33 @@ async function getNextCounterValue(manager) {
 }
 
 test('a fully paid invoice is paid on its payment date', async () => {
-  const invoice = await importInvoice(await createWorkspace(), 'A-1,Aalto,2026-05-04,100,24,124,124,2026-05-20');
+  const invoice = await importInvoice(
+    await createWorkspace(),
+    'A-1,Aalto,2026-05-04,100,24,124,124,2026-05-20',
+  );
 
-  expect(invoice).toMatchObject({ number: 'A-1', status: 'paid', issueDate: '2026-05-04', paidDate: '2026-05-20' });
+  expect(invoice).toMatchObject({
+    number: 'A-1',
+    status: 'paid',
+    issueDate: '2026-05-04',
+    paidDate: '2026-05-20',
+  });
 });
 
 test('a partly paid invoice keeps its balance', async () => {
-  const invoice = await importInvoice(await createWorkspace(), 'A-1,Aalto,2026-05-04,100,24,124,50,');
+  const invoice = await importInvoice(
+    await createWorkspace(),
+    'A-1,Aalto,2026-05-04,100,24,124,50,',
+  );
 
   expect(invoice).toMatchObject({ status: 'sent', balance: '74.00', dueDate: '2026-05-18' });
 });
 
 test("the line of an invoice with mixed VAT rates adds up to the file's VAT", async () => {
-  const invoice = await importInvoice(await createWorkspace(), 'A-1,Aalto,2026-05-04,333.33,61.07,,,');
+  const invoice = await importInvoice(
+    await createWorkspace(),
+    'A-1,Aalto,2026-05-04,333.33,61.07,,,',
+  );
 
   expect(invoice).toMatchObject({ total: '394.40', lines: [{ net: '333.33', vat: '61.07' }] });
 });

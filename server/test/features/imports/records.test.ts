@@ -5,8 +5,14 @@ import { START_TIME } from '../../support/testServer.ts';
 
 const LINES_BY_KIND = {
   accounts: ['Account Name,Billing Country', 'Aalto,Finland'],
-  contacts: ['First Name,Last Name,Organization Name,E-mail 1 - Value', 'Aino,Aho,Aalto,aino@aalto.example ::: a@aalto.example'],
-  deals: ['Deal - Title,Deal - Value,Deal - Stage,Deal - Status,Deal - Organization', 'Audit,"1.200,50",Demo,Won,Aalto'],
+  contacts: [
+    'First Name,Last Name,Organization Name,E-mail 1 - Value',
+    'Aino,Aho,Aalto,aino@aalto.example ::: a@aalto.example',
+  ],
+  deals: [
+    'Deal - Title,Deal - Value,Deal - Stage,Deal - Status,Deal - Organization',
+    'Audit,"1.200,50",Demo,Won,Aalto',
+  ],
   products: ['Product Name,SKU,Unit Price,Stock', 'Bolt,B-1,0.25,40'],
   projects: ['Project,Client,Fixed fee', 'Website,Aalto,5000', 'Training,,'],
   invoices: ['Number,Client,Date,Total', 'A-1,Aalto,2026-05-04,100'],
@@ -37,7 +43,9 @@ test("an account's country name becomes its code", async () => {
 test('a Google contact keeps the first of two addresses', async () => {
   const manager = await importSample('contacts');
 
-  expect(await listItems(manager, '/contacts')).toMatchObject([{ name: 'Aino Aho', accountName: 'Aalto', email: 'aino@aalto.example' }]);
+  expect(await listItems(manager, '/contacts')).toMatchObject([
+    { name: 'Aino Aho', accountName: 'Aalto', email: 'aino@aalto.example' },
+  ]);
 });
 
 test("a closed deal without any date takes the import's", async () => {
@@ -51,9 +59,14 @@ test("a closed deal without any date takes the import's", async () => {
 test('a deal in the stage Closed Lost is lost on its close date', async () => {
   const manager = await createWorkspace();
 
-  await importFile(manager, 'deals', ['Opportunity Name,Stage,Close Date', 'Audit,Closed Lost,5/14/2026']);
+  await importFile(manager, 'deals', [
+    'Opportunity Name,Stage,Close Date',
+    'Audit,Closed Lost,5/14/2026',
+  ]);
 
-  expect(await listItems(manager, '/deals?status=lost')).toMatchObject([{ accountName: 'Audit', closedDate: '2026-05-14' }]);
+  expect(await listItems(manager, '/deals?status=lost')).toMatchObject([
+    { accountName: 'Audit', closedDate: '2026-05-14' },
+  ]);
 });
 
 test('1.234 in a file without other fractions asks for the decimal separator', async () => {
@@ -74,7 +87,9 @@ test("a product's stock is its opening movement", async () => {
 
   const [product] = await listItems(manager, '/products');
 
-  expect(await listItems(manager, `/products/${product.id}/movements`)).toMatchObject([{ cause: 'opening', stockAfter: 40 }]);
+  expect(await listItems(manager, `/products/${product.id}/movements`)).toMatchObject([
+    { cause: 'opening', stockAfter: 40 },
+  ]);
 });
 
 test('a project is fixed with a fee and internal without a client', async () => {
@@ -90,7 +105,9 @@ test('every imported project has a board that takes a task', async () => {
   const manager = await importSample('projects');
   const projects = await listItems(manager, '/projects');
 
-  const responses = await Promise.all(projects.map(({ id }) => manager.post('/tasks', { projectId: id, title: 'Plan' })));
+  const responses = await Promise.all(
+    projects.map(({ id }) => manager.post('/tasks', { projectId: id, title: 'Plan' })),
+  );
 
   expect(responses.map(response => response.status)).toEqual([201, 201]);
 });

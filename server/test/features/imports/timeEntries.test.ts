@@ -26,12 +26,21 @@ test("a Toggl row keeps its task, its rate and its start in the workspace's time
   ]);
 
   expect(entries).toMatchObject([
-    { start: '2026-05-04T20:30:00.000Z', workDate: '2026-05-04', minutes: 120, taskTitle: 'Design', note: 'Header', billRate: '100.00' },
+    {
+      start: '2026-05-04T20:30:00.000Z',
+      workDate: '2026-05-04',
+      minutes: 120,
+      taskTitle: 'Design',
+      note: 'Header',
+      billRate: '100.00',
+    },
   ]);
 });
 
 test('the preview lists the missing account and project', async () => {
-  const { preview } = await importFile(await createWorkspace(), 'timeEntries', [HEADER, ROW], { dryRun: true });
+  const { preview } = await importFile(await createWorkspace(), 'timeEntries', [HEADER, ROW], {
+    dryRun: true,
+  });
 
   expect(preview.relatedRecords).toEqual([
     { type: 'accounts', count: 1, names: ['Aalto'] },
@@ -40,14 +49,18 @@ test('the preview lists the missing account and project', async () => {
 });
 
 test('03/02/2027 in a file where no day exceeds 12 asks for the date order', async () => {
-  const result = await importFile(await createWorkspace(), 'timeEntries', AMBIGUOUS_LINES, { skipInvalidRows: true });
+  const result = await importFile(await createWorkspace(), 'timeEntries', AMBIGUOUS_LINES, {
+    skipInvalidRows: true,
+  });
 
   expect(result.createdCount).toBe(0);
   expect(result.preview.questions).toMatchObject([{ code: 'ambiguous_date', value: '03/02/2027' }]);
 });
 
 test('the dateOrder option settles an ambiguous date', async () => {
-  const entries = await importEntries(await createWorkspace(), AMBIGUOUS_LINES, { dateOrder: 'mdy' });
+  const entries = await importEntries(await createWorkspace(), AMBIGUOUS_LINES, {
+    dateOrder: 'mdy',
+  });
 
   expect(entries).toMatchObject([{ workDate: '2027-03-02' }]);
 });
@@ -96,7 +109,11 @@ test('a person mapped to a member stays mapped in the next import', async () => 
 
 test('a row marked as invoiced is not offered for invoicing', async () => {
   const manager = await createWorkspace();
-  const lines = [`${HEADER},Billable Rate,Invoiced?`, `${ROW},90,Yes`, '2026-05-05,Aalto,Website,"0,25",90,No'];
+  const lines = [
+    `${HEADER},Billable Rate,Invoiced?`,
+    `${ROW},90,Yes`,
+    '2026-05-05,Aalto,Website,"0,25",90,No',
+  ];
 
   await importEntries(manager, lines);
 
