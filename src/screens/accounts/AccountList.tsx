@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Building from 'lucide-react-native/icons/building-complex';
 import type { ReactElement } from 'react';
 import type { Account } from '../../api/accounts';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { PagedList } from '../../components/states/PagedList';
 import { Avatar } from '../../components/ui/Avatar';
 import { PendingBadge } from '../../components/ui/Badge';
@@ -33,6 +34,7 @@ export function AccountList(props: AccountListProps): ReactElement {
     title: 'No accounts yet',
     message: 'An account is a customer: its deals, projects and invoices gather here.',
     action: createAction && { ...createAction, label: 'Add first account' },
+    children: <ImportButton kind="accounts" />,
   };
   return (
     <PagedList

@@ -1,6 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { getContactListQuery } from '../../api/contacts';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { PagedList } from '../../components/states/PagedList';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { ContactRow } from './ContactRow';
@@ -21,6 +22,7 @@ export function ContactList({ search, onOpenAccount }: ContactListProps): ReactE
         icon: Users,
         title: 'No contacts yet',
         message: 'Open an account to add the people you talk to there.',
+        children: <ImportButton kind="contacts" />,
       }}
       renderItem={contact => (
         <ContactRow

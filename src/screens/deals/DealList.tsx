@@ -4,6 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DealFilter } from '../../api/deals';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { PagedList } from '../../components/states/PagedList';
 import { Card } from '../../components/ui/Card';
 import { SearchInput } from '../../components/ui/Input';
@@ -51,7 +52,11 @@ export function DealList(props: DealListProps): ReactElement {
         query={deals}
         subject={subject}
         search={search}
-        empty={{ ...EMPTY_STATES[view], action }}
+        empty={{
+          ...EMPTY_STATES[view],
+          action,
+          children: view !== 'leads' && <ImportButton kind="deals" />,
+        }}
         renderItem={deal => <DealListRow deal={deal} />}
       />
     </Card>

@@ -16,7 +16,7 @@ export const importsFeature: AppFeature = {
       icon: FileUp,
       component: ImportSettingsPage,
       permission,
-      order: 38,
+      order: 72,
     },
   ],
 };

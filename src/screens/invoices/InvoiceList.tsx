@@ -6,6 +6,7 @@ import {
   type InvoiceFilter,
   type InvoiceListItem,
 } from '../../api/invoices';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { InvoiceRow } from '../../components/invoices/InvoiceRow';
 import { PagedList } from '../../components/states/PagedList';
 import { Text } from '../../components/ui/Text';
@@ -77,7 +78,12 @@ export function InvoiceList(props: InvoiceListProps): ReactElement {
         query={rows}
         subject="invoices"
         search={filter.search}
-        empty={{ icon: ReceiptText, action, ...EMPTY_STATES[filter.status ?? 'all'] }}
+        empty={{
+          icon: ReceiptText,
+          action,
+          ...EMPTY_STATES[filter.status ?? 'all'],
+          children: !filter.status && <ImportButton kind="invoices" />,
+        }}
         renderItem={row =>
           'invoiceId' in row ? (
             <CreditNoteRow creditNote={row} onPress={() => onOpen(row.invoiceId)} />

@@ -2,6 +2,7 @@ import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { getProductListQuery } from '../../api/products';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/states/PagedList';
 import { ChipGroup } from '../../components/ui/Chip';
@@ -75,7 +76,12 @@ export function ProductsView({ viewControl }: { viewControl: ReactNode }): React
             query={products}
             subject="products"
             search={search}
-            empty={{ icon: Package, ...empty, action: firstAction }}
+            empty={{
+              icon: Package,
+              ...empty,
+              action: firstAction,
+              children: firstAction && <ImportButton kind="products" />,
+            }}
             renderItem={product => (
               <ProductRow
                 product={product}

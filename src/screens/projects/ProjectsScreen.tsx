@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getProjectListQuery } from '../../api/projects';
 import type { ListFilter } from '../../api/request';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { FixedPage } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
 import { ChipGroup } from '../../components/ui/Chip';
@@ -100,6 +101,7 @@ export function ProjectsScreen({ navigation, route }: ScreenProps<'Projects'>): 
               icon: FolderKanban,
               ...EMPTY_TEXTS[view],
               action: emptyAction && { ...emptyAction, label: 'Add a project' },
+              children: emptyAction && <ImportButton kind="projects" />,
             }}
           />
         )}

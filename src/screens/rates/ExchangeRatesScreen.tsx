@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getExchangeRateListQuery, type ExchangeRate } from '../../api/rates';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { FixedPage, ScrollPage } from '../../components/layout/Page';
 import { SplitView } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
@@ -55,6 +56,7 @@ export function ExchangeRatesScreen(): ReactElement {
           title: 'No exchange rates yet',
           message: 'Rates that you enter here are offered on deals, bills and invoices.',
           action: { ...createAction, label: 'Add first rate' },
+          children: <ImportButton kind="rates" />,
         }}
       />
     </Card>

@@ -41,6 +41,7 @@ export function TimeEntryRow(props: TimeEntryRowProps): ReactElement {
         <>
           {entry.isPending && <PendingBadge />}
           {entry.invoiceId !== null && !entry.isPending && <Badge label="Invoiced" icon={Lock} />}
+          {entry.isInvoicedExternally && !entry.isPending && <Badge label="Invoiced" />}
           <Text variant="strong">{formatMinutes(entry.minutes)}</Text>
         </>
       }

@@ -1,5 +1,6 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { BreakdownCard } from './BreakdownCard';
 import { TimeOverview } from './TimeOverview';
 import { WeekCard, type WeekCardProps } from './WeekCard';
@@ -15,6 +16,7 @@ export function WeekEntries(props: WeekCardProps): ReactElement {
         icon: Timer,
         title: selectedDate ? 'No time on this day' : 'No time in this week',
         message: 'Start the timer below, or add time that you have already worked.',
+        children: !selectedDate && <ImportButton kind="timeEntries" />,
       }}
       summary={<WeekCard {...props} />}
       breakdowns={

@@ -26,7 +26,8 @@ export function buildFilterCondition(filter: TimeEntryFilter): Sql {
       sql`entries.work_date >= ${from} AND entries.started_at >= (${from}::date - 1)::timestamptz`,
     to && sql`entries.work_date <= ${to} AND entries.started_at < (${to}::date + 2)::timestamptz`,
     billable !== undefined && sql`entries.billable = ${billable}`,
-    uninvoiced !== undefined && sql`(entries.invoice_id IS NULL) = ${uninvoiced}`,
+    uninvoiced !== undefined &&
+      sql`(entries.invoice_id IS NULL AND NOT entries.is_invoiced_externally) = ${uninvoiced}`,
     running === true && sql`entries.ended_at IS NULL`,
     running === false && sql`entries.ended_at IS NOT NULL`,
     search && buildSearchCondition(search),

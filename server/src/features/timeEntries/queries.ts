@@ -28,7 +28,7 @@ export function selectTimeEntries({ role }: Transaction, source = sql`time_entri
       projects.name AS project_name, projects.account_id, accounts.name AS account_name,
       entries.task_id, tasks.title AS task_title, entries.started_at AS start,
       entries.ended_at AS end, entries.work_date, entries.minutes, entries.billable, entries.note,
-      entries.invoice_id, projects.currency
+      entries.invoice_id, entries.is_invoiced_externally, projects.currency
       ${selectIfPermitted(role, 'billRates:read', sql`entries.bill_rate`)}
       ${selectIfPermitted(role, 'costs:read', sql`entries.hourly_cost`)}
     FROM ${source} AS entries

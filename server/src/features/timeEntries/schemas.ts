@@ -30,6 +30,10 @@ export const timeEntrySchema = z
     billable: z.boolean(),
     note: z.string(),
     invoiceId: z.string().nullable().describe('An entry on an invoice is locked.'),
+    isInvoicedExternally: z
+      .boolean()
+      .optional()
+      .describe('Imported time that another system invoiced.'),
     currency: z.string().describe("The project's currency, which billRate is in."),
     billRate: z.string().nullable().optional(),
     hourlyCost: z.string().nullable().optional(),

@@ -44,6 +44,7 @@ export async function getUninvoicedTime(
     LEFT JOIN tasks ON tasks.id = time_entries.task_id
     WHERE ${combineConditions([
       sql`billable AND invoice_id IS NULL AND ended_at IS NOT NULL AND minutes > 0`,
+      sql`NOT is_invoiced_externally`,
       sql`projects.account_id = ${accountId}`,
       projectId && sql`projects.id = ${projectId}`,
       until && sql`work_date <= ${until}`,

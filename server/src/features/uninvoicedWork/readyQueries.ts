@@ -16,6 +16,7 @@ export async function listReadyAccounts(
       FROM time_entries
       WHERE ${combineConditions([
         sql`billable AND invoice_id IS NULL AND ended_at IS NOT NULL AND minutes > 0`,
+        sql`NOT is_invoiced_externally`,
         sql`bill_rate IS NOT NULL`,
         until && sql`work_date <= ${until}`,
       ])}

@@ -15,6 +15,7 @@ export interface CsvRow {
 
 const DETECTED_ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const CHUNK_BYTES = 64 * 1024;
+const CONTENT_CHARACTER = /[\p{L}\p{N}\p{So}]/u;
 // Leaves room for an empty row after every data row.
 const MAX_ROW_NUMBER = 3 * MAX_IMPORT_ROW_COUNT;
 
@@ -43,7 +44,7 @@ async function* generateChunks(content: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
-/** Yields the rows that have any text. Throws a `CsvError` at a quote that is never closed. */
+/** Omits empty rows and ruled lines. Throws a `CsvError` at a quote that is never closed. */
 export async function* readCsvRows(content: Buffer, delimiter: Delimiter): AsyncGenerator<CsvRow> {
   const parser = parse({
     delimiter,
@@ -59,7 +60,7 @@ export async function* readCsvRows(content: Buffer, delimiter: Delimiter): Async
       throw createRowLimitError();
     }
     const cells = (record as string[]).map(cell => cell.trim());
-    if (cells.some(Boolean)) {
+    if (cells.some(cell => CONTENT_CHARACTER.test(cell))) {
       yield { rowNumber, cells };
     }
   }

@@ -25,7 +25,10 @@ export function suggestMapping(kind: ImportKind, columnNames: string[]): ColumnM
   // Exact names go first, so that "Duration (min)" is not taken for "Duration".
   for (const suffix of ['', UNIT_SUFFIX]) {
     const entries = columnNames.map(name => {
-      const bareName = name.replace(COLUMN_PREFIXES[kind] ?? '', '').replace(suffix, '');
+      const bareName = name
+        .normalize('NFKC')
+        .replace(COLUMN_PREFIXES[kind] ?? '', '')
+        .replace(suffix, '');
       return [normalizeKeyword(bareName), name] as const;
     });
     const columnsByKeyword = new Map(entries.reverse());

@@ -40,7 +40,7 @@ export function isCurrencyCode(text: string): boolean {
 
 /** Finds the currency in `eur`, `Euro - EUR`, `Amount (EUR)` or `€120`. */
 export function findCurrency(text: string, baseCurrency: string): string | undefined {
-  const code = /(?:^|[-(\d]\s*)([a-z]{3})(?:\)?$|\s*[-\d])/i.exec(text)?.[1];
+  const code = /(?:^|[-–(（\d]\s*)([a-z]{3})(?:[)）]?$|\s*[-\d])/i.exec(text)?.[1];
   if (code && isCurrencyCode(code)) {
     return code.toUpperCase();
   }
