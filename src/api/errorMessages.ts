@@ -8,6 +8,8 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
   base_currency_locked: 'The base currency can’t change once amounts have been entered.',
   confirmation_required: 'This entry is longer than 12 hours and needs your confirmation.',
   cursor_expired: UNEXPECTED_MESSAGE,
+  deal_account_locked:
+    'A deal with a sent quote or a confirmed order can’t move to another account.',
   dependency_refused: 'This depends on an earlier change that wasn’t saved.',
   details_incomplete: 'Some required details are missing.',
   email_taken: 'This e-mail address already belongs to a workspace.',

@@ -12,6 +12,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   base_currency_locked: 409,
   confirmation_required: 409,
   cursor_expired: 409,
+  deal_account_locked: 409,
   details_incomplete: 409,
   email_taken: 409,
   exchange_rate_required: 409,

@@ -42,7 +42,7 @@ export function useAccountActions(account: Account, onDeleted: () => void): Acti
     const isConfirmed = await askConfirmation({
       title: `${account.name} can only be archived`,
       message:
-        'It has invoices, orders, tracked time or costs. Archiving keeps that history and hides the account from lists.',
+        'It has invoices, orders, sent quotes, tracked time or costs. Archiving keeps that history and hides the account from lists.',
       confirmLabel: 'Archive',
     });
     if (isConfirmed) {

@@ -58,7 +58,9 @@ export function DealDetailScreen({ route }: ScreenProps<'DealDetail'>): ReactEle
     if (isConfirmed) {
       await sendRequest(deleteDeal(id)).catch(error => {
         throw hasErrorCode(error, 'record_in_use')
-          ? new UserFacingError('A deal with orders can’t be deleted. You can mark it as lost.')
+          ? new UserFacingError(
+              'A deal with an order or a sent quote can’t be deleted. You can mark it as lost.',
+            )
           : error;
       });
       showToast('Deal deleted');

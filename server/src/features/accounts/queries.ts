@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { combineConditions, createSearchPattern } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { requireRow } from '../../errors.ts';
+import { ApiError, requireRow } from '../../errors.ts';
 import type {
   Account,
   AccountChanges,
@@ -64,6 +64,10 @@ export async function getAccountUsage(
           JOIN projects ON projects.id = splits.project_id
           WHERE projects.account_id = accounts.id)
         AND NOT EXISTS (
+          SELECT FROM quotes
+          JOIN deals ON deals.id = quotes.deal_id
+          WHERE deals.account_id = accounts.id AND quotes.status = 'sent')
+        AND NOT EXISTS (
           SELECT FROM orders
           JOIN deals ON deals.id = orders.deal_id
           WHERE deals.account_id = accounts.id) AS is_deletable
@@ -110,8 +114,12 @@ export async function updateAccount(
     RETURNING ${ACCOUNT_COLUMNS}`);
 }
 
-/** Foreign keys refuse with `record_in_use` when the account has invoices, orders, time or splits. */
 export async function deleteAccount(transaction: Transaction, accountId: string): Promise<void> {
-  await getAccount(transaction, accountId);
+  if (!(await getAccountUsage(transaction, accountId)).isDeletable) {
+    throw new ApiError(
+      'record_in_use',
+      `Account ${accountId} has invoices, orders, sent quotes, time entries or splits.`,
+    );
+  }
   await transaction.execute(sql`DELETE FROM accounts WHERE id = ${accountId}`);
 }

@@ -7,7 +7,7 @@ import { insertDefaultBoardColumns } from '../projects/boardColumnQueries.ts';
 import { getProject, insertProject, PROJECT_CARDS } from '../projects/queries.ts';
 import type { Project } from '../projects/schemas.ts';
 import { getDealRecord, updateDeal } from './queries.ts';
-import { getSoldScope } from './quoteQueries.ts';
+import { getSoldScope } from './documentQueries.ts';
 import { requireDealStatus } from './rules.ts';
 import type { DealConversion } from './schemas.ts';
 

@@ -3,7 +3,7 @@ import { defineRoute } from '../../http/route.ts';
 import { projectSchema } from '../projects/schemas.ts';
 import { convertDealToProject } from './conversionService.ts';
 import { listDealEvents } from './eventQueries.ts';
-import { deleteDeal, getDeal, getDealRecord, listDeals } from './queries.ts';
+import { getDeal, getDealRecord, listDeals } from './queries.ts';
 import {
   dealChangesSchema,
   dealConversionSchema,
@@ -16,7 +16,15 @@ import {
   newDealSchema,
   pipelineSummarySchema,
 } from './schemas.ts';
-import { changeDeal, createDeal, loseDeal, moveDeal, reopenDeal, winDeal } from './service.ts';
+import {
+  changeDeal,
+  createDeal,
+  loseDeal,
+  moveDeal,
+  removeDeal,
+  reopenDeal,
+  winDeal,
+} from './service.ts';
 import { getPipelineSummary } from './summaryQueries.ts';
 
 export const dealRoutes = [
@@ -141,11 +149,11 @@ export const dealRoutes = [
   }),
   defineRoute({
     operationId: 'deleteDeal',
-    summary: 'Delete a deal with its history and activities',
+    summary: 'Delete a deal that has no order and no sent quote',
     method: 'delete',
     path: '/deals/{id}',
     permission: 'sales:edit',
     params: idParamsSchema,
-    handler: ({ transaction, params }) => deleteDeal(transaction, params.id),
+    handler: ({ transaction, params }) => removeDeal(transaction, params.id),
   }),
 ];

@@ -1,13 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { allocateCardPosition } from '../../database/positions.ts';
 import type { MemberTransaction, Transaction } from '../../database/transaction.ts';
-import { InvalidFieldError } from '../../errors.ts';
+import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { createFieldError } from '../../fieldErrors.ts';
 import { getAccount } from '../accounts/queries.ts';
 import { getMember } from '../members/queries.ts';
 import { resolveStage } from '../pipelines/queries.ts';
 import { resolveRateToBase } from '../rates/queries.ts';
 import { insertDealEvent } from './eventQueries.ts';
-import { DEAL_CARDS, getDeal, getDealRecord, insertDeal, updateDeal } from './queries.ts';
+import {
+  DEAL_CARDS,
+  deleteDeal,
+  getDeal,
+  getDealRecord,
+  insertDeal,
+  updateDeal,
+} from './queries.ts';
+import { getDealCommitments, resetQuoteApprovals } from './documentQueries.ts';
 import { requireDealStatus } from './rules.ts';
 import type { Deal, DealChanges, DealEvent, DealMove, DealRecord, NewDeal } from './schemas.ts';
 
@@ -25,6 +34,15 @@ const DEAL_DEFAULTS = {
 async function requireActiveOwner(transaction: Transaction, ownerId: string): Promise<void> {
   if (!(await getMember(transaction, ownerId)).active) {
     throw new InvalidFieldError('ownerId', 'Expected an active member.');
+  }
+}
+
+/** Quotes and orders take their customer from the deal, so they would change with it. */
+async function requireChangeableAccount(transaction: Transaction, dealId: string): Promise<void> {
+  const { hasSentQuote, hasConfirmedOrder } = await getDealCommitments(transaction, dealId);
+  if (hasSentQuote || hasConfirmedOrder) {
+    const message = `Deal ${dealId} has a sent quote or a confirmed order; accountId is immutable.`;
+    throw createFieldError('deal_account_locked', 'accountId', message);
   }
 }
 
@@ -101,6 +119,10 @@ export async function changeDeal(
   if (deal.ownerId !== stored.ownerId) {
     await requireActiveOwner(transaction, deal.ownerId);
   }
+  if (deal.accountId !== stored.accountId) {
+    await requireChangeableAccount(transaction, dealId);
+    await resetQuoteApprovals(transaction, dealId);
+  }
   if (deal.currency !== stored.currency || changes.rateToBase) {
     const entry = { ...changes, currency: deal.currency, date: transaction.today };
     deal.rateToBase = await resolveRateToBase(transaction, entry);
@@ -154,4 +176,12 @@ export async function reopenDeal(transaction: Transaction, dealId: string): Prom
   requireDealStatus(deal, ['won', 'lost']);
   const reopened: DealRecord = { ...deal, status: 'open', lostReason: null, closedDate: null };
   return saveDeal(transaction, deal, reopened);
+}
+
+/** A foreign key also refuses with `record_in_use` when the deal has orders. */
+export async function removeDeal(transaction: Transaction, dealId: string): Promise<void> {
+  if ((await getDealCommitments(transaction, dealId)).hasSentQuote) {
+    throw new ApiError('record_in_use', `Deal ${dealId} has a quote with status "sent".`);
+  }
+  await deleteDeal(transaction, dealId);
 }

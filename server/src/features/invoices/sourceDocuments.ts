@@ -1,5 +1,5 @@
 import type { Transaction } from '../../database/transaction.ts';
-import { InvalidFieldError } from '../../errors.ts';
+import { ApiError, InvalidFieldError } from '../../errors.ts';
 import { getDealRecord } from '../deals/queries.ts';
 import { getOrder } from '../orders/queries.ts';
 import { requireOrderStatus } from '../orders/rules.ts';
@@ -26,6 +26,12 @@ async function findSourceDocument(
   if (orderId) {
     const order = await getOrder(transaction, orderId);
     requireOrderStatus(order, ['confirmed', 'delivered']);
+    if (order.invoiceId) {
+      throw new ApiError(
+        'already_exists',
+        `Order ${orderId} already has invoice ${order.invoiceId}.`,
+      );
+    }
     return order;
   }
   return undefined;
@@ -72,5 +78,7 @@ export async function applySourceDocument(
     ...request,
     accountId,
     currency,
+    // An order's invoice also bills the order's quote.
+    quoteId: 'quoteId' in source ? (source.quoteId ?? undefined) : source.id,
   };
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createConfirmedOrder } from '../../factories/orders.ts';
 import { createApprovedQuote, createQuote } from '../../factories/quotes.ts';
-import { createWorkspace } from '../../support/clients.ts';
+import { createWorkspace, getBody } from '../../support/clients.ts';
 
 test("an invoice from an approved quote has the quote's account and total", async () => {
   const manager = await createWorkspace();
@@ -28,4 +28,24 @@ test("an invoice from a confirmed order has the order's account and total", asyn
   const response = await manager.post('/invoices', { orderId });
 
   expect(response.body).toMatchObject({ orderId, accountId, total });
+});
+
+test('an order that has an invoice cannot be invoiced again', async () => {
+  const manager = await createWorkspace();
+  const { id: orderId } = await createConfirmedOrder(manager);
+  await getBody(manager.post('/invoices', { orderId }));
+
+  const response = await manager.post('/invoices', { orderId });
+
+  expect(response.body.code).toBe('already_exists');
+});
+
+test("an invoice from an order is linked to the order's quote", async () => {
+  const manager = await createWorkspace();
+  const { id: quoteId, dealId } = await createApprovedQuote(manager);
+  const { id: orderId } = await createConfirmedOrder(manager, { quoteId, dealId });
+
+  const response = await manager.post('/invoices', { orderId });
+
+  expect(response.body).toMatchObject({ orderId, quoteId });
 });

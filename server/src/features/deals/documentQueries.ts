@@ -31,3 +31,30 @@ export function getSoldScope(transaction: Transaction, dealId: string): Promise<
       LIMIT 1) AS quote ON true
     WHERE deals.id = ${dealId}`);
 }
+
+/** Documents that bind the deal to its account. */
+export function getDealCommitments(
+  transaction: Transaction,
+  dealId: string,
+): Promise<{ hasSentQuote: boolean; hasConfirmedOrder: boolean }> {
+  return transaction.queryRow(sql`
+    SELECT
+      EXISTS (SELECT FROM quotes WHERE deal_id = ${dealId} AND status = 'sent') AS has_sent_quote,
+      EXISTS (
+        SELECT FROM orders
+        WHERE deal_id = ${dealId} AND status IN ('confirmed', 'delivered')) AS has_confirmed_order`);
+}
+
+/** Returns the deal's pending and approved quotes to draft, as an edit does. */
+export async function resetQuoteApprovals(transaction: Transaction, dealId: string): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE quotes
+    SET status = 'draft',
+      revision = revision + 1,
+      submitter_id = NULL,
+      submitted_at = NULL,
+      approver_id = NULL,
+      reviewed_at = NULL,
+      comment = NULL
+    WHERE deal_id = ${dealId} AND status IN ('pending', 'approved')`);
+}
