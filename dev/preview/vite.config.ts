@@ -19,7 +19,6 @@ function getBabelOptions(moduleId: string): { plugins: string[] } {
 export default defineConfig({
   plugins: [rnw({ babel: getBabelOptions })],
   define: { SERVER_PORT: JSON.stringify(process.env.PORT ?? '4000') },
-  cacheDir: '../../.cache/vite',
   clearScreen: false,
   server: address,
   preview: address,
