@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import { pino, type Logger } from 'pino';
+import { pino, type DestinationStream, type Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { Configuration } from './configuration.ts';
 import { createPool } from './database/pool.ts';
@@ -20,12 +20,20 @@ export interface Dependencies {
   pdfRenderer: PdfRenderer | null;
 }
 
-export function createDependencies(configuration: Configuration, clock: Clock): Dependencies {
-  const logger = pino({
-    level: configuration.LOG_LEVEL,
-    // PostgreSQL errors quote row values in these properties.
-    redact: { paths: ['err.detail', 'err.where'], remove: true },
-  });
+/** `logDestination` defaults to standard output. */
+export function createDependencies(
+  configuration: Configuration,
+  clock: Clock,
+  logDestination?: DestinationStream,
+): Dependencies {
+  const logger = pino(
+    {
+      level: configuration.LOG_LEVEL,
+      // PostgreSQL errors quote row values in these properties.
+      redact: { paths: ['err.detail', 'err.where'], remove: true },
+    },
+    logDestination,
+  );
   const pool = createPool(configuration.DATABASE_URL, logger);
   return {
     configuration,

@@ -6,8 +6,9 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     detail: string,
     readonly fieldErrors: FieldError[] = [],
+    options?: ErrorOptions,
   ) {
-    super(detail);
+    super(detail, options);
   }
 }
 

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
-import { run as runWorker } from 'graphile-worker';
 import type { Dependencies } from './dependencies.ts';
 import { jobs } from './features.ts';
+import { drainHttpServer } from './http/drain.ts';
 import { attachSocketServer } from './http/socket.ts';
-import { createWorkerOptions } from './jobs/worker.ts';
+import { startWorker } from './jobs/supervisor.ts';
 
 /**
  * Starts HTTP, the socket and the job worker.
@@ -15,7 +15,7 @@ export async function startServer(
   requestListener: RequestListener,
 ): Promise<() => Promise<void>> {
   const { configuration, logger, pool } = dependencies;
-  const worker = await runWorker(createWorkerOptions(dependencies, jobs));
+  const stopWorker = await startWorker(dependencies, jobs);
   const httpServer = createServer(requestListener);
   const closeSocketServer = await attachSocketServer(httpServer, dependencies);
   await once(httpServer.listen(configuration.PORT, configuration.HOST), 'listening');
@@ -27,7 +27,7 @@ export async function startServer(
 
   return async () => {
     await closeSocketServer();
-    await Promise.all([once(httpServer.close(), 'close'), worker.stop()]);
+    await Promise.all([drainHttpServer(httpServer), stopWorker()]);
     await pool.end();
   };
 }

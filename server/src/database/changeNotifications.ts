@@ -25,10 +25,14 @@ export function publishChange({ pool, logger }: Dependencies, workspaceId: strin
   }, COALESCING_INTERVAL_MS).unref();
 }
 
-/** Calls `onChange` after commits in any process. Returns a function that stops listening. */
+/**
+ * Calls `onChange` after commits in any process, and `onReconnect` after an interval in which
+ * notifications were lost. Returns a function that stops listening.
+ */
 export async function listenForChanges(
   { configuration, logger }: Dependencies,
   onChange: (workspaceId: string) => void,
+  onReconnect: () => void,
 ): Promise<() => Promise<void>> {
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
@@ -36,7 +40,10 @@ export async function listenForChanges(
     logger.warn({ reason: error.message }, 'Change listener lost its connection.');
 
   function scheduleReconnect(): void {
-    reconnectTimer = setTimeout(() => void openConnection().catch(logFailure), RECONNECT_DELAY_MS);
+    reconnectTimer = setTimeout(
+      () => void openConnection().then(onReconnect, logFailure),
+      RECONNECT_DELAY_MS,
+    );
   }
 
   async function openConnection(): Promise<void> {

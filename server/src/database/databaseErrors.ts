@@ -7,6 +7,19 @@ const UNIQUE_VIOLATION = '23505';
 const DATA_EXCEPTION_CLASS = '22';
 const OPERATOR_INTERVENTION_CLASS = '57';
 
+const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 'EHOSTUNREACH'];
+// pg reports a lost connection and a pool timeout without an error code.
+const CONNECTION_ERROR_MESSAGE =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying)/;
+
+export function isConnectionError(error: unknown): boolean {
+  if (!(error instanceof Error)) {
+    return false;
+  }
+  const isSocketError = 'code' in error && SOCKET_ERROR_CODES.includes(String(error.code));
+  return isSocketError || CONNECTION_ERROR_MESSAGE.test(error.message);
+}
+
 /** Reads the field from a default constraint name, `<table>_workspace_id_<column>_fkey`. */
 function getConstraintField(constraint: string): string {
   const column = constraint.match(/_workspace_id_(\w+)_f?key$/)?.[1];

@@ -9,10 +9,12 @@ types.setTypeParser(builtins.DATE, text => text);
 types.setTypeParser(builtins.TIMESTAMPTZ, text => new Date(text).toISOString());
 types.setTypeParser(builtins.INT8, Number);
 
+export const MAX_CONNECTION_COUNT = 16;
+
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: 16,
+    max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: 5000,
     // An open connection keeps its prepared statements.
     idleTimeoutMillis: 600_000,

@@ -1,12 +1,13 @@
-import PQueue from 'p-queue';
-import pg from 'pg';
 import sql from 'sql-template-tag';
 import { getDateInTimeZone } from '../clock.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { hasPermission, type Permission, type Role } from '../domain/permissions.ts';
 import { ApiError, requireRow } from '../errors.ts';
+import { beginReadTransaction, beginWriteTransaction } from './beginTransaction.ts';
 import { publishChange } from './changeNotifications.ts';
+import { MAX_CONNECTION_COUNT } from './pool.ts';
 import { createQueryRunner, type QueryRunner } from './queryRunner.ts';
+import { createWorkspaceQueue } from './workspaceQueue.ts';
 
 export interface WorkspaceContext {
   workspaceId: string;
@@ -42,28 +43,10 @@ type TransactionCallback<TransactionActor extends Actor, Result> = (
   transaction: Transaction<TransactionActor>,
 ) => Promise<Result>;
 
-const writeQueues = new Map<string, PQueue>();
-
-/** Writers wait here rather than on the database lock, where each would hold a connection. */
-function getWriteQueue(workspaceId: string): PQueue {
-  const existingQueue = writeQueues.get(workspaceId);
-  if (existingQueue) {
-    return existingQueue;
-  }
-  const queue = new PQueue({ concurrency: 1 });
-  queue.on('idle', () => writeQueues.delete(workspaceId));
-  writeQueues.set(workspaceId, queue);
-  return queue;
-}
-
-// One multi-statement query saves round trips but cannot take parameters, hence the literal.
-function buildBeginStatement(mode: 'read' | 'write', workspaceId: string): string {
-  const idLiteral = pg.escapeLiteral(workspaceId);
-  const isolation = `SET LOCAL ROLE pg_database_owner; SET LOCAL app.workspace_id = ${idLiteral}`;
-  return mode === 'read'
-    ? `BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY; ${isolation}`
-    : `BEGIN; ${isolation}; SELECT pg_advisory_xact_lock(hashtextextended(${idLiteral}, 0))`;
-}
+// Writers wait here rather than on the database lock, where each would hold a connection.
+const enqueueWrite = createWorkspaceQueue(1);
+// One workspace's slow reads leave connections for the others.
+const enqueueRead = createWorkspaceQueue(MAX_CONNECTION_COUNT / 2);
 
 async function runTransaction<TransactionActor extends Actor, Result>(
   { pool, clock }: Dependencies,
@@ -73,7 +56,7 @@ async function runTransaction<TransactionActor extends Actor, Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    await client.query(buildBeginStatement(mode, actor.workspaceId));
+    await (mode === 'read' ? beginReadTransaction : beginWriteTransaction)(client, actor);
     const now = clock.now();
     const result = await callback({
       ...actor,
@@ -94,13 +77,15 @@ async function runTransaction<TransactionActor extends Actor, Result>(
   }
 }
 
-/** Runs `callback` on one consistent, read-only snapshot. */
+/** Runs `callback` on one consistent, read-only snapshot. Never nest two. */
 export function runReadTransaction<TransactionActor extends Actor, Result>(
   dependencies: Dependencies,
   actor: TransactionActor,
   callback: TransactionCallback<TransactionActor, Result>,
 ): Promise<Result> {
-  return runTransaction(dependencies, 'read', actor, callback);
+  return enqueueRead(actor.workspaceId, () =>
+    runTransaction(dependencies, 'read', actor, callback),
+  );
 }
 
 /**
@@ -112,9 +97,8 @@ export async function runWriteTransaction<TransactionActor extends Actor, Result
   actor: TransactionActor,
   callback: TransactionCallback<TransactionActor, Result>,
 ): Promise<Result> {
-  const result = await getWriteQueue(actor.workspaceId).add(
-    () => runTransaction(dependencies, 'write', actor, callback),
-    { throwOnTimeout: true },
+  const result = await enqueueWrite(actor.workspaceId, () =>
+    runTransaction(dependencies, 'write', actor, callback),
   );
   publishChange(dependencies, actor.workspaceId);
   return result;

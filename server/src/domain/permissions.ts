@@ -32,6 +32,13 @@ export function getPermittedRoles(permission: Permission): readonly Role[] {
   return ROLES_BY_PERMISSION[permission];
 }
 
+/** Whether `role` has every permission of `otherRole`. */
+export function includesRole(role: Role, otherRole: Role): boolean {
+  return Object.values<readonly Role[]>(ROLES_BY_PERMISSION).every(
+    roles => roles.includes(role) || !roles.includes(otherRole),
+  );
+}
+
 export function hasPermission(role: Role, permission: Permission): boolean {
   return getPermittedRoles(permission).includes(role);
 }

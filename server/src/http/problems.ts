@@ -3,7 +3,7 @@ import type { ErrorRequestHandler } from 'express';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { convertDatabaseError } from '../database/databaseErrors.ts';
+import { convertDatabaseError, isConnectionError } from '../database/databaseErrors.ts';
 import { HTTP_STATUS_BY_ERROR_CODE } from '../domain/errorCodes.ts';
 import { MAX_JSON_BODY_BYTES } from '../domain/limits.ts';
 import { ApiError, InvalidFieldError } from '../errors.ts';
@@ -20,7 +20,6 @@ export const problemSchema = z
 
 // Express and its body parser throw errors of this shape.
 const clientErrorSchema = z.object({ status: z.int().min(400).max(499) });
-const connectionErrorSchema = z.object({ code: z.enum(['ECONNREFUSED', 'ECONNRESET']) });
 
 function convertError(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) {
@@ -29,7 +28,7 @@ function convertError(error: unknown): ApiError | undefined {
   if (error instanceof pg.DatabaseError) {
     return convertDatabaseError(error);
   }
-  if (connectionErrorSchema.safeParse(error).success) {
+  if (isConnectionError(error)) {
     return new ApiError('unavailable', 'The database is not reachable.');
   }
   const clientError = clientErrorSchema.safeParse(error).data;

@@ -67,6 +67,12 @@ export async function attachSocketServer(
     }
   }
 
+  function handleChange(workspaceId: string): void {
+    notifySockets(workspaceId).catch((error: unknown) => {
+      logger.warn({ err: error, workspaceId }, 'Socket notification failed.');
+    });
+  }
+
   socketServer.on('connection', socket => {
     const timeout = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS).unref();
     socket.on('error', error => logger.debug({ reason: error.message }, 'Socket failed.'));
@@ -81,11 +87,9 @@ export async function attachSocketServer(
     () => socketServer.clients.forEach(socket => socket.ping()),
     PING_INTERVAL_MS,
   );
-  const stopListening = await listenForChanges(dependencies, workspaceId => {
-    notifySockets(workspaceId).catch((error: unknown) => {
-      logger.warn({ err: error, workspaceId }, 'Socket notification failed.');
-    });
-  });
+  const stopListening = await listenForChanges(dependencies, handleChange, () =>
+    [...sessionIdsByWorkspace.keys()].forEach(handleChange),
+  );
 
   return async () => {
     clearInterval(pingTimer);

@@ -27,7 +27,9 @@ export async function receiveUpload(
   }
   const isStorageFailure = error instanceof Error && 'syscall' in error;
   if (isStorageFailure) {
-    throw error;
+    throw new ApiError('unavailable', `File storage failed in ${String(error.syscall)}().`, [], {
+      cause: error,
+    });
   }
   if (error || !request.file) {
     throw new InvalidFieldError('file', 'Expected multipart/form-data with one field "file".');

@@ -17,6 +17,19 @@ export interface FileStorage {
   remove(storageKey: string): Promise<void>;
 }
 
+/** Flushing a new file does not flush its directory entry. Windows cannot sync a directory. */
+async function syncDirectory(directory: string): Promise<void> {
+  if (process.platform === 'win32') {
+    return;
+  }
+  const directoryHandle = await open(directory);
+  try {
+    await directoryHandle.sync();
+  } finally {
+    await directoryHandle.close();
+  }
+}
+
 export function createDiskFileStorage(directory: string): FileStorage {
   const remove = (storageKey: string): Promise<void> =>
     rm(path.join(directory, storageKey), { force: true });
@@ -28,6 +41,7 @@ export function createDiskFileStorage(directory: string): FileStorage {
       const output = createWriteStream(path.join(directory, storageKey), { flush: true });
       try {
         await pipeline(content, output);
+        await syncDirectory(directory);
       } catch (error) {
         await remove(storageKey);
         throw error;

@@ -10,7 +10,11 @@ test('every table with workspace data has a row-level security policy', async ()
       AND NOT (rowsecurity AND tablename IN (SELECT tablename FROM pg_policies))
     ORDER BY tablename`);
 
-  expect(rows.map(row => row.tablename)).toEqual(['migrations', 'rate_limits']);
+  expect(rows.map(row => row.tablename)).toEqual([
+    'migrations',
+    'rate_limits',
+    'worker_heartbeats',
+  ]);
 });
 
 test('the tracked tables are exactly those with a sync source', async () => {

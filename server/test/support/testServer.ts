@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runOnce } from 'graphile-worker';
+import { levels } from 'pino';
 import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createApp } from '../../src/app.ts';
 import { parseConfiguration } from '../../src/configuration.ts';
@@ -25,6 +26,16 @@ export function setClock(instant) {
   currentTime = instant;
 }
 
+/** Everything that the server has logged during the current test. */
+export const logLines = [];
+
+function recordLogLine(line) {
+  logLines.push(line);
+  if (JSON.parse(line).level >= levels.values.error) {
+    process.stdout.write(line);
+  }
+}
+
 export const smtp = await startSmtpServer();
 export const storageDirectory = await mkdtemp(path.join(tmpdir(), 'millrace-test-'));
 const databaseName = await createDatabase(inject('templateDatabaseName'));
@@ -40,9 +51,10 @@ export const dependencies = createDependencies(
     MAIL_FROM: 'mail@millrace.example',
     FILE_STORAGE_DIRECTORY: storageDirectory,
     CHROMIUM_PATH: process.env.CHROMIUM_PATH,
-    LOG_LEVEL: 'error',
+    LOG_LEVEL: 'debug',
   }),
   { now: () => new Date(currentTime) },
+  { write: recordLogLine },
 );
 httpServer.on('request', createApp(dependencies));
 const closeSocketServer = await attachSocketServer(httpServer, dependencies);
@@ -65,6 +77,7 @@ export async function runJobs() {
 beforeEach(async () => {
   setClock(START_TIME);
   smtp.isAvailable = true;
+  logLines.length = 0;
   await dependencies.pool.query(
     'DELETE FROM rate_limits; DELETE FROM graphile_worker._private_jobs',
   );
