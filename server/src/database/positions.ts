@@ -44,13 +44,15 @@ export async function allocateCardPosition(
 ): Promise<number> {
   const { cardId, groupId, beforeId } = destination;
   const cardsInGroup = sql`${raw(cardTable.table)} WHERE ${raw(cardTable.groupColumn)} = ${groupId}`;
+  // CASE, because under row-level security a condition with coalesce cannot use the index.
   const { previous, next } = await transaction.queryRow<{
     previous: number | null;
     next: number | null;
   }>(sql`
     SELECT next, (
       SELECT max(position)
-      FROM ${cardsInGroup} AND id <> ${cardId} AND position < coalesce(next, 'Infinity')) AS previous
+      FROM ${cardsInGroup} AND id <> ${cardId}
+        AND position < CASE WHEN next IS NULL THEN 'Infinity' ELSE next END) AS previous
     FROM (SELECT (SELECT position FROM ${cardsInGroup} AND id = ${beforeId}) AS next) AS successor`);
 
   if (next === null) {
