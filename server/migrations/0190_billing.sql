@@ -90,18 +90,29 @@ ALTER TABLE invoice_mails
 -- A line without a project of its own belongs to the invoice's. The scale of invoices.net is the
 -- number of fraction digits of the currency.
 CREATE VIEW billed_lines WITH (security_invoker) AS
-  SELECT invoices.id AS invoice_id, invoices.account_id, invoices.status,
-    invoices.is_credited, invoices.currency,
-    invoices.rate_to_base, coalesce(lines.project_id, invoices.project_id) AS project_id,
-    lines.kind, lines.vat_pct, round(lines.qty * lines.unit_price, scale(invoices.net)) AS net
-  FROM invoice_lines AS lines
-  JOIN invoices ON invoices.id = lines.invoice_id
+  WITH document_lines AS NOT MATERIALIZED (
+    SELECT invoices.id AS invoice_id, invoices.account_id, invoices.status, invoices.is_credited,
+      invoices.currency, invoices.rate_to_base, invoices.project_id AS invoice_project_id,
+      lines.project_id AS line_project_id, lines.kind, lines.vat_pct,
+      round(lines.qty * lines.unit_price, scale(invoices.net)) AS net
+    FROM invoice_lines AS lines
+    JOIN invoices ON invoices.id = lines.invoice_id
+    UNION ALL
+    SELECT invoices.id, invoices.account_id, invoices.status, invoices.is_credited,
+      invoices.currency, invoices.rate_to_base, invoices.project_id,
+      lines.project_id, 'credit', lines.vat_pct,
+      -round(lines.qty * lines.unit_price, scale(invoices.net))
+    FROM credit_note_lines AS lines
+    JOIN credit_notes ON credit_notes.id = lines.credit_note_id
+    JOIN invoices ON invoices.id = credit_notes.invoice_id)
+  -- Two branches instead of coalesce, so that a condition on project_id can use an index.
+  SELECT invoice_id, account_id, status, is_credited, currency, rate_to_base,
+    line_project_id AS project_id, kind, vat_pct, net
+  FROM document_lines
+  WHERE line_project_id IS NOT NULL
   UNION ALL
-  SELECT invoices.id, invoices.account_id, invoices.status,
-    invoices.is_credited, invoices.currency,
-    invoices.rate_to_base, coalesce(lines.project_id, invoices.project_id),
-    'credit', lines.vat_pct, -round(lines.qty * lines.unit_price, scale(invoices.net))
-  FROM credit_note_lines AS lines
-  JOIN credit_notes ON credit_notes.id = lines.credit_note_id
-  JOIN invoices ON invoices.id = credit_notes.invoice_id;
+  SELECT invoice_id, account_id, status, is_credited, currency, rate_to_base,
+    invoice_project_id, kind, vat_pct, net
+  FROM document_lines
+  WHERE line_project_id IS NULL;
 GRANT SELECT ON billed_lines TO pg_database_owner;

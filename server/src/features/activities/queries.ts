@@ -33,7 +33,9 @@ function selectActivities(
     FROM activities
     JOIN members ON members.id = activities.owner_id
     LEFT JOIN deals ON deals.id = activities.deal_id
-    LEFT JOIN accounts ON accounts.id = coalesce(deals.account_id, activities.account_id)
+    -- CASE, because row-level security keeps a condition with coalesce from using an index.
+    LEFT JOIN accounts ON accounts.id =
+      CASE WHEN deals.id IS NULL THEN activities.account_id ELSE deals.account_id END
     WHERE ${combineConditions([
       !readsAll && sql`activities.owner_id = ${actor.memberId}`,
       ...conditions,

@@ -17,7 +17,9 @@ export function joinUnreadMessages(memberId: string): Sql {
         SELECT id, sequence_number
         FROM messages
         WHERE channel_id = channels.id
-          AND sequence_number > coalesce(channel_states.read_sequence_number, 0)
+          -- CASE, because row-level security keeps a condition with coalesce from using an index.
+          AND sequence_number > CASE WHEN channel_states.read_sequence_number IS NULL THEN 0
+            ELSE channel_states.read_sequence_number END
           AND sent_at >= (SELECT created_at FROM members WHERE id = ${memberId})
         ORDER BY sequence_number
         LIMIT ${MAX_UNREAD_COUNT}) AS unread_messages) AS unread`;

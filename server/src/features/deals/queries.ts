@@ -1,10 +1,10 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { combineConditions, createSearchPattern } from '../../database/fragments.ts';
+import { combineConditions } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { CardTable } from '../../database/positions.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { requireRow } from '../../errors.ts';
-import { getDealConditions } from './filters.ts';
+import { getDealConditions, matchDealSearch } from './filters.ts';
 import type { Deal, DealListQuery, DealRecord } from './schemas.ts';
 
 export const DEAL_CARDS: CardTable = { table: 'deals', groupColumn: 'stage_id' };
@@ -54,12 +54,6 @@ function getListOrder({ stageId, cursor }: DealListQuery): ListOrder {
   };
 }
 
-function matchSearch(search: string): Sql {
-  const pattern = sql`(SELECT lower(${createSearchPattern(search)}))`;
-  return sql`lower(deals.title) LIKE ${pattern}
-    OR deals.account_id IN (SELECT id FROM accounts WHERE sort_name LIKE ${pattern})`;
-}
-
 export async function listDeals(
   transaction: Transaction,
   query: DealListQuery,
@@ -74,7 +68,7 @@ export async function listDeals(
       pipelineId && sql`stages.pipeline_id = ${pipelineId}`,
       stageId && sql`deals.stage_id = ${stageId}`,
       isLead !== undefined && sql`deals.is_lead = ${isLead}`,
-      search && matchSearch(search),
+      search && matchDealSearch(search),
       afterCursor,
     ])}
     ORDER BY ${orderBy}

@@ -4,6 +4,7 @@ import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
 import { requireRow } from '../../errors.ts';
+import { matchDealSearch } from '../deals/filters.ts';
 import { listLines, replaceLines, type LineTable } from '../lines/queries.ts';
 import type { LineRecord } from '../lines/schemas.ts';
 import type { Order, OrderedGoods, OrderHeader, OrderListQuery } from './schemas.ts';
@@ -29,7 +30,6 @@ export async function listOrders(
   transaction: Transaction,
   { status, dealId, quoteId, productId, search, cursor, limit }: OrderListQuery,
 ): Promise<Page<OrderHeader>> {
-  const pattern = search && createSearchPattern(search);
   const rows = await transaction.queryRows<Sortable<OrderHeader>>(sql`
     ${SELECT_ORDERS}
     WHERE ${combineConditions([
@@ -38,9 +38,9 @@ export async function listOrders(
       quoteId && sql`orders.quote_id = ${quoteId}`,
       productId &&
         sql`orders.id IN (SELECT order_id FROM order_lines WHERE product_id = ${productId})`,
-      pattern &&
-        sql`orders.number ILIKE ${pattern} OR deals.title ILIKE ${pattern}
-          OR accounts.name ILIKE ${pattern}`,
+      search &&
+        sql`orders.number ILIKE ${createSearchPattern(search)}
+          OR orders.deal_id IN (SELECT id FROM deals WHERE ${matchDealSearch(search)})`,
       cursor && sql`orders.sequence_number < ${cursor.sortKey}`,
     ])}
     ORDER BY orders.sequence_number DESC

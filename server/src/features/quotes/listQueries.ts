@@ -3,6 +3,7 @@ import { combineConditions, createSearchPattern } from '../../database/fragments
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { getFractionDigits } from '../../domain/money.ts';
+import { matchDealSearch } from '../deals/filters.ts';
 import type { QuoteListItem, QuoteListQuery, QuoteSummary } from './schemas.ts';
 
 export const QUOTE_TABLES = sql`quotes
@@ -17,10 +18,8 @@ export const LIST_COLUMNS = sql`
   (SELECT name FROM members WHERE id = quotes.submitter_id) AS submitter_name`;
 
 function matchSearch(search: string): Sql {
-  const pattern = sql`(SELECT lower(${createSearchPattern(search)}))`;
-  return sql`lower(quotes.number) LIKE ${pattern}
-    OR lower(deals.title) LIKE ${pattern}
-    OR accounts.sort_name LIKE ${pattern}`;
+  return sql`quotes.number ILIKE ${createSearchPattern(search)}
+    OR quotes.deal_id IN (SELECT id FROM deals WHERE ${matchDealSearch(search)})`;
 }
 
 export async function listQuotes(

@@ -1,7 +1,7 @@
-import Big from 'big.js';
 import sql, { type Sql } from 'sql-template-tag';
+import { selectIfPermitted } from '../../database/fragments.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { roundAmount, sumAmounts } from '../../domain/money.ts';
+import { getFractionDigits, roundAmount, sumAmounts } from '../../domain/money.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { buildFilterCondition } from './filters.ts';
 import type { TimeSummary, TimeSummaryQuery } from './schemas.ts';
@@ -11,15 +11,18 @@ interface GroupRow {
   name: string | null;
   minutes: number;
   billableMinutes: number;
+  billableValue?: string;
   /** Sum of billable minutes times their rate in the base currency. */
   baseRateMinutes: string;
 }
+
+const BASE_RATE_MINUTES = sql`coalesce(sum(sums.rate_minutes * sums.rate_to_base), 0)`;
 
 const GROUPINGS = {
   day: { column: sql`work_date`, name: sql`NULL`, order: sql`key` },
   project: {
     column: sql`project_id`,
-    name: sql`min(projects.name)`,
+    name: sql`(SELECT name FROM projects WHERE id = sums.key)`,
     order: sql`minutes DESC, name`,
   },
   member: {
@@ -34,48 +37,53 @@ const GROUPINGS = {
   },
 };
 
-/** One row per group and project. The project's exchange rate is applied afterwards. */
+/** One row per group and exchange rate. The rate is applied afterwards. */
 function selectSums({ groupBy, ...filter }: TimeSummaryQuery): Sql {
   const isFilteredByProjectOnly = Object.keys(filter).every(
     field => field === 'projectId' || field === 'accountId',
   );
   if (groupBy === 'project' && isFilteredByProjectOnly) {
     return sql`
-      SELECT project_id AS key, project_id, minutes, billable_minutes, rate_minutes
+      SELECT project_id AS key, rate_to_base, minutes, billable_minutes, rate_minutes
       FROM project_time_totals AS entries
+      JOIN projects ON projects.id = entries.project_id
       WHERE ${buildFilterCondition(filter)}`;
   }
   return sql`
-    SELECT ${GROUPINGS[groupBy].column} AS key, project_id, sum(minutes) AS minutes,
+    SELECT ${GROUPINGS[groupBy].column} AS key, rate_to_base, sum(minutes) AS minutes,
       sum(minutes) FILTER (WHERE billable) AS billable_minutes,
-      sum(minutes * bill_rate) FILTER (WHERE billable) AS rate_minutes
+      sum(minutes * entries.bill_rate) FILTER (WHERE billable) AS rate_minutes
     FROM time_entries AS entries
+    JOIN projects ON projects.id = entries.project_id
     WHERE ${buildFilterCondition(filter)}
-    GROUP BY key, project_id`;
+    GROUP BY key, rate_to_base`;
 }
 
 export async function getTimeSummary(
   transaction: Transaction,
   query: TimeSummaryQuery,
 ): Promise<TimeSummary> {
+  const { role, baseCurrency } = transaction;
   const grouping = GROUPINGS[query.groupBy];
+  const billableValue = sql`
+    round(${BASE_RATE_MINUTES} / 60, ${getFractionDigits(baseCurrency)}) AS billable_value`;
   const rows = await transaction.queryRows<GroupRow>(sql`
     SELECT sums.key, ${grouping.name} AS name, sum(sums.minutes)::bigint AS minutes,
       coalesce(sum(sums.billable_minutes), 0)::bigint AS billable_minutes,
-      coalesce(sum(sums.rate_minutes * projects.rate_to_base), 0) AS base_rate_minutes
+      ${BASE_RATE_MINUTES} AS base_rate_minutes
+      ${selectIfPermitted(role, 'billRates:read', billableValue)}
     FROM (${selectSums(query)}) AS sums
-    JOIN projects ON projects.id = sums.project_id
     WHERE sums.minutes > 0
     GROUP BY sums.key
     ORDER BY ${grouping.order}`);
 
-  const canReadValue = hasPermission(transaction.role, 'billRates:read');
-  const calculateValue = (rateMinutes: Big | string): string | undefined =>
-    canReadValue ? roundAmount(new Big(rateMinutes).div(60), transaction.baseCurrency) : undefined;
+  const totalValue = sumAmounts(rows.map(row => row.baseRateMinutes)).div(60);
   return {
     minutes: rows.reduce((sum, row) => sum + row.minutes, 0),
     billableMinutes: rows.reduce((sum, row) => sum + row.billableMinutes, 0),
-    billableValue: calculateValue(sumAmounts(rows.map(row => row.baseRateMinutes))),
-    groups: rows.map(row => ({ ...row, billableValue: calculateValue(row.baseRateMinutes) })),
+    billableValue: hasPermission(role, 'billRates:read')
+      ? roundAmount(totalValue, baseCurrency)
+      : undefined,
+    groups: rows,
   };
 }
