@@ -1,12 +1,13 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { convertTimestampToIso } from './timestamps.ts';
 
 const { builtins } = pg.types;
 
 const types = new pg.TypeOverrides();
 // The default parser converts a date to local midnight, which shifts the day.
 types.setTypeParser(builtins.DATE, text => text);
-types.setTypeParser(builtins.TIMESTAMPTZ, text => new Date(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, convertTimestampToIso);
 types.setTypeParser(builtins.INT8, Number);
 
 export const MAX_CONNECTION_COUNT = 16;
