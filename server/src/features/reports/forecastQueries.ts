@@ -22,7 +22,12 @@ interface PlannedInvoice extends ForecastSource {
 
 type RecurringInvoice = ForecastSource & RecurrenceState & { total: string };
 
-interface UninvoicedProject extends ForecastSource {
+/** `net` is what one run bills to the project. */
+export type RecurringInstalment = RecurrenceState & { projectId: string; net: string };
+
+export interface UninvoicedProject extends ForecastSource {
+  /** The part of `net` that is the remainder of a fixed price. */
+  fixedPriceNet: string;
   endDate: string | null;
   vatPct: string;
 }
@@ -67,13 +72,30 @@ export function listRecurringInvoices(transaction: Transaction): Promise<Recurri
     ORDER BY accounts.sort_name, invoices.id`);
 }
 
+/** One row per recurrence and fixed-price project on its manual lines. */
+export function listRecurringInstalments(transaction: Transaction): Promise<RecurringInstalment[]> {
+  const fractionDigits = getFractionDigits(transaction.baseCurrency);
+  return transaction.queryRows(sql`
+    SELECT recurrence, next_run, recurrence_anchor_date, recurrence_end_date, run.project_id,
+      round(run.net * invoices.rate_to_base, ${fractionDigits}) AS net
+    FROM invoices
+    CROSS JOIN LATERAL (
+      SELECT project_id, sum(net) AS net
+      FROM billed_lines
+      WHERE invoice_id = invoices.id AND kind = 'manual'
+      GROUP BY project_id
+    ) AS run
+    JOIN projects ON projects.id = run.project_id
+    WHERE next_run IS NOT NULL AND projects.billing_type = 'fixed' AND run.net > 0`);
+}
+
 /** Active projects with work that no planned invoice holds. */
 export function listUninvoicedProjects(transaction: Transaction): Promise<UninvoicedProject[]> {
   return transaction.queryRows(sql`
     SELECT projects.id, projects.name AS project_name, accounts.name AS account_name,
       projects.end_date, ${ACCOUNT_TERM_DAYS} AS payment_term_days,
       coalesce(accounts.default_vat_pct, workspaces.default_vat_pct) AS vat_pct,
-      uninvoiced.net - uninvoiced.planned_net AS net
+      uninvoiced.fixed_price_net, uninvoiced.net - uninvoiced.planned_net AS net
     FROM (${selectUninvoicedByProject(transaction)}) AS uninvoiced
     JOIN projects ON projects.id = uninvoiced.project_id
     JOIN workspaces ON workspaces.id = projects.workspace_id

@@ -7,9 +7,9 @@ import { getLaterDate, listMonths, sumField } from './figures.ts';
 import {
   listPlannedInvoices,
   listRecurringInvoices,
-  listUninvoicedProjects,
   type ForecastSource,
 } from './forecastQueries.ts';
+import { listUnplannedWork } from './unplannedWorkService.ts';
 
 /** An invoice that is expected to be issued on `date`. Amounts are in the base currency. */
 export interface ForecastItem {
@@ -70,7 +70,7 @@ async function listRunItems(transaction: Transaction, lastDate: string): Promise
 async function listWorkItems(transaction: Transaction, lastDate: string): Promise<ForecastItem[]> {
   const { today, baseCurrency } = transaction;
   const monthEnds = listMonths({ from: today, to: lastDate }).map(month => getMonthRange(month).to);
-  const projects = await listUninvoicedProjects(transaction);
+  const projects = await listUnplannedWork(transaction);
   return projects.flatMap(source => {
     const monthCount = countMonthsBetween(today, getLaterDate(source.endDate ?? today, today)) + 1;
     const getShare = divideEvenly(source.net, monthCount, baseCurrency);

@@ -91,6 +91,23 @@ test('a fixed price of 30,000 with a deposit of 9,000 leaves 21,000', async () =
   expect(amount).toBe('21000.00');
 });
 
+test.each([
+  ['with an end date', '2027-03-31', ['600.00', '200.00', '200.00', ZERO, ZERO, ZERO]],
+  ['without an end date', null, [ZERO, ...Array(5).fill('200.00')]],
+])('a fixed price billed by a recurrence %s counts once', async (_, endDate, expectedAmounts) => {
+  const manager = await createWorkspace();
+  const project = await createProject(manager, { billingType: 'fixed', fixedPrice: '1200' });
+  await createRecurringInvoice(manager, {
+    accountId: project.accountId,
+    projectId: project.id,
+    recurrenceEndDate: endDate,
+  });
+
+  const amounts = await listAmounts(manager, 'total');
+
+  expect(amounts).toEqual(expectedAmounts);
+});
+
 test('work on a draft still counts as uninvoiced', async () => {
   const { manager, project } = await createWorkspaceWithTime([60]);
   await invoiceProject(manager, project);
