@@ -11,9 +11,11 @@ import {
   createSentInvoice,
 } from '../factories/invoices.ts';
 import { createProject } from '../factories/projects.ts';
+import { createSentQuote } from '../factories/quotes.ts';
 import { getReport, listCells } from '../factories/reports.ts';
 import { createTimeEntry } from '../factories/timeEntries.ts';
 import { createWorkspace, getBody } from '../support/clients.ts';
+import { setClock } from '../support/testServer.ts';
 
 const CURRENCIES = [
   { currency: 'EUR' },
@@ -121,4 +123,16 @@ test('the amount ready to invoice equals the accounts of its list', async () => 
 
   expect(items).toHaveLength(CURRENCIES.length);
   expect(dashboard.readyToInvoice.net).toBe(sumAmounts(items.map(row => row.baseNet)).toFixed(2));
+});
+
+test('the open quotes equal their list, which omits an expired quote', async () => {
+  const manager = await createWorkspace();
+  await createSentQuote(manager, { validUntil: '2027-01-11' });
+  const openQuote = await createSentQuote(manager, { validUntil: '2027-01-12' });
+  setClock('2027-01-12T10:00:00Z');
+
+  const { quotes } = await getBody(manager.get('/dashboard'));
+  const { items } = await getBody(manager.get('/quotes?open=true'));
+
+  expect(items).toMatchObject([{ id: openQuote.id, net: quotes.openNet }]);
 });

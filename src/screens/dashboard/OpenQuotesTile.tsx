@@ -20,7 +20,7 @@ export function OpenQuotesTile({
       caption={`${formatCount(quotes.openCount, 'quote')} awaiting a reply`}
       icon={FileText}
       tone="warning"
-      onPress={() => navigator.navigate('Quotes', { view: 'sent' })}
+      onPress={() => navigator.navigate('Quotes', { view: 'open' })}
     />
   );
 }

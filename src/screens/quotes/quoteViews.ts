@@ -35,6 +35,13 @@ export const QUOTE_VIEWS: Record<QuoteView, ViewDefinition> = {
     filter: { status: 'sent' },
     empty: { title: 'No sent quotes', message: 'Quotes that customers have received show here.' },
   },
+  open: {
+    filter: { open: 'true' },
+    empty: {
+      title: 'No open quotes',
+      message: 'A sent quote stays here until it is answered or expires.',
+    },
+  },
   accepted: {
     filter: { status: 'sent', customerResponse: 'accepted' },
     empty: { title: 'No accepted quotes', message: 'Customers accept a quote through its link.' },
@@ -53,6 +60,7 @@ export function listViewOptions(summary?: QuoteSummary): { value: QuoteView; lab
     { value: 'rejected', label: appendCount('Rejected', summary?.rejectedCount) },
     { value: 'approved', label: appendCount('Approved', summary?.approvedCount) },
     { value: 'sent', label: 'Sent' },
+    { value: 'open', label: 'Open' },
     { value: 'accepted', label: 'Accepted' },
   ];
 }

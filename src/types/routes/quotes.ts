@@ -1,4 +1,5 @@
-export type QuoteView = 'all' | 'pending' | 'draft' | 'rejected' | 'approved' | 'sent' | 'accepted';
+export type QuoteView =
+  'all' | 'pending' | 'draft' | 'rejected' | 'approved' | 'sent' | 'open' | 'accepted';
 
 export interface QuoteRoutes {
   /** `quoteId` is the selection beside the list. */

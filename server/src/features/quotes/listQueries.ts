@@ -22,9 +22,14 @@ function matchSearch(search: string): Sql {
     OR quotes.deal_id IN (SELECT id FROM deals WHERE ${matchDealSearch(search)})`;
 }
 
+function matchOpen(today: string): Sql {
+  return sql`(
+    quotes.status = 'sent' AND quotes.customer_response IS NULL AND quotes.valid_until >= ${today})`;
+}
+
 export async function listQuotes(
   transaction: Transaction,
-  { status, customerResponse, dealId, accountId, search, cursor, limit }: QuoteListQuery,
+  { status, customerResponse, open, dealId, accountId, search, cursor, limit }: QuoteListQuery,
 ): Promise<Page<QuoteListItem>> {
   const rows = await transaction.queryRows<Sortable<QuoteListItem>>(sql`
     SELECT ${LIST_COLUMNS}, quotes.sequence_number AS sort_key
@@ -32,6 +37,7 @@ export async function listQuotes(
     WHERE ${combineConditions([
       status && sql`quotes.status = ${status}`,
       customerResponse && sql`quotes.customer_response = ${customerResponse}`,
+      open !== undefined && sql`${matchOpen(transaction.today)} = ${open}`,
       dealId && sql`quotes.deal_id = ${dealId}`,
       accountId && sql`deals.account_id = ${accountId}`,
       search && matchSearch(search),
@@ -58,6 +64,5 @@ export function getQuoteSummary(transaction: Transaction): Promise<QuoteSummary>
       round(coalesce(sum(net * rate_to_base) FILTER (WHERE status = 'sent'), 0), ${digits})
         AS open_net
     FROM quotes
-    WHERE status IN ('pending', 'rejected', 'approved')
-      OR (status = 'sent' AND customer_response IS NULL AND valid_until >= ${transaction.today})`);
+    WHERE status IN ('pending', 'rejected', 'approved') OR ${matchOpen(transaction.today)}`);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_RECIPIENT_COUNT } from '../../domain/invoices.ts';
 import { CUSTOMER_RESPONSES, QUOTE_STATUSES } from '../../domain/quotes.ts';
 import {
+  booleanParameter,
   currencyField,
   dateField,
   emailField,
@@ -117,6 +118,7 @@ export const quoteResponseSchema = z.strictObject({
 export const quoteListQuerySchema = listQuerySchema.extend({
   status: z.enum(QUOTE_STATUSES).optional(),
   customerResponse: z.enum(CUSTOMER_RESPONSES).optional(),
+  open: booleanParameter.optional().describe('Whether the customer can still answer the quote.'),
   dealId: idField.optional(),
   accountId: idField.optional(),
 });
