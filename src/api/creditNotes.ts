@@ -24,3 +24,10 @@ export function createCreditNote(
     body: creditNote,
   });
 }
+
+export function mailCreditNote(id: string, recipientEmails: string[]): ApiRequest<CreditNote> {
+  return createRequest('post', '/credit-notes/{id}/mail', {
+    path: { id },
+    body: { recipientEmails },
+  });
+}

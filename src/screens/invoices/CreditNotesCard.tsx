@@ -1,5 +1,6 @@
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileMinus from 'lucide-react-native/icons/file-minus';
+import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement } from 'react';
 import { getCreditNotesQuery, type CreditNote } from '../../api/creditNotes';
 import type { Invoice } from '../../api/invoices';
@@ -10,11 +11,13 @@ import { Card, CardHeader } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
+import { useSession } from '../../context/session';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
+import { MailCreditNoteDialog } from './MailCreditNoteDialog';
 
 const MAIL_LABELS = {
   waiting: 'e-mail waiting',
@@ -32,11 +35,17 @@ function CreditNoteItem({ creditNote, invoice }: CreditNoteItemProps): ReactElem
   const name = `Credit note ${number}`;
   const recordPath = `/credit-notes/${id}`;
   const { print, sharePdf } = useDocumentActions(recordPath, name);
-  const [isEInvoiceOpen, setIsEInvoiceOpen] = useState(false);
+  const { can } = useSession();
+  const [openDialog, setOpenDialog] = useState<'mail' | 'eInvoice'>();
+  const mailAction = can('invoices:send') && {
+    label: mailStatus ? 'E-mail again' : 'Send by e-mail',
+    icon: Mail,
+    onPress: () => setOpenDialog('mail'),
+  };
   const eInvoiceAction = {
     label: 'E-invoice',
     icon: FileCode,
-    onPress: () => setIsEInvoiceOpen(true),
+    onPress: () => setOpenDialog('eInvoice'),
   };
   return (
     <>
@@ -54,17 +63,24 @@ function CreditNoteItem({ creditNote, invoice }: CreditNoteItemProps): ReactElem
           <ActionMenu
             title={name}
             label={`Actions for ${name}`}
-            actions={[sharePdf, print, eInvoiceAction]}
+            actions={[mailAction, sharePdf, print, eInvoiceAction]}
             isPlain
           />
         }
       />
-      {isEInvoiceOpen && (
+      {openDialog === 'mail' && (
+        <MailCreditNoteDialog
+          creditNote={creditNote}
+          invoice={invoice}
+          onClose={() => setOpenDialog(undefined)}
+        />
+      )}
+      {openDialog === 'eInvoice' && (
         <EInvoiceDialog
           recordPath={recordPath}
           name={name}
           invoice={invoice}
-          onClose={() => setIsEInvoiceOpen(false)}
+          onClose={() => setOpenDialog(undefined)}
         />
       )}
     </>

@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import { requirePermission, type Transaction } from '../../database/transaction.ts';
-import { getFractionDigits, roundAmount } from '../../domain/money.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { ApiError, InvalidFieldError } from '../../errors.ts';
 import { createFieldError } from '../../fieldErrors.ts';
@@ -14,16 +13,6 @@ export function authorizeChanges(transaction: Transaction, changes: BillChanges)
   if (changes.kind === 'bill' || changes.paidDate || isForOtherMember) {
     requirePermission(transaction, 'bills:edit');
   }
-}
-
-/** Returns `amount` with the fraction digits of `currency`, and refuses one that has more. */
-export function normalizeAmount(amount: string, currency: string, field: string): string {
-  const roundedAmount = roundAmount(amount, currency);
-  if (!new Big(roundedAmount).eq(amount)) {
-    const message = `Expected at most ${getFractionDigits(currency)} fraction digits in ${currency}.`;
-    throw new InvalidFieldError(field, message);
-  }
-  return roundedAmount;
 }
 
 export function validateDates({ date, dueDate }: BillRecord): void {

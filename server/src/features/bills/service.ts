@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { normalizeAmount } from '../../amounts.ts';
 import type { MemberTransaction } from '../../database/transaction.ts';
 import { calculateNetAmount } from '../../domain/splits.ts';
 import { getOwnUpload } from '../files/queries.ts';
@@ -6,7 +7,6 @@ import { resolveRateToBase } from '../rates/queries.ts';
 import { deleteBill, getBill, insertBill, updateBill } from './queries.ts';
 import {
   authorizeChanges,
-  normalizeAmount,
   protectInvoicedPrice,
   requireEditable,
   requireNoInvoicedSplit,
@@ -24,7 +24,7 @@ const BILL_DEFAULTS = {
 };
 
 function buildBillRecord(fields: Omit<BillRecord, 'net'>): BillRecord {
-  const amount = normalizeAmount(fields.amount, fields.currency, 'amount');
+  const amount = normalizeAmount(fields.amount, fields.currency);
   const net = calculateNetAmount(amount, fields.vatPct, fields.currency);
   const bill = { ...fields, amount, net };
   validateDates(bill);

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
+import { normalizeAmount } from '../../amounts.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { roundAmount, sumAmounts } from '../../domain/money.ts';
 import type { BillingType } from '../../domain/projects.ts';
 import { allocateAmount, calculateRemainder } from '../../domain/splits.ts';
 import { createFieldError } from '../../fieldErrors.ts';
-import { normalizeAmount } from './rules.ts';
 import type { BillRecord, SplitInput, SplitRecord } from './schemas.ts';
 import { getBillingTypes, replaceSplits } from './splitQueries.ts';
 

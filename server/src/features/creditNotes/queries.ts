@@ -24,7 +24,9 @@ const CREDIT_NOTE_COLUMNS = sql`
   credit_notes.vat, credit_notes.total,
   (SELECT status
     FROM invoice_mails
-    WHERE invoice_id = invoices.id AND credit_note_id = credit_notes.id) AS mail_status`;
+    WHERE invoice_id = invoices.id AND credit_note_id = credit_notes.id
+    ORDER BY sequence_number DESC
+    LIMIT 1) AS mail_status`;
 
 // A credit note lowers revenue only once its invoice has become revenue.
 export const DEDUCTION_DATE = sql`

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
+import { normalizeAmount } from '../../amounts.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { roundAmount } from '../../domain/money.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
@@ -8,7 +9,7 @@ import { enqueueInvoiceMail } from '../invoiceDocuments/mailJob.ts';
 import { updateInvoiceBalance } from '../invoices/balanceQueries.ts';
 import { insertInvoiceEvent } from '../invoices/eventQueries.ts';
 import { allocateInvoiceNumber, getInvoice } from '../invoices/queries.ts';
-import { normalizeAmount, requireInvoiceStatus } from '../invoices/rules.ts';
+import { requireInvoiceStatus } from '../invoices/rules.ts';
 import type { Invoice } from '../invoices/schemas.ts';
 import { releaseWork } from '../invoices/workService.ts';
 import { buildProportionalLines, buildRemainderLines } from './lines.ts';
@@ -83,4 +84,15 @@ export async function createCreditNote(
   }
   await enqueueInvoiceMail(transaction, { invoiceId, recipientEmails, creditNoteId: id });
   return getCreditNote(transaction, id);
+}
+
+export async function mailCreditNote(
+  transaction: Transaction,
+  creditNoteId: string,
+  recipientEmails: string[],
+): Promise<CreditNote> {
+  const { invoiceId } = await getCreditNote(transaction, creditNoteId);
+
+  await enqueueInvoiceMail(transaction, { invoiceId, recipientEmails, creditNoteId });
+  return getCreditNote(transaction, creditNoteId);
 }

@@ -1,7 +1,5 @@
-import Big from 'big.js';
 import type { InvoiceStatus } from '../../domain/invoices.ts';
 import { MAX_LINE_COUNT } from '../../domain/limits.ts';
-import { roundAmount } from '../../domain/money.ts';
 import { ApiError, InvalidFieldError } from '../../errors.ts';
 import { createFieldError } from '../../fieldErrors.ts';
 import { buildLineRecord, type VatDefaults } from '../lines/rules.ts';
@@ -47,15 +45,6 @@ export function validateLineCount(request: DraftRequest, lineCount: number): voi
       `The invoice would have ${lineCount} lines; expected at most ${MAX_LINE_COUNT}.`,
     );
   }
-}
-
-/** Writes `amount` with the currency's fraction digits, and refuses one that needs rounding. */
-export function normalizeAmount(amount: string, currency: string): string {
-  const roundedAmount = roundAmount(amount, currency);
-  if (!new Big(amount).eq(roundedAmount)) {
-    throw new InvalidFieldError('amount', `Expected a whole amount in ${currency}.`);
-  }
-  return roundedAmount;
 }
 
 /** Fills in a line's defaults. It keeps its id only when it replaces `storedLine`. */

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
+import { normalizeAmount } from '../../amounts.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { roundAmount, sumAmounts } from '../../domain/money.ts';
 import { InvalidFieldError } from '../../errors.ts';
 import { updateInvoiceBalance } from '../invoices/balanceQueries.ts';
 import { insertInvoiceEvent } from '../invoices/eventQueries.ts';
 import { getInvoiceHeader, type InvoiceHeader } from '../invoices/queries.ts';
-import { normalizeAmount, requireInvoiceStatus } from '../invoices/rules.ts';
+import { requireInvoiceStatus } from '../invoices/rules.ts';
 import {
   deletePaymentRow,
   getPayment,

@@ -140,3 +140,26 @@ test('a credit note is mailed as its own PDF', async () => {
   const [mail] = smtp.getMailsTo(email);
   expect(mail.attachments).toMatchObject([{ filename: 'Credit-note-INV-0002.pdf' }]);
 });
+
+test('a credit note can be mailed again to another address', async () => {
+  const { manager, invoice } = await createWorkspaceWithInvoice();
+  const { id } = await createCreditNote(manager, invoice, { recipientEmails: [generateEmail()] });
+  const email = generateEmail();
+
+  await getBody(manager.post(`/credit-notes/${id}/mail`, { recipientEmails: [email] }));
+  await runJobs();
+
+  const [mail] = smtp.getMailsTo(email);
+  expect(mail.attachments).toMatchObject([{ filename: 'Credit-note-INV-0002.pdf' }]);
+});
+
+test('a credit note that is mailed again has the status of its latest mail', async () => {
+  const { manager, invoice } = await createWorkspaceWithInvoice();
+  const recipients = { recipientEmails: [generateEmail()] };
+  const { id } = await createCreditNote(manager, invoice, recipients);
+  await runJobs();
+
+  const creditNote = await getBody(manager.post(`/credit-notes/${id}/mail`, recipients));
+
+  expect(creditNote.mailStatus).toBe('waiting');
+});
