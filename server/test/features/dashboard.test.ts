@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createProjectBill } from '../factories/bills.ts';
 import {
   createInvoice,
   createPayment,
@@ -164,4 +165,25 @@ test('a salesperson receives the pipeline but no expenditure or forecast', async
   expect(dashboard).toHaveProperty('pipeline');
   expect(dashboard).not.toHaveProperty('expenditure');
   expect(dashboard).not.toHaveProperty('forecast');
+});
+
+test.each([
+  [500, []],
+  [510, [{ usedPct: 85, isOverBudget: false }]],
+  [601, [{ usedPct: 100, isOverBudget: true }]],
+])('%i minutes on a budget of 10 h give the warnings %j', async (minutes, expectedWarnings) => {
+  const { manager } = await createWorkspaceWithTime([minutes], { budgetHours: '10' });
+
+  const { budgetWarnings } = await getDashboard(manager);
+
+  expect(budgetWarnings).toMatchObject(expectedWarnings);
+});
+
+test('a bill above the cost budget gives a warning', async () => {
+  const { manager, project } = await createWorkspaceWithTime([], { budgetCost: '80' });
+  await createProjectBill(manager, project, { amount: '124.00', vatPct: '24' });
+
+  const { budgetWarnings } = await getDashboard(manager);
+
+  expect(budgetWarnings).toMatchObject([{ projectId: project.id, usedPct: 125 }]);
 });

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Send from 'lucide-react-native/icons/send';
 import Timer from 'lucide-react-native/icons/timer';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -117,10 +119,51 @@ function listBillItems(
   return items;
 }
 
-export function listAttentionItems(props: CardProps, navigator: Navigator): AttentionItem[] {
+function listBudgetItems(
+  { dashboard: { budgetWarnings = [] } }: CardProps,
+  navigator: Navigator,
+): AttentionItem[] {
+  return budgetWarnings.map(({ projectId, projectName, usedPct, isOverBudget }) => ({
+    title: projectName,
+    subtitle: `${isOverBudget ? 'Over' : 'Near its'} budget · ${usedPct}% used`,
+    icon: Gauge,
+    tone: isOverBudget ? 'danger' : 'warning',
+    permission: 'costs:read',
+    onPress: () => navigator.navigate('ProjectDetail', { projectId, tab: 'Finances' }),
+  }));
+}
+
+function listScheduleItems(overAllocatedCount: number, navigator: Navigator): AttentionItem[] {
+  if (overAllocatedCount === 0) {
+    return [];
+  }
   return [
+    {
+      title: `${formatCount(overAllocatedCount, 'person is', 'people are')} over-allocated`,
+      subtitle: 'This week or next',
+      icon: CalendarRange,
+      tone: 'warning',
+      permission: 'allocations:edit',
+      onPress: () => navigator.navigate('Schedule'),
+    },
+  ];
+}
+
+/** Overdue and over-budget items come first. */
+export function listAttentionItems(
+  props: CardProps,
+  overAllocatedCount: number,
+  navigator: Navigator,
+): AttentionItem[] {
+  const items = [
     ...listQuoteItems(props, navigator),
     ...listInvoiceItems(props, navigator),
     ...listBillItems(props, navigator),
+    ...listBudgetItems(props, navigator),
+    ...listScheduleItems(overAllocatedCount, navigator),
+  ];
+  return [
+    ...items.filter(item => item.tone === 'danger'),
+    ...items.filter(item => item.tone !== 'danger'),
   ];
 }

@@ -35,6 +35,7 @@ function renderDashboard(dashboard, role = 'manager') {
     role,
     handlers: {
       'GET /dashboard': dashboard,
+      'GET /schedule/summary': { overAllocatedMemberCount: 0 },
       'GET /tasks': createPage([]),
       'GET /activities': createPage([]),
     },

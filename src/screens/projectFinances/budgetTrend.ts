@@ -1,7 +1,7 @@
+import { NEAR_BUDGET_FRACTION } from '../../../server/src/domain/budgets.ts';
 import type { Project } from '../../api/projects';
 import { countDaysBetween } from '../../utils/dates';
 
-const NEAR_BUDGET_FRACTION = 0.85;
 /** A pace measured over fewer days is too noisy to project. */
 const MIN_PROJECTION_DAY_COUNT = 7;
 

@@ -53,6 +53,15 @@ const dayHoursSchema = z
   .object({ date: z.string(), minutes: z.int(), billableMinutes: z.int() })
   .meta({ id: 'DayHours' });
 
+const budgetWarningSchema = z
+  .object({
+    projectId: z.string(),
+    projectName: z.string(),
+    usedPct: z.number().describe('Of the hour or cost budget, whichever is higher; rounded down.'),
+    isOverBudget: z.boolean(),
+  })
+  .meta({ id: 'BudgetWarning' });
+
 const firstUseSchema = z
   .object({
     hasCompanyAddress: z.boolean(),
@@ -78,6 +87,7 @@ export const dashboardSchema = z
     goals: z.array(goalSchema).optional().describe('Of the current month.'),
     forecast: z.array(forecastMonthSchema).optional().describe('This month and the next five.'),
     quotes: quoteFiguresSchema.optional(),
+    budgetWarnings: z.array(budgetWarningSchema).optional(),
     payables: payablesSchema.optional(),
     receivables: receivablesSchema.optional(),
     readyToInvoice: readyToInvoiceSchema.optional(),
@@ -92,5 +102,6 @@ export type Receivables = z.infer<typeof receivablesSchema>;
 export type MonthHours = z.infer<typeof monthHoursSchema>;
 export type ReadyToInvoice = z.infer<typeof readyToInvoiceSchema>;
 export type DayHours = z.infer<typeof dayHoursSchema>;
+export type BudgetWarning = z.infer<typeof budgetWarningSchema>;
 export type FirstUse = z.infer<typeof firstUseSchema>;
 export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -2,6 +2,7 @@ import type { MemberTransaction } from '../../database/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { getPipelineSummary } from '../deals/summaryQueries.ts';
 import { getExpenditure, getPayables } from './billFigures.ts';
+import { listBudgetWarnings } from './budgetQueries.ts';
 import { getForecast, getReadyToInvoice, getReceivables, getRevenue } from './invoiceFigures.ts';
 import { getFirstUse } from './queries.ts';
 import { getQuoteFigures, listMonthGoals } from './salesFigures.ts';
@@ -36,6 +37,7 @@ export async function getDashboard(transaction: MemberTransaction): Promise<Dash
   }
   if (hasPermission(role, 'costs:read')) {
     dashboard.forecast = await getForecast(transaction);
+    dashboard.budgetWarnings = await listBudgetWarnings(transaction);
   }
   return dashboard;
 }
