@@ -2,6 +2,7 @@ import { boolean, mixed, object, type ObjectSchema } from 'yup';
 import { getFractionDigits } from '../../../server/src/domain/money.ts';
 import type { Bill } from '../../api/bills';
 import type { LocalFile } from '../../services/deviceServices';
+import { formatAmountInput } from '../../utils/amountInput';
 import { formatDecimalInput } from '../../utils/numbers';
 import {
   createChoiceRule,
@@ -81,7 +82,7 @@ export function getBillValues(bill: Bill): BillValues {
     date: bill.date,
     dueDate: bill.dueDate,
     paidDate: bill.paidDate,
-    amount: bill.amount && formatDecimalInput(bill.amount),
+    amount: bill.amount && formatAmountInput(bill.amount),
     currency: bill.currency,
     rateToBase: formatDecimalInput(bill.rateToBase),
     vatPct: formatDecimalInput(bill.vatPct),

@@ -5,7 +5,7 @@ import { Text } from '../ui/Text';
 import { HEADROOM } from './ChartColumn';
 import { formatCompactNumber, type Scale } from './chartGeometry';
 
-export const AXIS_WIDTH = 38;
+export const AXIS_WIDTH = 46;
 const TICK_HEIGHT = 20;
 
 /** The value axis and its grid lines, positioned behind the columns. */

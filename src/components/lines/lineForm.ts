@@ -11,6 +11,7 @@ import {
   type VatExemptionReason,
 } from '../../../server/src/domain/totals.ts';
 import type { Line } from '../../api/documents';
+import { formatAmountInput } from '../../utils/amountInput';
 import { parseDuration } from '../../utils/durations';
 import { formatDecimalInput, parseDecimal } from '../../utils/numbers';
 import {
@@ -80,7 +81,7 @@ export function createLineValues(line: Omit<Line, 'net' | 'vat'>): LineValues {
     description: line.description,
     qty: formatQuantityInput(line.qty, line.unit),
     unit: line.unit,
-    unitPrice: formatDecimalInput(line.unitPrice),
+    unitPrice: formatAmountInput(line.unitPrice),
     vatPct: formatDecimalInput(line.vatPct),
     vatExemptionReason: line.vatExemptionReason,
   };

@@ -7,7 +7,8 @@ import {
 } from '../../../server/src/domain/splits.ts';
 import type { Bill } from '../../api/bills';
 import type { SplitTarget } from '../../components/bills/splitRows';
-import { formatDecimalInput, formatNumber, parseDecimal } from '../../utils/numbers';
+import { formatAmountInput } from '../../utils/amountInput';
+import { formatNumber, parseDecimal } from '../../utils/numbers';
 
 const PERCENT_FRACTION_DIGITS = 4;
 
@@ -25,11 +26,6 @@ export interface SplitDraft {
 }
 
 type BillTotal = Pick<Bill, 'amount' | 'currency'>;
-
-/** Pads a single decimal, so that `602.4` reads as an amount: `602.40`. */
-export function formatShareText(value: string | undefined): string {
-  return formatDecimalInput(value).replace(/[.,]\d$/, fraction => `${fraction}0`);
-}
 
 export function formatShareOfTotal(amount: string, total: string): string {
   return `${formatNumber((Number(amount) / Number(total)) * 100, 1)}%`;
@@ -78,7 +74,7 @@ export function changeUnit(draft: SplitDraft, bill: BillTotal, unit: ShareUnit):
   const values = getShareValues(draft, bill, unit);
   const shares = draft.shares.map((share, index) => ({
     ...share,
-    text: formatShareText(values[index]),
+    text: formatAmountInput(values[index]),
   }));
   return { unit, shares };
 }
@@ -95,7 +91,7 @@ export function splitEvenly({ shares }: SplitDraft, bill: BillTotal): SplitDraft
   const evenShares = shares.map(share =>
     share.invoiceId
       ? share
-      : { ...share, text: formatShareText(amounts[openShares.indexOf(share)]) },
+      : { ...share, text: formatAmountInput(amounts[openShares.indexOf(share)]) },
   );
   return { unit: 'amount', shares: evenShares };
 }
@@ -108,7 +104,7 @@ export function replaceShare(draft: SplitDraft, share: Share, changes: Partial<S
 /** The new share starts with what is not allocated yet. */
 export function addShare(draft: SplitDraft, bill: BillTotal, target: SplitTarget): SplitDraft {
   const remainder = getRemainder(draft, bill);
-  const text = remainder.gt(0) ? formatShareText(remainder.toFixed()) : '';
+  const text = remainder.gt(0) ? formatAmountInput(remainder.toFixed()) : '';
   return { ...draft, shares: [...draft.shares, { ...target, text }] };
 }
 
@@ -122,5 +118,5 @@ export function findBalancingShare(draft: SplitDraft, bill: BillTotal): Share | 
 
 export function addRemainder(draft: SplitDraft, bill: BillTotal, share: Share): SplitDraft {
   const value = getRemainder(draft, bill).plus(parseShare(share));
-  return replaceShare(draft, share, { text: formatShareText(value.toFixed()) });
+  return replaceShare(draft, share, { text: formatAmountInput(value.toFixed()) });
 }

@@ -5,9 +5,9 @@ import { buildSplits } from '../../components/bills/splitRows';
 import { useForm, type Form } from '../../hooks/useForm';
 import { leaveScreen, useNavigator } from '../../hooks/useNavigator';
 import { useSaveChange } from '../../hooks/useSaveChange';
+import { formatAmountInput } from '../../utils/amountInput';
 import { createDecimalRule } from '../../utils/validation';
 import {
-  formatShareText,
   getRemainder,
   getShareValues,
   getUnitFractionDigits,
@@ -25,7 +25,7 @@ function createSharesRule(unit: ShareUnit, bill: Bill): Schema {
 export function useSplitForm(bill: Bill): Form<SplitDraft> {
   const navigator = useNavigator();
   const saveChange = useSaveChange();
-  const shares = bill.splits.map(split => ({ ...split, text: formatShareText(split.amount) }));
+  const shares = bill.splits.map(split => ({ ...split, text: formatAmountInput(split.amount) }));
 
   const form: Form<SplitDraft> = useForm<SplitDraft, object>({
     initialValues: { unit: 'amount', shares },

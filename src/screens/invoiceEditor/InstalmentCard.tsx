@@ -10,7 +10,8 @@ import { Chip } from '../../components/ui/Chip';
 import { Input } from '../../components/ui/Input';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { useTheme } from '../../context/theme';
-import { formatDecimalInput, formatMoney } from '../../utils/numbers';
+import { formatAmountInput } from '../../utils/amountInput';
+import { formatMoney } from '../../utils/numbers';
 import { describeInstalmentProblem } from './selectedWork';
 import type { CreatorValues } from './useInvoiceCreator';
 
@@ -30,7 +31,7 @@ function listShortcuts({
     { label: 'Not now', amount: null },
     ...shares,
     { label: 'The rest', amount: remainder },
-  ].map(({ label, amount }) => ({ label, text: formatDecimalInput(amount) }));
+  ].map(({ label, amount }) => ({ label, text: formatAmountInput(amount) }));
 }
 
 export function InstalmentCard({ price }: { price: OpenFixedPrice }): ReactElement {

@@ -17,7 +17,8 @@ import { Text } from '../../components/ui/Text';
 import { useFeedback } from '../../context/feedback';
 import { useForm } from '../../hooks/useForm';
 import { useSendRequest } from '../../hooks/useSendRequest';
-import { formatDecimalInput, formatMoney, parseDecimal } from '../../utils/numbers';
+import { formatAmountInput } from '../../utils/amountInput';
+import { formatMoney, parseDecimal } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 import { createDecimalRule, createNoteRule } from '../../utils/validation';
 
@@ -61,7 +62,7 @@ export function CreditNoteDialog({
   const form = useForm({
     initialValues: {
       ...createMailValues(invoice),
-      amount: formatDecimalInput(uncreditedTotal.toFixed()),
+      amount: formatAmountInput(uncreditedTotal.toFixed()),
       reason: '',
     },
     schema: sendFormSchema.shape({

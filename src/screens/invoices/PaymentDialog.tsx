@@ -10,8 +10,9 @@ import { useFeedback } from '../../context/feedback';
 import { useForm } from '../../hooks/useForm';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { useToday } from '../../hooks/useToday';
+import { formatAmountInput } from '../../utils/amountInput';
 import { formatDate } from '../../utils/dates';
-import { formatDecimalInput, formatMoney } from '../../utils/numbers';
+import { formatMoney } from '../../utils/numbers';
 import {
   applySign,
   calculateOpenBalance,
@@ -39,7 +40,7 @@ export function PaymentDialog(props: PaymentDialogProps): ReactElement {
 
   const form = useForm({
     initialValues: {
-      amount: new Big(initialAmount).gt(0) ? formatDecimalInput(initialAmount) : '',
+      amount: new Big(initialAmount).gt(0) ? formatAmountInput(initialAmount) : '',
       date: payment?.date ?? today,
       note: payment?.note ?? '',
     },

@@ -46,7 +46,7 @@ export function CashPlanScreen(): ReactElement {
 
   return (
     <Screen
-      title="Balance and fixed costs"
+      title="Cash plan"
       subtitle="Used by the cash flow report"
       primaryAction={{ label: 'Add fixed cost', icon: Plus, onPress: () => setCostForm({}) }}
     >

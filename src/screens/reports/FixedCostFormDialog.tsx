@@ -16,7 +16,7 @@ import { useSession } from '../../context/session';
 import { useForm } from '../../hooks/useForm';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { useToday } from '../../hooks/useToday';
-import { formatDecimalInput } from '../../utils/numbers';
+import { formatAmountInput } from '../../utils/amountInput';
 import { createChoiceRule, createDecimalRule, createTextRule } from '../../utils/validation';
 
 const fixedCostFormSchema = object({
@@ -40,7 +40,7 @@ export function FixedCostFormDialog({ row, onClose }: FixedCostFormDialogProps):
   const form = useForm({
     initialValues: {
       name: row?.name ?? '',
-      amount: formatDecimalInput(row?.amount),
+      amount: formatAmountInput(row?.amount),
       start: row?.start ?? today,
       end: row?.end ?? null,
     },

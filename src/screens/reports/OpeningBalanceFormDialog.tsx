@@ -9,7 +9,7 @@ import { useSession } from '../../context/session';
 import { useForm } from '../../hooks/useForm';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { useToday } from '../../hooks/useToday';
-import { formatDecimalInput } from '../../utils/numbers';
+import { formatAmountInput } from '../../utils/amountInput';
 import { createChoiceRule, createDecimalRule } from '../../utils/validation';
 
 interface OpeningBalanceFormDialogProps {
@@ -26,7 +26,7 @@ export function OpeningBalanceFormDialog({
   const sendRequest = useSendRequest();
   const today = useToday();
   const form = useForm({
-    initialValues: { amount: formatDecimalInput(row?.amount), date: row?.date ?? today },
+    initialValues: { amount: formatAmountInput(row?.amount), date: row?.date ?? today },
     schema: object({
       amount: createDecimalRule({ allowsNegative: true }).required('Enter the balance.'),
       date: createChoiceRule()
