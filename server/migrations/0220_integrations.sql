@@ -52,7 +52,7 @@ CREATE TABLE api_keys (
   id uuid NOT NULL,
   name text NOT NULL,
   role text NOT NULL CHECK (role IN ('manager', 'sales', 'member', 'finance')),
-  -- The manager who created the key, in whose name it acts.
+  -- The manager who created the key.
   member_id uuid NOT NULL,
   token_hash text NOT NULL UNIQUE,
   created_at timestamptz(3) NOT NULL,

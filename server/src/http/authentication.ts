@@ -35,7 +35,7 @@ export function findActorByToken(
 }
 
 /**
- * The key's creator with the key's role, while the creator is an active manager.
+ * The key's own member, which has the key's id, while the key's creator is an active manager.
  * Records the use at most once a minute.
  */
 function findActorByApiKey(
@@ -45,8 +45,8 @@ function findActorByApiKey(
   const now = clock.now();
   return createQueryRunner(pool).queryOptionalRow<MemberActor>(sql`
     WITH actor AS (
-      SELECT api_keys.id AS session_id, api_keys.workspace_id, api_keys.member_id, api_keys.role,
-        workspaces.time_zone, workspaces.base_currency
+      SELECT api_keys.id AS session_id, api_keys.workspace_id, api_keys.id AS member_id,
+        api_keys.role, workspaces.time_zone, workspaces.base_currency
       FROM api_keys
       JOIN members
         ON (members.workspace_id, members.id) = (api_keys.workspace_id, api_keys.member_id)

@@ -10,7 +10,8 @@ export function getFirstUse(transaction: Transaction): Promise<FirstUse> {
   const salesColumns = sql`EXISTS (SELECT FROM deals) AS has_deal`;
   return transaction.queryRow(sql`
     SELECT EXISTS (SELECT FROM workspaces WHERE street <> '') AS has_company_address,
-      EXISTS (SELECT FROM members OFFSET 1) OR EXISTS (SELECT FROM invitations) AS has_colleague,
+      EXISTS (SELECT FROM members WHERE NOT is_api_key OFFSET 1)
+        OR EXISTS (SELECT FROM invitations) AS has_colleague,
       EXISTS (SELECT FROM accounts) AS has_account,
       EXISTS (SELECT FROM projects) AS has_project,
       EXISTS (SELECT FROM time_entries) AS has_time_entry

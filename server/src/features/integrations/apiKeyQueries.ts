@@ -35,6 +35,10 @@ export async function insertApiKey(
   { id = randomUUID(), name, role }: NewApiKey,
 ): Promise<CreatedApiKey> {
   const token = API_KEY_PREFIX + generateToken();
+  // As its creator, a key of any role would reach that manager's own time, expenses and messages.
+  await transaction.execute(sql`
+    INSERT INTO members (id, name, role, active, is_api_key, created_at, deactivated_at)
+    VALUES (${id}, ${name}, ${role}, false, true, ${transaction.now}, ${transaction.now})`);
   await transaction.execute(sql`
     INSERT INTO api_keys (id, name, role, member_id, token_hash, created_at)
     VALUES (${id}, ${name}, ${role}, ${transaction.memberId}, ${hashToken(token)},

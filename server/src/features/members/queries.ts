@@ -20,6 +20,7 @@ function selectMembers({ role }: Transaction): Sql {
     LEFT JOIN users ON users.member_id = members.id`;
 }
 
+/** Lists people only: the members of API keys are left out. */
 export async function listMembers(
   transaction: Transaction,
   { search, active, role, cursor, limit }: MemberListQuery,
@@ -27,6 +28,7 @@ export async function listMembers(
   const rows = await transaction.queryRows<Sortable<Member>>(sql`
     ${selectMembers(transaction)}
     WHERE ${combineConditions([
+      sql`NOT members.is_api_key`,
       search && sql`members.name ILIKE ${createSearchPattern(search)}`,
       active !== undefined && sql`members.active = ${active}`,
       role && sql`members.role = ${role}`,

@@ -63,7 +63,8 @@ export async function listMemberWork(
            WHERE member_id = members.id ORDER BY started_at LIMIT 1))) AS start,
         least(${range.to}::date, (members.deactivated_at AT TIME ZONE ${timeZone})::date) AS end
     ) AS employment
-    WHERE employment.start <= employment.end OR work.minutes > 0 OR expenses.amount > 0
+    WHERE (employment.start <= employment.end AND NOT members.is_api_key)
+      OR work.minutes > 0 OR expenses.amount > 0
     ORDER BY lower(members.name), members.id`);
   return attachTimeOff(transaction, members, range);
 }

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { createExpense } from '../../factories/bills.ts';
 import { createApiKeyClient } from '../../factories/integrations.ts';
+import { listNotifications, notifyMember } from '../../factories/notifications.ts';
+import { createProject } from '../../factories/projects.ts';
+import { createTimeEntry } from '../../factories/timeEntries.ts';
 import { addMember, createWorkspace, getBody } from '../../support/clients.ts';
 import { dependencies, START_TIME } from '../../support/testServer.ts';
 
@@ -45,6 +49,55 @@ test('a key reads the members', async () => {
   const response = await client.get('/members');
 
   expect(response.status).toBe(200);
+});
+
+test("a member key cannot delete its creator's time entry", async () => {
+  const manager = await createWorkspace();
+  const entry = await createTimeEntry(manager, { projectId: (await createProject(manager)).id });
+  const client = await createApiKeyClient(manager, 'member');
+
+  const response = await client.delete(`/time-entries/${entry.id}`);
+
+  expect(response.status).toBe(403);
+});
+
+test("a member key does not read its creator's expenses", async () => {
+  const manager = await createWorkspace();
+  await createExpense(manager);
+  const client = await createApiKeyClient(manager, 'member');
+
+  const page = await getBody(client.get('/bills'));
+
+  expect(page.items).toEqual([]);
+});
+
+test("a key does not read its creator's notifications", async () => {
+  const manager = await createWorkspace();
+  await notifyMember(manager);
+  const client = await createApiKeyClient(manager, 'manager');
+
+  const notifications = await listNotifications(client);
+
+  expect(notifications).toEqual([]);
+});
+
+test("a key's records stay in its name after it is revoked", async () => {
+  const manager = await createWorkspace();
+  const client = await createApiKeyClient(manager, 'member');
+  const expense = await createExpense(client);
+
+  await manager.delete(`/api-keys/${client.apiKeyId}`);
+
+  expect((await getBody(manager.get(`/bills/${expense.id}`))).submitterId).toBe(client.apiKeyId);
+});
+
+test('the member list leaves out keys', async () => {
+  const manager = await createWorkspace();
+  await createApiKeyClient(manager, 'sales');
+
+  const page = await getBody(manager.get('/members'));
+
+  expect(page.items).toMatchObject([{ id: manager.member.id }]);
 });
 
 test('a revoked key is refused', async () => {
