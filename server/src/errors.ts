@@ -24,6 +24,11 @@ export class NotFoundError extends ApiError {
   }
 }
 
+/** A refusal with `code` that names the request field which caused it. */
+export function createFieldError(code: ErrorCode, field: string, message: string): ApiError {
+  return new ApiError(code, `Invalid ${field}: ${message}`, [{ field, message }]);
+}
+
 /** Returns `row`, or throws a 404 when the lookup found none. */
 export function requireRow<Row>(row: Row | undefined, resourceName: string, id: string): Row {
   if (row === undefined) {

@@ -1,8 +1,7 @@
 import Big from 'big.js';
 import { requirePermission, type Transaction } from '../../database/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { ApiError, createFieldError, InvalidFieldError } from '../../errors.ts';
 import type { Bill, BillChanges, BillRecord } from './schemas.ts';
 
 const PRICE_FIELDS = ['amount', 'vatPct', 'rateToBase'] as const;

@@ -5,7 +5,7 @@ import type { Transaction } from '../../database/transaction.ts';
 import { roundAmount, sumAmounts } from '../../domain/money.ts';
 import type { BillingType } from '../../domain/projects.ts';
 import { allocateAmount, calculateRemainder } from '../../domain/splits.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { createFieldError } from '../../errors.ts';
 import type { BillRecord, SplitInput, SplitRecord } from './schemas.ts';
 import { getBillingTypes, replaceSplits } from './splitQueries.ts';
 

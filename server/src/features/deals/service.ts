@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { allocateCardPosition } from '../../database/positions.ts';
 import type { MemberTransaction, Transaction } from '../../database/transaction.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { ApiError, createFieldError, InvalidFieldError } from '../../errors.ts';
 import { getAccount } from '../accounts/queries.ts';
 import { getMember } from '../members/queries.ts';
 import { resolveStage } from '../pipelines/queries.ts';

@@ -1,7 +1,6 @@
 import type { InvoiceStatus } from '../../domain/invoices.ts';
 import { MAX_LINE_COUNT } from '../../domain/limits.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { ApiError, createFieldError, InvalidFieldError } from '../../errors.ts';
 import { buildLineRecord, type VatDefaults } from '../lines/rules.ts';
 import type { LineInput } from '../lines/schemas.ts';
 import type { StoredLine } from './lineQueries.ts';

@@ -2,8 +2,7 @@ import sql from 'sql-template-tag';
 import { combineConditions, createSearchPattern } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { requireRow } from '../../errors.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { createFieldError, requireRow } from '../../errors.ts';
 import type { Pipeline, PipelineListQuery, Stage } from './schemas.ts';
 
 const SELECT_PIPELINES = sql`

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { moveAllCards, type CardTable } from '../../database/positions.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { ApiError } from '../../errors.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { ApiError, createFieldError } from '../../errors.ts';
 import { DEAL_CARDS } from '../deals/queries.ts';
 import { PROJECT_CARDS } from '../projects/queries.ts';
 import {

@@ -1,7 +1,6 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { calculateStockChange } from '../../domain/products.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { ApiError, createFieldError, InvalidFieldError } from '../../errors.ts';
 import { getProduct, insertProduct } from './queries.ts';
 import type { NewProduct, Product, StockAdjustment } from './schemas.ts';
 import { applyStockChanges } from './stockQueries.ts';

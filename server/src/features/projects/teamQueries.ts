@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { createFieldError } from '../../errors.ts';
 
 export async function replaceTeam(
   transaction: Transaction,

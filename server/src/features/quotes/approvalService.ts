@@ -1,6 +1,6 @@
 import type { MemberTransaction } from '../../database/transaction.ts';
 import { formatMoney } from '../../documents/formatting.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { createFieldError } from '../../errors.ts';
 import { createNotifications } from '../notifications/queries.ts';
 import { notifyQuoteOwners } from './notifications.ts';
 import { getQuote, getQuoteHeader, listApproverIds, updateQuoteRow } from './queries.ts';

@@ -1,6 +1,5 @@
 import { isQuoteBillable, UNAPPROVED_STATUSES, type QuoteStatus } from '../../domain/quotes.ts';
-import { ApiError } from '../../errors.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { ApiError, createFieldError } from '../../errors.ts';
 import type { QuoteHeader } from './schemas.ts';
 
 export const NO_REVIEW = { approverId: null, reviewedAt: null, comment: null };

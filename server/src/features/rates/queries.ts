@@ -6,8 +6,7 @@ import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { MAX_RATE_AGE_DAYS } from '../../domain/rates.ts';
-import { InvalidFieldError, requireRow } from '../../errors.ts';
-import { createFieldError } from '../../fieldErrors.ts';
+import { createFieldError, InvalidFieldError, requireRow } from '../../errors.ts';
 import type {
   DailyRates,
   ExchangeRate,

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { createFieldError } from '../../../fieldErrors.ts';
+import { createFieldError } from '../../../errors.ts';
 import { indexRows, normalizeName } from '../names.ts';
 import type { ImportPlan } from './plan.ts';
 
