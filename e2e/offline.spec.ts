@@ -10,7 +10,7 @@ import {
 } from './support/app';
 import { createDeals } from './support/deals';
 import { PHONE } from './support/environment';
-import { reconnect, restartOffline, waitForCachedUrls } from './support/offline';
+import { restoreConnection, restartOffline, waitForCachedUrls } from './support/offline';
 
 const OFFLINE_BANNER = 'Offline – changes will sync';
 const REFUSAL_BANNER = '1 change couldn’t be saved Review';
@@ -57,13 +57,13 @@ async function openRefusedEdit(page, manager) {
   await fillField(page, 'City', 'Turku');
   await tapButton(page, 'Save');
   await expect(getVisibleText(page, 'Pending')).toBeVisible();
-  await reconnect(page);
+  await restoreConnection(page);
   await tapButton(page, REFUSAL_BANNER);
   await expect(page.getByText('This has been removed.')).toBeVisible();
   return account;
 }
 
-async function getStoredKeysOf(page, user) {
+async function listStoredKeys(page, user) {
   const keys = await page.evaluate(() => Object.keys(localStorage));
   return keys.filter(key => key.includes(user.member.id));
 }
@@ -122,7 +122,7 @@ test('a queued account survives a restart and syncs once', async ({ page }) => {
 
   await page.reload();
   await expect(getButton(page, 'Halden Foods')).toContainText('Pending');
-  await reconnect(page);
+  await restoreConnection(page);
 
   await expect(getVisibleText(page, 'Pending')).toBeHidden();
   expect((await manager.get('/accounts')).items).toHaveLength(1);
@@ -157,7 +157,7 @@ test('a refused new deal is saved after choosing another account', async ({ page
   await chooseOption(page, 'Account', 'Halden Foods');
   await tapButton(page, 'Save');
   await expect(getVisibleText(page, 'Pending')).toBeVisible();
-  await reconnect(page);
+  await restoreConnection(page);
 
   await tapButton(page, REFUSAL_BANNER);
   await tapButton(page, 'Edit');
@@ -199,7 +199,7 @@ test("signing out removes the member's data from the device", async ({ page }) =
   await tapButton(page, 'Sign out');
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
-  expect(await getStoredKeysOf(page, manager)).toEqual([]);
+  expect(await listStoredKeys(page, manager)).toEqual([]);
 });
 
 test('approving a quote offline says that it needs a connection', async ({ page }) => {
@@ -236,5 +236,5 @@ test('a role change removes invoices from the screen and the device', async ({ p
   await manager.patch(`/members/${finance.member.id}`, { role: 'member' });
 
   await expect(getVisibleText(page, 'Not allowed')).toBeVisible();
-  expect((await getStoredKeysOf(page, finance)).join()).not.toContain('/invoices');
+  expect((await listStoredKeys(page, finance)).join()).not.toContain('/invoices');
 });

@@ -89,8 +89,8 @@ function createOperations(client, { index, random, sharedAccounts, expected }) {
     [1, addInvalidAccountWithContact],
     [1, () => client.setOnline(false)],
     [2, () => client.setOnline(true)],
-    [2, () => client.synchronize()],
-    [1, () => client.restart()],
+    [2, () => client.exchangeChanges()],
+    [1, () => client.restartEngine()],
   ].flatMap(([weight, operation]) => Array(weight).fill(operation));
 }
 
@@ -133,8 +133,8 @@ test(`three clients converge after 1,000 operations with faults (seed ${SEED})`,
     clients.map((client, index) => runOperations(client, { index, sharedAccounts, expected })),
   );
   // The first round sends the queues; the second receives what the other clients sent.
-  await Promise.all(clients.map(client => client.synchronize()));
-  await Promise.all(clients.map(client => client.synchronize()));
+  await Promise.all(clients.map(client => client.exchangeChanges()));
+  await Promise.all(clients.map(client => client.exchangeChanges()));
 
   for (const { network } of clients) {
     expect(Math.min(network.droppedWriteCount, network.lostWriteResponseCount)).toBeGreaterThan(0);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createRefusal } from './testing/fakeServer';
+import { createPage, createRefusal } from './testing/fakeServer';
 import { renderApp } from './testing/renderApp';
 
 test('a 401 returns to sign-in', async () => {
@@ -25,4 +25,14 @@ test('a failing server shows a banner', async () => {
   await renderApp({ path: 'accounts', handlers });
 
   expect(await screen.findByText('The server isn’t answering – trying again')).toBeOnTheScreen();
+});
+
+test('a rendering error shows the recovery screen', async () => {
+  // React cannot render an object as text, and logs the error that the boundary catches.
+  const handlers = { 'GET /accounts': createPage([{ id: 'account-1', name: {} }]) };
+  jest.spyOn(console, 'error').mockImplementation();
+
+  await renderApp({ path: 'accounts', handlers });
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ export async function restartOffline(page, path) {
 }
 
 /** Ends the outage that `restartOffline` began. */
-export async function reconnect(page) {
+export async function restoreConnection(page) {
   await page.unrouteAll();
   await page.evaluate(() => {
     delete navigator.onLine;

@@ -62,7 +62,7 @@ export async function openSyncClient(user, { lists, random }) {
   }
 
   /** Kills the process at once, with its requests in flight, and starts from the disk. */
-  async function restart() {
+  async function restartEngine() {
     killProcess();
     await engine?.close();
     const callbacks = { saveSession: async () => undefined, endSession: async () => undefined };
@@ -84,13 +84,13 @@ export async function openSyncClient(user, { lists, random }) {
     );
   }
 
-  await restart();
+  await restartEngine();
   return {
     network,
-    restart,
+    restartEngine,
     getVisibleRows,
     enqueueChange: change => engine.queue.enqueueChange(change),
-    synchronize: () => engine.synchronize(),
+    exchangeChanges: () => engine.exchangeChanges(),
     getQueuedChanges: () => engine.store.getState().queue.changes,
     setOnline: isOnline => engine.store.dispatch(connectionSlice.actions.setOnline(isOnline)),
   };

@@ -37,7 +37,7 @@ export function startBackgroundSync(
   );
   const requestSync = serializeRuns(async () => {
     if (!isStopped && store.getState().connection.isOnline) {
-      await engine.synchronize();
+      await engine.exchangeChanges();
     }
     if (canReachServer()) {
       prefetch.request();

@@ -5,8 +5,8 @@ export interface MemberStorage extends KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   /** Ignores later writes. */
   close(): void;
-  /** Removes the member's data and ignores later writes. */
-  destroy(): Promise<void>;
+  /** Removes the member's data, except `retainedKeys`, and ignores later writes. */
+  destroy(retainedKeys?: string[]): Promise<void>;
 }
 
 /** The part of `storage` that belongs to one member of one server. */
@@ -31,9 +31,9 @@ export function createMemberStorage(storage: ListableStorage, session: Session):
     close() {
       isClosed = true;
     },
-    async destroy() {
+    async destroy(retainedKeys = []) {
       isClosed = true;
-      const keys = await getAllKeys();
+      const keys = (await getAllKeys()).filter(key => !retainedKeys.includes(key));
       await Promise.all(keys.map(key => storage.removeItem(prefix + key)));
     },
   };

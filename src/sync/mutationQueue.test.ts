@@ -21,13 +21,13 @@ async function enqueueOffline(engine, changes) {
 }
 
 test('changes made offline replay in order after a restart', async () => {
-  const { engine, restart, server } = await openEngine({
+  const { engine, restartEngine, server } = await openEngine({
     'POST /accounts': ACCOUNT,
     'POST /contacts': CONTACT,
   });
   await enqueueOffline(engine, [createAccount(ACCOUNT), createContact(CONTACT)]);
 
-  await (await restart()).queue.flush();
+  await (await restartEngine()).queue.flush();
 
   const writes = server.requests.filter(request => request.route.startsWith('POST'));
   expect(writes.map(request => request.route)).toEqual(['POST /accounts', 'POST /contacts']);
@@ -98,13 +98,13 @@ test("a form's refused change rejects and leaves the queue", async () => {
 });
 
 test('a 401 keeps the change for the next sign-in', async () => {
-  const { engine, restart } = await openEngine({
+  const { engine, restartEngine } = await openEngine({
     'POST /accounts': createRefusal(401, 'unauthenticated'),
   });
 
   await engine.queue.saveChange(createAccount(ACCOUNT));
 
-  expect(getChanges(await restart())).toMatchObject([{ refusal: null }]);
+  expect(getChanges(await restartEngine())).toMatchObject([{ refusal: null }]);
 });
 
 test('a change that cannot be stored is reported instead of queued', async () => {

@@ -68,3 +68,14 @@ test('the prefetch stops when the server is out of reach', async () => {
 
   expect(getRoutes(server)).toEqual(['GET /invoices']);
 });
+
+test('a long list without a limit is prefetched as one default page and five of 200 rows', async () => {
+  const { engine, server } = await openEngine({
+    'GET /invoices': { items: [], nextCursor: 'next' },
+  });
+
+  await prefetchQueries(engine, [getInvoiceListQuery({})], () => true);
+
+  const limits = server.requests.map(request => request.query.limit);
+  expect(limits).toEqual([undefined, 200, 200, 200, 200, 200]);
+});

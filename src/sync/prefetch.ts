@@ -4,7 +4,8 @@ import type { Row } from '../types/api';
 import { getCacheKey, type CacheStorage } from './cacheStorage';
 import { PAGING_OPTIONS } from './queryCache';
 
-const DEFAULT_PAGE_COUNT = 5;
+// About 1,000 rows: five pages of 200, after the first page of 50 of a list without a `limit`.
+const LARGE_PAGE_COUNT = 5;
 const MAX_DETAIL_ROW_COUNT = 100;
 const MAX_DETAIL_AGE_MS = 24 * 60 * 60 * 1000;
 
@@ -18,7 +19,8 @@ export function pinQueries(cacheStorage: CacheStorage, definitions: Definition[]
 
 function prefetchQuery(queryClient: QueryClient, definition: Definition): Promise<void> {
   const queryKey = getQueryKey(definition);
-  const pages = definition.prefetchPageCount ?? DEFAULT_PAGE_COUNT;
+  const smallPageCount = definition.request.query?.limit ? 0 : 1;
+  const pages = definition.prefetchPageCount ?? smallPageCount + LARGE_PAGE_COUNT;
   return definition.kind === 'paged'
     ? queryClient.prefetchInfiniteQuery({ queryKey, pages, ...PAGING_OPTIONS })
     : queryClient.prefetchQuery({ queryKey });

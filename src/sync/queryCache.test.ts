@@ -52,16 +52,16 @@ test('evicted queries leave memory', async () => {
 });
 
 test('a main list survives eviction with the pages that fit into one entry', async () => {
-  const { restart } = await openWithFullCache();
+  const { restartEngine } = await openWithFullCache();
 
-  const { queryClient } = await restart();
+  const { queryClient } = await restartEngine();
 
   const { pages } = queryClient.getQueryData(getQueryKey(MAIN_LIST));
   expect(pages.map(page => page.nextCursor)).toEqual(['200', '400', '600']);
 });
 
 test('on a full device the cache gives way to the queue', async () => {
-  const { engine, device, server, restart } = await openWithFullCache();
+  const { engine, device, server, restartEngine } = await openWithFullCache();
   const capacity = getStoredLength(device);
   const { setItem } = device.storage;
   device.storage.setItem = (key, value) =>
@@ -72,11 +72,11 @@ test('on a full device the cache gives way to the queue', async () => {
 
   await engine.queue.saveChange(createAccount(ACCOUNT));
 
-  expect((await restart()).store.getState().queue.changes).toHaveLength(1);
+  expect((await restartEngine()).store.getState().queue.changes).toHaveLength(1);
 });
 
 test('a record that the server no longer has is removed from storage', async () => {
-  const { engine, server, restart } = await openEngine({ 'GET /accounts/account-1': ACCOUNT });
+  const { engine, server, restartEngine } = await openEngine({ 'GET /accounts/account-1': ACCOUNT });
   const queryKey = getQueryKey(getAccountQuery(ACCOUNT.id));
   await engine.queryClient.prefetchQuery({ queryKey });
   server.handlers['GET /accounts/account-1'] = createRefusal(404, 'not_found');
@@ -84,7 +84,7 @@ test('a record that the server no longer has is removed from storage', async () 
   await engine.queryClient.refetchQueries({ queryKey });
   await waitForWrites();
 
-  expect((await restart()).queryClient.getQueryData(queryKey)).toBeUndefined();
+  expect((await restartEngine()).queryClient.getQueryData(queryKey)).toBeUndefined();
 });
 
 test('search results are not stored', async () => {

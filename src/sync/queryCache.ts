@@ -3,6 +3,7 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/react-query-persist-client';
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits.ts';
 import { isWithdrawalError } from '../api/errors';
 import type { HttpClient } from '../api/httpClient';
 import type { ApiQueryKey, Page } from '../api/queries';
@@ -54,7 +55,9 @@ export async function openQueryCache(
       queries: {
         queryFn: ({ queryKey, pageParam }) => {
           const [url, query] = queryKey as ApiQueryKey;
-          return http.fetchJson({ method: 'get', url, query: { ...query, cursor: pageParam } });
+          // A list without its own `limit` opens with a small page and continues with large ones.
+          const paging = pageParam ? { limit: MAX_PAGE_SIZE, cursor: pageParam } : {};
+          return http.fetchJson({ method: 'get', url, query: { ...paging, ...query } });
         },
         // The sync cursor tells when data is stale, and the HTTP client does the retrying.
         staleTime: Infinity,

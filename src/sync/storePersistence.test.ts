@@ -10,11 +10,11 @@ const [STORED_CHANGE] = STORED_QUEUE.state.queue.changes;
 afterEach(() => jest.useRealTimers());
 
 test('a queue stored in format 1 replays with its attachment and idempotency key', async () => {
-  const { engine, restart, server, device } = await openEngine({ 'POST /accounts': {} });
+  const { engine, restartEngine, server, device } = await openEngine({ 'POST /accounts': {} });
   device.files.uploadFile.mockResolvedValue({ status: 201, text: '{"id":"file-1"}' });
   await engine.storage.setItem('store', JSON.stringify(STORED_QUEUE));
 
-  await (await restart()).queue.flush();
+  await (await restartEngine()).queue.flush();
 
   expect(server.getRequests('POST /accounts')).toMatchObject([
     { body: { name: 'Halden Foods', fileId: 'file-1' }, idempotencyKey: 'change-1' },
@@ -23,9 +23,9 @@ test('a queue stored in format 1 replays with its attachment and idempotency key
 
 test('a queued change is stored in format 1', async () => {
   jest.useFakeTimers({ now: Date.parse(STORED_CHANGE.createdAt) });
-  const { restart, device } = await openEngine();
+  const { restartEngine, device } = await openEngine();
   device.createUuid = () => STORED_CHANGE.clientId;
-  const engine = await restart();
+  const engine = await restartEngine();
   engine.store.dispatch(connectionSlice.actions.setOnline(false));
 
   await engine.queue.enqueueChange({

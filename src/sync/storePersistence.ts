@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../services/deviceServices';
 import { createStore, type AppStore } from '../store/store';
 
-const STORAGE_KEY = 'store';
+export const STORE_KEY = 'store';
 const FORMAT_VERSION = 1;
 
 export interface PersistentStore {
@@ -15,7 +15,7 @@ export async function openPersistentStore(
   storage: KeyValueStorage,
   freeStorage: () => Promise<void>,
 ): Promise<PersistentStore> {
-  const json = await storage.getItem(STORAGE_KEY);
+  const json = await storage.getItem(STORE_KEY);
   const store = createStore(json ? JSON.parse(json).state : {});
   let writtenState = store.getState();
   let latestWrite = Promise.resolve();
@@ -24,11 +24,11 @@ export async function openPersistentStore(
     const { queue, timer } = store.getState();
     const value = JSON.stringify({ version: FORMAT_VERSION, state: { queue, timer } });
     try {
-      await storage.setItem(STORAGE_KEY, value);
+      await storage.setItem(STORE_KEY, value);
     } catch {
       // The cache can be fetched again; the queue cannot.
       await freeStorage();
-      await storage.setItem(STORAGE_KEY, value);
+      await storage.setItem(STORE_KEY, value);
     }
   }
 

@@ -106,3 +106,21 @@ test("clearing the device removes all of the member's data", async () => {
 
   expect(await device.storage.getAllKeys()).toEqual([]);
 });
+
+test('clearing all but the queue removes the cached rows', async () => {
+  const { engine, device } = await openEngine({ 'GET /accounts': createPage([ACCOUNT]) });
+  await prefetchAccounts(engine);
+
+  await engine.clearAllButQueue();
+
+  expect([...device.storage.items.values()].join()).not.toContain(ACCOUNT.name);
+});
+
+test('clearing all but the queue keeps an unsent change in storage', async () => {
+  const { engine, device } = await openEngine({ 'POST /accounts': PORTAL_PAGE });
+  await engine.queue.saveChange(createAccount(ACCOUNT));
+
+  await engine.clearAllButQueue();
+
+  expect([...device.storage.items.values()].join()).toContain(ACCOUNT.name);
+});

@@ -12,7 +12,7 @@ import { createChangeFeed } from './changeFeed';
 import { createMemberStorage, type MemberStorage } from './memberStorage';
 import { createMutationQueue, type MutationQueue } from './mutationQueue';
 import { openQueryCache } from './queryCache';
-import { openPersistentStore } from './storePersistence';
+import { openPersistentStore, STORE_KEY } from './storePersistence';
 
 /** The read path and the write path of one session. */
 export interface SyncEngine {
@@ -25,11 +25,13 @@ export interface SyncEngine {
   /** Resolves when the open queries reflect everything committed before the call. */
   pullChanges(): Promise<void>;
   /** Sends the queue, pulls the changes and repeats the open queries that failed. */
-  synchronize(): Promise<void>;
+  exchangeChanges(): Promise<void>;
   /** Stops sending and storing, so that a request in flight cannot affect the next session. */
   close(): Promise<void>;
   /** Removes the member's cache, queue and queued files from the device. */
   clearDeviceData(): Promise<void>;
+  /** Closes the engine and removes the member's data, except the queue and its files. */
+  clearAllButQueue(): Promise<void>;
 }
 
 interface SessionCallbacks {
@@ -88,7 +90,7 @@ export async function openSyncEngine(
     onConfirmed: () => void pullChanges(),
   });
 
-  async function synchronize(): Promise<void> {
+  async function exchangeChanges(): Promise<void> {
     await queue.flush();
     await pullChanges();
     if (!store.getState().connection.isServerFailing) {
@@ -112,6 +114,12 @@ export async function openSyncEngine(
     await Promise.all(store.getState().queue.changes.map(queue.discardChange));
   }
 
+  async function clearAllButQueue(): Promise<void> {
+    store.dispatch(queueSlice.actions.clearConfirmedEffects());
+    await close();
+    await storage.destroy([STORE_KEY]);
+  }
+
   return {
     http,
     store,
@@ -120,8 +128,9 @@ export async function openSyncEngine(
     storage,
     cacheStorage,
     pullChanges,
-    synchronize,
+    exchangeChanges,
     close,
     clearDeviceData,
+    clearAllButQueue,
   };
 }

@@ -19,16 +19,14 @@ function buildConfirmation(unsentCount: number): Confirmation {
 export function useSignOut(): () => Promise<void> {
   const { askConfirmation } = useFeedback();
   const { endSession } = useAuthentication();
-  const { http, store, clearDeviceData } = useSyncEngine();
+  const { http, store, clearDeviceData, clearAllButQueue } = useSyncEngine();
 
   return async function confirmSignOut() {
     const unsentCount = store.getState().queue.changes.length;
     if (!(await askConfirmation(buildConfirmation(unsentCount)))) {
       return;
     }
-    if (unsentCount === 0) {
-      await clearDeviceData();
-    }
+    await (unsentCount === 0 ? clearDeviceData() : clearAllButQueue());
     await endSession();
     // Offline, the server keeps the session until it expires, but no device holds its token.
     await Promise.allSettled([http.send(signOut())]);

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { fillField } from '../support/app';
+import { API_URL } from '../support/environment';
+import { defineScene, goOffline } from './scene';
+
+const LONG_NAME = 'Nordic Association of Independent Bakeries and Confectioners, Helsinki branch';
+
+function searchFor(label, text) {
+  return page => fillField(page, label, text);
+}
+
+async function showInvitation(page) {
+  const json = { workspaceName: LONG_NAME, role: 'sales', email: 'maria@fjord.example' };
+  await page.route(`${API_URL}/auth/invitation*`, route => route.fulfill({ json }));
+  await fillField(page, 'Invitation code', 'ABCD-EFGH-JKMN');
+}
+
+function fillResetEmail(page) {
+  return fillField(page, 'E-mail', `${randomUUID().slice(0, 8)}@fjord.example`);
+}
+
+function fillAccountName(page) {
+  return fillField(page, 'Name', LONG_NAME);
+}
+
+async function openPendingChanges(page) {
+  await page
+    .getByRole('button', { name: /waiting|Review|pending|sync|saved/i })
+    .first()
+    .tap();
+}
+
+defineScene('server-address', '/', ['Server:'], 'signedOut');
+defineScene('invitation-found', '/invitations', [showInvitation, 'Continue'], 'signedOut');
+defineScene('password-reset', '/reset-password', [fillResetEmail, 'Send code'], 'signedOut');
+
+defineScene('settings', '/settings');
+defineScene('settings-as-member', '/settings', [], 'elias');
+defineScene('settings-sign-out', '/settings', ['Sign out, ']);
+defineScene('settings-profile-form', '/settings/profile', ['Edit your details']);
+defineScene('settings-security', '/settings/security', [], 'newManager');
+defineScene('settings-password-invalid', '/settings/security', ['Change password', 'Change|^Save']);
+
+defineScene('settings-company', '/settings/company');
+defineScene('settings-company-empty', '/settings/company', [], 'newManager');
+defineScene('settings-company-form', '/settings/company', ['Edit company details']);
+defineScene('settings-invoicing-form', '/settings/company', ['Edit invoicing']);
+defineScene('settings-currency-form', '/settings/company', ['Edit currency']);
+defineScene('settings-workspace-deletion', '/settings/company', ['Delete workspace']);
+
+defineScene('settings-members', '/settings/members');
+defineScene('settings-invitation-form', '/settings/members', ['Invite', 'Send invitation']);
+defineScene('settings-member-form', '/settings/members', ['Actions for Elias', 'Edit role']);
+defineScene('settings-deactivation', '/settings/members', ['Actions for Jonas', 'Deactivate']);
+
+defineScene('settings-integrations', '/settings/integrations');
+defineScene('settings-integrations-no-match', '/settings/integrations', [
+  searchFor('Search apps', 'Abacus 9000'),
+]);
+defineScene('settings-export', '/settings/export');
+
+const ACCOUNT_CREATION_STEPS = ['New account', fillAccountName, 'Save', openPendingChanges];
+defineScene('pending-changes-waiting', '/accounts', [goOffline, ...ACCOUNT_CREATION_STEPS]);
