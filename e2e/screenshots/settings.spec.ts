@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { fillField } from '../support/app';
-import { API_URL } from '../support/environment';
 import { defineScene, goOffline } from './scene';
 
 const LONG_NAME = 'Nordic Association of Independent Bakeries and Confectioners, Helsinki branch';
 
-function searchFor(label, text) {
-  return page => fillField(page, label, text);
+function searchForUnlistedApp(page) {
+  return fillField(page, 'Search apps', 'Abacus 9000');
 }
 
-async function showInvitation(page) {
-  const json = { workspaceName: LONG_NAME, role: 'sales', email: 'maria@fjord.example' };
-  await page.route(`${API_URL}/auth/invitation*`, route => route.fulfill({ json }));
-  await fillField(page, 'Invitation code', 'ABCD-EFGH-JKMN');
+function fillInvitationCode(page) {
+  return fillField(page, 'Invitation code', 'ABCD-EFGH-JKMN');
 }
 
 function fillResetEmail(page) {
@@ -25,13 +22,13 @@ function fillAccountName(page) {
 
 async function openPendingChanges(page) {
   await page
-    .getByRole('button', { name: /waiting|Review|pending|sync|saved/i })
+    .getByRole('button', { name: /^Offline/ })
     .first()
     .tap();
 }
 
 defineScene('server-address', '/', ['Server:'], 'signedOut');
-defineScene('invitation-found', '/invitations', [showInvitation, 'Continue'], 'signedOut');
+defineScene('invitation-wrong-code', '/invitations', [fillInvitationCode, 'Continue'], 'signedOut');
 defineScene('password-reset', '/reset-password', [fillResetEmail, 'Send code'], 'signedOut');
 
 defineScene('settings', '/settings');
@@ -39,7 +36,7 @@ defineScene('settings-as-member', '/settings', [], 'elias');
 defineScene('settings-sign-out', '/settings', ['Sign out, ']);
 defineScene('settings-profile-form', '/settings/profile', ['Edit your details']);
 defineScene('settings-security', '/settings/security', [], 'newManager');
-defineScene('settings-password-invalid', '/settings/security', ['Change password', 'Change|^Save']);
+defineScene('settings-password-invalid', '/settings/security', ['Change password', 'Save']);
 
 defineScene('settings-company', '/settings/company');
 defineScene('settings-company-empty', '/settings/company', [], 'newManager');
@@ -55,7 +52,7 @@ defineScene('settings-deactivation', '/settings/members', ['Actions for Jonas', 
 
 defineScene('settings-integrations', '/settings/integrations');
 defineScene('settings-integrations-no-match', '/settings/integrations', [
-  searchFor('Search apps', 'Abacus 9000'),
+  searchForUnlistedApp,
 ]);
 defineScene('settings-export', '/settings/export');
 

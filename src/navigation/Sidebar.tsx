@@ -92,7 +92,7 @@ export function Sidebar({ state, navigation }: DrawerContentComponentProps): Rea
       ]}
     >
       <SidebarHeader />
-      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={tw`grow px-3.5`}>
+      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={tw`px-3.5`}>
         {renderLinks('top')}
         {TITLED_SECTIONS.filter(section => items.some(item => item.section === section)).map(
           section => (
@@ -100,7 +100,7 @@ export function Sidebar({ state, navigation }: DrawerContentComponentProps): Rea
               {isRail ? (
                 <View style={tw`mx-2.5 my-2.5 h-px bg-border`} />
               ) : (
-                <Text variant="overline" style={tw`px-3 pb-1.5 pt-3`}>
+                <Text variant="overline" style={tw`px-3 pb-1 pt-2.5`}>
                   {section}
                 </Text>
               )}
@@ -108,9 +108,8 @@ export function Sidebar({ state, navigation }: DrawerContentComponentProps): Rea
             </Fragment>
           ),
         )}
-        <View style={tw`min-h-2 grow`} />
-        {renderLinks('bottom')}
       </ScrollView>
+      <View style={tw`px-3.5 pt-1`}>{renderLinks('bottom')}</View>
     </View>
   );
 }

@@ -76,7 +76,9 @@ test('on a full device the cache gives way to the queue', async () => {
 });
 
 test('a record that the server no longer has is removed from storage', async () => {
-  const { engine, server, restartEngine } = await openEngine({ 'GET /accounts/account-1': ACCOUNT });
+  const { engine, server, restartEngine } = await openEngine({
+    'GET /accounts/account-1': ACCOUNT,
+  });
   const queryKey = getQueryKey(getAccountQuery(ACCOUNT.id));
   await engine.queryClient.prefetchQuery({ queryKey });
   server.handlers['GET /accounts/account-1'] = createRefusal(404, 'not_found');

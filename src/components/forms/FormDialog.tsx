@@ -12,6 +12,7 @@ import { FormError } from './FormError';
 interface FormDialogProps<Values> extends Omit<DialogProps, 'footer' | 'isBare'> {
   form: Form<Values>;
   submitLabel?: string;
+  isDestructive?: boolean;
   onDelete?: () => unknown;
 }
 
@@ -19,7 +20,7 @@ interface FormDialogProps<Values> extends Omit<DialogProps, 'footer' | 'isBare'>
 export function FormDialog<Values extends FormikValues>(
   props: FormDialogProps<Values>,
 ): ReactElement {
-  const { form, submitLabel = 'Save', onDelete, onClose, ...dialogProps } = props;
+  const { form, submitLabel = 'Save', isDestructive, onDelete, onClose, ...dialogProps } = props;
   const { tw } = useTheme();
   const { isCompact } = useLayout();
   const confirmDiscard = useDiscardConfirmation();
@@ -46,7 +47,7 @@ export function FormDialog<Values extends FormikValues>(
         {!isCompact && <Button label="Cancel" onPress={() => void requestClose()} />}
         <Button
           label={submitLabel}
-          variant="primary"
+          variant={isDestructive ? 'danger' : 'primary'}
           isBusy={form.isSubmitting}
           onPress={form.submitForm}
           style={isCompact ? tw`flex-1` : tw`min-w-28`}

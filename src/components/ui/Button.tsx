@@ -17,6 +17,7 @@ const VARIANTS = {
   danger: { color: 'danger', classes: 'bg-danger-tint' },
   link: { color: 'accent', classes: 'px-2' },
   plain: { color: 'secondary', classes: '' },
+  disabled: { color: 'secondary', classes: 'border border-border bg-background' },
 } satisfies Record<string, { color: ColorName; classes: string }>;
 
 interface ButtonProps {
@@ -32,7 +33,9 @@ interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, icon, variant = 'secondary', isBusy, disabledReason, isLabelHidden } = props;
+  const { label, icon, isBusy, disabledReason, isLabelHidden } = props;
+  // Opacity would take a visible label below the minimum contrast.
+  const variant = disabledReason && !isLabelHidden ? 'disabled' : (props.variant ?? 'secondary');
   const { tw, colors } = useTheme();
   const { showToast } = useFeedback();
   const { color, classes } = VARIANTS[variant];
@@ -45,7 +48,8 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={disabledReason ? () => showToast(disabledReason, 'error') : props.onPress}
       style={[
         tw`min-h-11 flex-row items-center justify-center gap-2 overflow-hidden rounded-control`,
-        tw.style(isLabelHidden ? 'w-11' : 'px-4', classes, Boolean(disabledReason) && 'opacity-50'),
+        tw.style(isLabelHidden ? 'w-11' : 'px-4', classes),
+        tw.style(Boolean(disabledReason && isLabelHidden) && 'opacity-50'),
         props.style,
       ]}
     >

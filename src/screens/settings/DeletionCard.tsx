@@ -47,6 +47,7 @@ function DeletionDialog(props: DeletionProps & { onClose(): void }): ReactElemen
       form={form}
       title={props.title}
       submitLabel="Delete permanently"
+      isDestructive
       width={460}
       onClose={props.onClose}
     >

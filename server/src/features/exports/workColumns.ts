@@ -51,7 +51,7 @@ export const TIME_ENTRY_COLUMNS: ExportColumn<TimeEntry>[] = [
   createTextColumn('End', 'end'),
   createHoursColumn('Hours', entry => entry.minutes),
   createTextColumn('Billable', 'billable'),
-  { header: 'Invoiced', getValue: entry => entry.invoiceId !== null },
+  { header: 'Invoiced', getValue: entry => entry.invoiceId !== null || entry.isInvoicedExternally },
   createNumberColumn('Bill rate', 'billRate', 'billRates:read'),
   { ...createTextColumn<TimeEntry>('Currency', 'currency'), permission: 'billRates:read' },
   createNumberColumn('Hourly cost', 'hourlyCost', 'costs:read'),

@@ -15,6 +15,7 @@ test.each([
   ['Windows-1252', iconv.encode(CLEAN_TEXT, 'windows-1252')],
   ['CRLF', Buffer.from(CLEAN_TEXT.replaceAll('\n', '\r\n'))],
   ['a title and empty rows', Buffer.from(`Customers, May\n,\n${CLEAN_TEXT}\n,\n`)],
+  ['a code fence', Buffer.from(['```csv', CLEAN_TEXT.trim(), '```'].join('\n'))],
   ['an upper-case header', Buffer.from(CLEAN_TEXT.replace('Name', 'NAME'))],
 ])('a file with %s gives the same account as a clean one', async (_description, bytes) => {
   const manager = await createWorkspace();

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { getCsvRows } from '../../factories/exports.ts';
 import { importFile, listItems } from '../../factories/imports.ts';
 import { createWorkspace, getBody } from '../../support/clients.ts';
 
@@ -126,6 +127,23 @@ test('markInvoiced keeps all of the time from being offered', async () => {
   await importEntries(manager, [`${HEADER},Rate`, `${ROW},90`], { markInvoiced: true });
 
   expect(await listInvoiceableEntries(manager)).toEqual([]);
+});
+
+test('time that was invoiced elsewhere is exported as invoiced', async () => {
+  const manager = await createWorkspace();
+  await importEntries(manager, [HEADER, ROW], { markInvoiced: true });
+
+  const rows = await getCsvRows(manager, '/exports/time-entries');
+
+  expect(rows).toMatchObject([{ Invoiced: 'true' }]);
+});
+
+test('a header with a unit in full-width brackets is mapped', async () => {
+  const manager = await createWorkspace();
+
+  const entries = await importEntries(manager, [`${HEADER},Rate（EUR）`, `${ROW},90`]);
+
+  expect(entries).toMatchObject([{ billRate: '90.00' }]);
 });
 
 test("a row without a rate takes the member's", async () => {

@@ -25,6 +25,7 @@ function listMembers({ transaction }: ImportPlan): Promise<StoredMember[]> {
       UNION ALL
       SELECT name FROM member_aliases WHERE member_id = members.id) AS other_names
     FROM members
+    WHERE NOT is_api_key
     ORDER BY active DESC, created_at, id`);
 }
 
