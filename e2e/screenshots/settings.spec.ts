@@ -51,9 +51,7 @@ defineScene('settings-member-form', '/settings/members', ['Actions for Elias', '
 defineScene('settings-deactivation', '/settings/members', ['Actions for Jonas', 'Deactivate']);
 
 defineScene('settings-integrations', '/settings/integrations');
-defineScene('settings-integrations-no-match', '/settings/integrations', [
-  searchForUnlistedApp,
-]);
+defineScene('settings-integrations-no-match', '/settings/integrations', [searchForUnlistedApp]);
 defineScene('settings-export', '/settings/export');
 
 const ACCOUNT_CREATION_STEPS = ['New account', fillAccountName, 'Save', openPendingChanges];
