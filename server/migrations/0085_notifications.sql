@@ -17,7 +17,7 @@ CREATE TABLE notifications (
   PRIMARY KEY (workspace_id, id),
   FOREIGN KEY (workspace_id, member_id) REFERENCES members ON DELETE CASCADE
 );
-CREATE INDEX ON notifications (workspace_id, member_id, sequence_number);
-CREATE INDEX ON notifications (workspace_id, member_id, sequence_number) WHERE NOT read;
+CREATE INDEX ON notifications (workspace_id, member_id, created_at, sequence_number);
+CREATE INDEX ON notifications (workspace_id, member_id, created_at, sequence_number) WHERE NOT read;
 CALL isolate_table('notifications');
 CALL track_table('notifications');

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { listNotifications, notifyMember } from '../factories/notifications.ts';
 import { addMember, createWorkspace, getBody } from '../support/clients.ts';
+import { setClock } from '../support/testServer.ts';
 
 async function getUnreadCount(client) {
   return (await getBody(client.get('/notifications/summary'))).unreadCount;
@@ -63,4 +64,16 @@ test('a long body is shortened to a preview', async () => {
   const notification = await notifyMember(manager, { body: 'x'.repeat(5000) });
 
   expect(notification.body).toHaveLength(300);
+});
+
+test('the inbox is ordered by creation time, not by insertion', async () => {
+  const manager = await createWorkspace();
+  setClock('2027-01-11T12:00:00Z');
+  await notifyMember(manager, { title: 'Noon' });
+  setClock('2027-01-11T11:00:00Z');
+  await notifyMember(manager, { title: 'Morning' });
+
+  const notifications = await listNotifications(manager);
+
+  expect(notifications.map(({ title }) => title)).toEqual(['Noon', 'Morning']);
 });

@@ -45,14 +45,16 @@ export async function listNotifications(
   { read, cursor, limit }: NotificationListQuery,
 ): Promise<Page<Notification>> {
   const rows = await transaction.queryRows<Sortable<Notification>>(sql`
-    SELECT ${NOTIFICATION_COLUMNS}, sequence_number AS sort_key
+    SELECT ${NOTIFICATION_COLUMNS}, created_at::text AS sort_key
     FROM notifications
     WHERE ${combineConditions([
       sql`member_id = ${transaction.memberId}`,
       read !== undefined && (read ? sql`read` : sql`NOT read`),
-      cursor && sql`sequence_number < ${cursor.sortKey}`,
+      cursor &&
+        sql`(created_at, sequence_number) <
+          (${cursor.sortKey}, (SELECT sequence_number FROM notifications WHERE id = ${cursor.id}))`,
     ])}
-    ORDER BY sequence_number DESC
+    ORDER BY created_at DESC, sequence_number DESC
     LIMIT ${limit + 1}`);
   return createPage(rows, limit);
 }
