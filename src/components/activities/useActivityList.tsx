@@ -14,8 +14,16 @@ interface ActivityList {
   dialogs: ReactElement;
 }
 
+interface ActivityListOptions {
+  /** The list is on the page of the activities' deal or account. */
+  isOnLinkedPage?: boolean;
+  /** A next step exists, so logging a finished activity does not offer one. */
+  hasPlannedActivity?: boolean;
+}
+
 /** What every list of activities does: edit one, finish one and plan the next. */
-export function useActivityList({ isOnLinkedPage = false } = {}): ActivityList {
+export function useActivityList(options: ActivityListOptions = {}): ActivityList {
+  const { isOnLinkedPage, hasPlannedActivity } = options;
   const saveChange = useSaveChange();
   const [form, setForm] = useState<{ row?: Activity; defaults?: Partial<ActivityFields> }>();
   const [finishedActivity, setFinishedActivity] = useState<Activity>();
@@ -40,7 +48,11 @@ export function useActivityList({ isOnLinkedPage = false } = {}): ActivityList {
   const dialogs = (
     <>
       {form && (
-        <ActivityFormDialog {...form} onFinished={offerNextStep} onClose={closeForm}>
+        <ActivityFormDialog
+          {...form}
+          onFinished={form.row || !hasPlannedActivity ? offerNextStep : undefined}
+          onClose={closeForm}
+        >
           {form.row && !isOnLinkedPage && (
             <OpenLinkButton activity={form.row} onClose={closeForm} />
           )}

@@ -29,7 +29,10 @@ function ActivitySection({ parent, filter, link }: ActivitySectionProps): ReactE
   const activities = usePagedQuery(
     getActivityListQuery({ ...filter, sort: 'openFirst', limit: PAGE_SIZE }),
   );
-  const { rowProps, openNewActivity, dialogs } = useActivityList({ isOnLinkedPage: true });
+  const { rowProps, openNewActivity, dialogs } = useActivityList({
+    isOnLinkedPage: true,
+    hasPlannedActivity: activities.data?.some(({ done }) => !done),
+  });
 
   function logCall(): void {
     openNewActivity({ ...link, type: 'call', done: true, dueAt: new Date().toISOString() });
