@@ -37,7 +37,7 @@ export type Drop = Omit<CardMove, 'column'> & { columnId: string };
 
 export interface DragSession {
   /** Ends the session. Resolves with the destination, or null when the card would not move. */
-  stop(): Promise<Drop | null>;
+  stopDrag(): Promise<Drop | null>;
 }
 
 /** Follows a lifted card on every frame: moves the placeholder and scrolls at the edges. */
@@ -102,7 +102,7 @@ export function startDragSession(card: LiftedCard<BoardItem>, surface: DragSurfa
     requestAnimationFrame(() => void runFrame(frameTime));
   }
 
-  async function stop(): Promise<Drop | null> {
+  async function stopDrag(): Promise<Drop | null> {
     isActive = false;
     const pointer = getPointer();
     const zone = await findNearestZone([...surface.zones], pointer);
@@ -116,5 +116,5 @@ export function startDragSession(card: LiftedCard<BoardItem>, surface: DragSurfa
   }
 
   void runFrame(Date.now());
-  return { stop };
+  return { stopDrag };
 }

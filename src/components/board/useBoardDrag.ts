@@ -88,7 +88,7 @@ export function useBoardDrag<Item extends BoardItem>(
         }
         const { item, session } = activeDrag;
         activeDrag = null;
-        const drop = await (await session).stop();
+        const drop = await (await session).stopDrag();
         if (drop && isDropped) {
           onDropRef.current(item, drop);
         }

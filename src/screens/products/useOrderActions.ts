@@ -5,20 +5,13 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash from 'lucide-react-native/icons/trash';
 import Truck from 'lucide-react-native/icons/truck';
 import type { Order } from '../../api/orders';
-import type { OptionalActions } from '../../components/ui/ActionMenu';
+import type { HeaderActions } from '../../components/lines/DocumentHeader';
 import { useSession } from '../../context/session';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { useNavigator } from '../../hooks/useNavigator';
-import type { Action } from '../../types/action';
 import { useOrderCommands } from './useOrderCommands';
 
-interface OrderActions {
-  mainAction: Action | false;
-  quickAction: Action;
-  menuActions: OptionalActions;
-}
-
-export function useOrderActions(order: Order, onDeleted: () => void): OrderActions {
+export function useOrderActions(order: Order, onDeleted: () => void): HeaderActions {
   const { can } = useSession();
   const navigator = useNavigator();
   const commands = useOrderCommands(order, onDeleted);
@@ -59,7 +52,7 @@ export function useOrderActions(order: Order, onDeleted: () => void): OrderActio
       onPress: commands.openNewInvoice,
     };
 
-  const actionsByStatus: Record<Order['status'], OrderActions> = {
+  const actionsByStatus: Record<Order['status'], HeaderActions> = {
     draft: {
       mainAction: confirm,
       quickAction: edit || sharePdf,

@@ -80,15 +80,18 @@ export function QuoteEditorForm(props: QuoteEditorFormProps): ReactElement {
         label="Cover letter"
         placeholder="Shown above the lines and in the e-mail"
         multiline
-        style={tw.style(isWide ? 'min-h-60' : 'min-h-52')}
+        style={tw`min-h-44`}
       />
     </Card>
+  );
+  const previewButton = (
+    <Button label="Preview draft" icon={Eye} onPress={() => setIsPreviewOpen(true)} />
   );
   const summaryCards = (
     <>
       <Card style={tw`grow justify-center gap-3 p-4`}>
         <TotalsSummary lines={lines} currency={currency} />
-        <Button label="Preview draft" icon={Eye} onPress={() => setIsPreviewOpen(true)} />
+        {isCompact && previewButton}
       </Card>
       <ProgressCard quote={quote} accountName={account.name} />
     </>
@@ -103,6 +106,7 @@ export function QuoteEditorForm(props: QuoteEditorFormProps): ReactElement {
       footerContent={
         <>
           <FooterTotal lines={lines} currency={currency} />
+          {!isCompact && previewButton}
           <Button label="Save draft" icon={Save} isLabelHidden={isCompact} onPress={saveDraft} />
         </>
       }

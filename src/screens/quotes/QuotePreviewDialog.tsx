@@ -8,8 +8,7 @@ import { useTheme } from '../../context/theme';
 import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import { QuoteContent, type QuoteContentProps } from './QuoteContent';
-
-const WATERMARK_STYLE = { opacity: 0.14, transform: [{ rotate: '-20deg' }, { scale: 4 }] };
+import { Watermark } from './Watermark';
 
 type Party = Pick<Quote['buyer'], 'name' | 'street' | 'postalCode' | 'city' | 'vatId'>;
 
@@ -59,13 +58,7 @@ export function QuotePreviewDialog(props: { quote: QuotePreview; onClose(): void
           </View>
         </View>
         <QuoteContent {...quote} />
-        {watermark ? (
-          <View style={[tw`absolute inset-x-0 top-64 items-center`, { pointerEvents: 'none' }]}>
-            <Text variant="title" color="danger" allowFontScaling={false} style={WATERMARK_STYLE}>
-              {watermark.toUpperCase()}
-            </Text>
-          </View>
-        ) : null}
+        {watermark ? <Watermark text={watermark} /> : null}
       </View>
     </Dialog>
   );

@@ -21,8 +21,8 @@ import { describeFailureCode } from '../../api/errorMessages';
 import { getInvoiceListQuery } from '../../api/invoices';
 import { getOrderListQuery } from '../../api/orders';
 import type { Quote } from '../../api/quotes';
+import type { HeaderActions } from '../../components/lines/DocumentHeader';
 import { getQuoteTitle } from '../../components/quotes/quoteLabels';
-import type { OptionalActions } from '../../components/ui/ActionMenu';
 import { useSession } from '../../context/session';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { useNavigator } from '../../hooks/useNavigator';
@@ -39,13 +39,6 @@ export interface QuoteActionOptions {
   onDeleted(): void;
 }
 
-interface QuoteActions {
-  /** The next step in the quote's life. */
-  mainAction: Action | false;
-  quickAction: Action | false;
-  menuActions: OptionalActions;
-}
-
 function describeObstacle({ status, lines, validUntil }: Quote, today: string): string | undefined {
   if (status === 'pending') {
     return describeFailureCode('approval_required');
@@ -56,7 +49,7 @@ function describeObstacle({ status, lines, validUntil }: Quote, today: string): 
   return validUntil < today ? 'The validity date has passed. Edit the quote first.' : undefined;
 }
 
-export function useQuoteActions(options: QuoteActionOptions): QuoteActions {
+export function useQuoteActions(options: QuoteActionOptions): HeaderActions {
   const { quote, onOpenDialog, onDeleted } = options;
   const { can } = useSession();
   const navigator = useNavigator();
@@ -98,10 +91,11 @@ export function useQuoteActions(options: QuoteActionOptions): QuoteActions {
         onPress: () => navigator.navigate('OrderDetail', { orderId: existingOrder.id }),
       }
     : { label: 'Create order', icon: Package, onPress: commands.startOrder };
-  const mainActionsByState: Record<QuoteState, Action> = {
+  const mainActionsByState: Record<QuoteState, Action | false> = {
     draft: submit,
     rejected: submit,
-    pending: send,
+    // An approver's next step is the review panel.
+    pending: !can('quotes:approve') && send,
     approved: send,
     sent: shareLink,
     accepted: order,
