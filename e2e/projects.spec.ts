@@ -122,3 +122,30 @@ test("a new project takes its account's foreign currency", async ({ page }) => {
 
   await expect(getVisibleText(page, '1 USD = 0.8 EUR')).toBeVisible();
 });
+
+for (const [action, view] of [
+  ['Mark done', 'Done'],
+  ['Archive', 'Archived'],
+]) {
+  test(`"${action}" lists the project under ${view}`, async ({ page }) => {
+    const { manager } = await createProject();
+    await openApp(page, manager, '/projects');
+
+    await tapButton(page, /^Loyalty pilot/);
+    await tapButton(page, 'More actions');
+    await tapButton(page, action);
+    await tapButton(page, 'Back');
+    await page.getByRole('radio', { name: view }).tap();
+
+    await expect(getButton(page, /^Loyalty pilot/)).toBeVisible();
+  });
+}
+
+test('a link to the last tab scrolls it into view on a phone', async ({ page }) => {
+  const { manager, project } = await createProject();
+  await page.setViewportSize(PHONE);
+
+  await openApp(page, manager, `/projects/${project.id}/Chat`);
+
+  await expect(page.getByRole('tab', { name: 'Chat' })).toBeInViewport({ ratio: 0.9 });
+});

@@ -132,6 +132,20 @@ test('on a phone the name column stays in view while the days scroll', async ({ 
   await expect(getButton(page, 'New allocation for Maria Manager')).toBeInViewport({ ratio: 0.9 });
 });
 
+test('a bar held at the edge of a phone scrolls the chart', async ({ page }) => {
+  const manager = await createWorkspace();
+  await createAllocation(manager, 'Webshop', 0, 3);
+  await page.setViewportSize(PHONE);
+  await openApp(page, manager, '/schedule');
+
+  await dragBar(page, 0.5, 3.5);
+
+  await expect(getButton(page, BAR_NAME)).toBeInViewport();
+  await expect
+    .poll(() => getButton(page, BAR_NAME).evaluate(bar => bar.parentElement.offsetLeft))
+    .toBeGreaterThan(PHONE.width);
+});
+
 test('the form adds an allocation to the chart', async ({ page }) => {
   const manager = await createWorkspace();
   await manager.post('/projects', { name: 'Webshop', billingType: 'internal' });

@@ -29,7 +29,7 @@ export const PROJECT_PLANS: ProjectPlan[] = [
       ['Product pages', 'elias', 160],
       ['Search and filters', 'tuomas', 120],
       ['Checkout flow', 'elias', 150],
-      ['Order e-mails', 'noor', 40],
+      ['Order e-mails', 'sofia', 40],
       ['Catalogue migration', 'tuomas', 90],
       ['Accessibility audit', 'ravi', 50],
       ['Launch plan', 'sofia', 30],

@@ -13,8 +13,8 @@ export const BOOKING_KINDS = ['allocation', 'task'] as const;
 
 export interface Availability {
   hoursPerDay: string;
-  /** The member's own time off and the holidays. Periods may overlap. */
-  timeOff: Period[];
+  /** The member's own time off and the holidays (`memberId` null). Periods may overlap. */
+  timeOff: (Period & { memberId?: string | null })[];
 }
 
 /** Planned work: an allocation, or an open task with a date. */
@@ -43,7 +43,7 @@ export function countDaysOff(timeOff: Period[], period: Period): number {
     .length;
 }
 
-export function calculateDayCapacity({ hoursPerDay, timeOff }: Availability, date: string): number {
+function calculateDayCapacity({ hoursPerDay, timeOff }: Availability, date: string): number {
   const isAvailable = isWorkingDay(date) && !timeOff.some(off => containsDate(off, date));
   return isAvailable ? Number(hoursPerDay) : 0;
 }
@@ -58,29 +58,38 @@ function calculateDailyHours(work: PlannedWork): number {
   return Number(work.hours) / (work.kind === 'task' ? countWorkingDays(work) : 1);
 }
 
-/** Allocated hours, plus the share of each task whose assignee has no allocation on its project. */
-export function calculateLoad(plannedWork: PlannedWork[], date: string): number {
-  if (!isWorkingDay(date)) {
-    return 0;
-  }
-  const currentWork = plannedWork.filter(work => containsDate(work, date));
+/** The allocations on `date`, and each task whose assignee has no allocation on its project. */
+export function listCountedWork<Work extends PlannedWork>(
+  plannedWork: Work[],
+  date: string,
+): Work[] {
+  const currentWork = isWorkingDay(date)
+    ? plannedWork.filter(work => containsDate(work, date))
+    : [];
   const allocations = currentWork.filter(work => work.kind === 'allocation');
-  const unallocatedTasks = currentWork.filter(
+  return currentWork.filter(
     ({ kind, projectId, memberId }) =>
-      kind === 'task' &&
+      kind === 'allocation' ||
       !allocations.some(other => other.projectId === projectId && other.memberId === memberId),
-  );
-  return roundHours(
-    [...allocations, ...unallocatedTasks].reduce((sum, work) => sum + calculateDailyHours(work), 0),
   );
 }
 
+export function calculateLoad(plannedWork: PlannedWork[], date: string): number {
+  return roundHours(
+    listCountedWork(plannedWork, date).reduce((sum, work) => sum + calculateDailyHours(work), 0),
+  );
+}
+
+/** A holiday has no load, like a weekend. Work during a member's own time off is a conflict. */
 export function calculateDayLoad(
   availability: Availability,
   plannedWork: PlannedWork[],
   date: string,
 ): DayLoad {
-  const loadHours = calculateLoad(plannedWork, date);
+  const isHoliday = availability.timeOff.some(
+    off => off.memberId === null && containsDate(off, date),
+  );
+  const loadHours = isHoliday ? 0 : calculateLoad(plannedWork, date);
   const capacityHours = calculateDayCapacity(availability, date);
   return { date, loadHours, capacityHours, isOverAllocated: loadHours > capacityHours };
 }

@@ -59,3 +59,11 @@ test('work during time off is over-allocation', () => {
 
   expect(day).toMatchObject({ capacityHours: 0, isOverAllocated: true });
 });
+
+test('an allocation adds no load on a holiday', () => {
+  const availability = { hoursPerDay: '8', timeOff: [{ ...TWO_WEEKS, memberId: null }] };
+
+  const day = calculateDayLoad(availability, [createWork('allocation', '8')], MONDAY);
+
+  expect(day).toMatchObject({ loadHours: 0, isOverAllocated: false });
+});

@@ -99,3 +99,13 @@ test('deleting a project deletes its allocations', async () => {
 
   expect((await manager.get(`/allocations/${id}`)).status).toBe(404);
 });
+
+test('members without bookings follow those with bookings', async () => {
+  const manager = await createWorkspace();
+  const { member } = await addMember(manager, 'member');
+  await createAllocation(manager, { memberId: member.id });
+
+  const { items } = await getBody(manager.get(`/schedule/members?${WINDOW}`));
+
+  expect(items.map(row => row.id)).toEqual([member.id, manager.member.id]);
+});

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { completeMention, isMentionPrefix } from './mentionInput';
+import { completeMention, getMentionSearch, isMentionPrefix } from './mentionInput';
 
 const MAX_SUGGESTION_COUNT = 12;
 
@@ -21,7 +21,8 @@ export function MentionSuggestions(props: MentionSuggestionsProps): ReactElement
   const { text, onComplete } = props;
   const { tw } = useTheme();
   const { member } = useSession();
-  const { data: members = [] } = usePagedQuery(getMemberListQuery({ active: 'true' }));
+  const memberQuery = getMemberListQuery({ active: 'true', search: getMentionSearch(text) });
+  const { data: members = [] } = usePagedQuery(memberQuery, { keepsPreviousData: true });
   const suggestions = members
     .filter(({ id, name }) => id !== member.id && isMentionPrefix(text, name))
     .slice(0, MAX_SUGGESTION_COUNT);

@@ -1,15 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createPage, createRefusal } from '../../testing/fakeServer';
+import { pressButton } from '../../testing/pressButton';
 import { renderApp } from '../../testing/renderApp';
 
 const POST_MESSAGE = 'POST /channels/channel-1/messages';
 const CHANNEL = { id: 'channel-1', kind: 'news', name: 'Company news', unreadCount: 0 };
 const FILE = { uri: 'file:///plan.pdf', name: 'plan.pdf', contentType: 'application/pdf', size: 9 };
 const UPLOAD_RESPONSE = { status: 201, text: JSON.stringify({ id: 'file-1' }) };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderAndPickFile(file) {
   const app = await renderApp({

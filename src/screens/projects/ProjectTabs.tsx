@@ -9,8 +9,13 @@ import { useNavigator } from '../../hooks/useNavigator';
 
 const Tabs = createBottomTabNavigator();
 
+/** Lower case, so that navigating to a screen such as `Time` from a tab does not match a tab. */
+function getTabRouteName(tabName: string): string {
+  return tabName.toLowerCase();
+}
+
 function TabBar(props: BottomTabBarProps & { requestedTabName?: string }): ReactElement {
-  const { state, navigation, requestedTabName } = props;
+  const { state, descriptors, navigation, requestedTabName } = props;
   const stackNavigator = useNavigator();
 
   // The route's tab parameter is cleared once applied, so the navigator alone holds the open tab.
@@ -24,7 +29,10 @@ function TabBar(props: BottomTabBarProps & { requestedTabName?: string }): React
   return (
     <SegmentedControl
       label="Project sections"
-      options={state.routeNames.map(name => ({ value: name, label: name }))}
+      options={state.routes.map(({ key, name }) => ({
+        value: name,
+        label: descriptors[key]?.options.title ?? name,
+      }))}
       value={state.routeNames[state.index] ?? ''}
       onChange={name => navigation.navigate(name)}
     />
@@ -40,12 +48,14 @@ export function ProjectTabs({ project, tabName }: ProjectTabsProps): ReactElemen
   const { tw } = useTheme();
   const { gap } = useLayout();
   const tabs = useContributions('projectTabs');
-  const requestedTab = tabs.find(tab => tab.name.toLowerCase() === tabName?.toLowerCase());
+  const requestedRouteName = tabs
+    .map(tab => getTabRouteName(tab.name))
+    .find(name => name === getTabRouteName(tabName ?? ''));
   return (
     <Tabs.Navigator
-      initialRouteName={requestedTab?.name}
+      initialRouteName={requestedRouteName}
       backBehavior="none"
-      tabBar={props => <TabBar {...props} requestedTabName={requestedTab?.name} />}
+      tabBar={props => <TabBar {...props} requestedTabName={requestedRouteName} />}
       screenOptions={{
         headerShown: false,
         tabBarPosition: 'top',
@@ -53,7 +63,7 @@ export function ProjectTabs({ project, tabName }: ProjectTabsProps): ReactElemen
       }}
     >
       {tabs.map(({ name, component: Tab }) => (
-        <Tabs.Screen key={name} name={name}>
+        <Tabs.Screen key={name} name={getTabRouteName(name)} options={{ title: name }}>
           {() => <Tab project={project} />}
         </Tabs.Screen>
       ))}

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage } from '../../testing/fakeServer';
+import { pressButton } from '../../testing/pressButton';
 import { renderApp } from '../../testing/renderApp';
 
 const PROJECT = {
@@ -50,10 +51,6 @@ function renderProject(path, role = 'manager') {
       'PATCH /tasks/task-1': TASK,
     },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('the plan shows tracked hours against the budget', async () => {

@@ -18,7 +18,8 @@ const LONG_PRESS_MS = 300;
 const TONES: Tone[] = ['accent', 'success', 'info'];
 
 function getProjectTone(projectName: string): Tone {
-  return TONES[projectName.length % TONES.length] ?? 'accent';
+  const checksum = [...projectName].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return TONES[checksum % TONES.length] ?? 'accent';
 }
 
 interface BookingBarProps {
@@ -45,10 +46,8 @@ export function BookingBar(props: BookingBarProps): ReactElement {
     .enabled(isEditable)
     .activateAfterLongPress(LONG_PRESS_MS)
     .runOnJS(true)
-    .onStart(({ x }) => drag.startDrag(booking, getDragMode(frame, x)))
-    .onUpdate(({ translationX }) =>
-      drag.updateDrag(Math.round(translationX / chart.timeline.dayWidth)),
-    )
+    .onStart(({ x, absoluteX }) => drag.startDrag(booking, getDragMode(frame, x), absoluteX))
+    .onUpdate(({ absoluteX }) => drag.updateDrag(absoluteX))
     .onEnd((_event, isSuccess) => void drag.finishDrag(isSuccess));
 
   return (

@@ -1,7 +1,11 @@
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { calculateDayLoad, calculateLoad } from '../../../server/src/domain/capacity.ts';
+import {
+  calculateDayLoad,
+  calculateLoad,
+  listCountedWork,
+} from '../../../server/src/domain/capacity.ts';
 import { countWorkingDays, WORKING_DAYS_PER_WEEK } from '../../../server/src/domain/workingDays.ts';
 import type { Booking, MemberSchedule, ProjectSchedule } from '../../api/schedule';
 import { getTimeOffTitle } from '../../components/time/timeOffText';
@@ -22,8 +26,8 @@ const BOTTOM_PADDING = 4;
 export type ScheduleRow = MemberSchedule | ProjectSchedule;
 
 export interface RowOptions {
-  /** Hidden tasks still count in the load. */
-  showsTasks: boolean;
+  /** When false, only the tasks that add to the load have a bar. */
+  showsAllTasks: boolean;
   onOpenBooking(booking: Booking): unknown;
   onAllocate(row: ScheduleRow): void;
 }
@@ -46,10 +50,10 @@ function describeBooking(booking: Booking, row: ScheduleRow): string {
 }
 
 export function ChartRow(props: RowOptions & { row: ScheduleRow; chart: Chart }): ReactElement {
-  const { row, chart, showsTasks, onOpenBooking, onAllocate } = props;
+  const { row, chart, showsAllTasks, onOpenBooking, onAllocate } = props;
   const { timeline, today } = chart;
   const { tw } = useTheme();
-  const drag = useBookingDrag();
+  const drag = useBookingDrag(chart);
   const applyDraft = (booking: Booking): Booking =>
     drag.draft?.id === booking.id ? drag.draft : booking;
 
@@ -60,9 +64,12 @@ export function ChartRow(props: RowOptions & { row: ScheduleRow; chart: Chart })
       : { date, loadHours: calculateLoad(plannedWork, date) },
   );
   const timeOff = isMemberRow(row) ? row.timeOff.filter(off => countWorkingDays(off) > 0) : [];
+  const countedWork = new Set(timeline.dates.flatMap(date => listCountedWork(row.bookings, date)));
   const bookings = [
     ...row.bookings.filter(booking => booking.kind === 'allocation'),
-    ...row.bookings.filter(booking => booking.kind === 'task' && showsTasks),
+    ...row.bookings.filter(
+      booking => booking.kind === 'task' && (showsAllTasks || countedWork.has(booking)),
+    ),
   ];
   // From the stored dates, so that no bar changes its lane during a drag.
   const lanes = assignLanes([...bookings, ...timeOff]);

@@ -30,7 +30,7 @@ export function ScheduleScreen(): ReactElement {
   const navigator = useNavigator();
   const [chosenFrom, setChosenFrom] = useState<string>();
   const [view, setView] = useState<ScheduleView>('members');
-  const [showsTasks, setShowsTasks] = useState(true);
+  const [showsAllTasks, setShowsAllTasks] = useState(false);
   const [allocationDraft, setAllocationDraft] = useState<AllocationDraft>();
   const [isAddingTimeOff, setIsAddingTimeOff] = useState(false);
 
@@ -75,17 +75,17 @@ export function ScheduleScreen(): ReactElement {
         <ScheduleToolbar
           window={window}
           view={view}
-          showsTasks={showsTasks}
+          showsAllTasks={showsAllTasks}
           onChangeFrom={setChosenFrom}
           onChangeView={setView}
-          onToggleTasks={() => setShowsTasks(!showsTasks)}
+          onToggleTasks={() => setShowsAllTasks(!showsAllTasks)}
         />
         <GanttChart
           key={view}
           window={window}
           query={view === 'members' ? members : projects}
           empty={EMPTY_STATE}
-          showsTasks={showsTasks}
+          showsAllTasks={showsAllTasks}
           onOpenBooking={openBooking}
           onAllocate={startAllocation}
         />

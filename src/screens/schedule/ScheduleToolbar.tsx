@@ -25,7 +25,7 @@ export type ScheduleView = (typeof VIEW_OPTIONS)[number]['value'];
 interface ScheduleToolbarProps {
   window: ScheduleWindow;
   view: ScheduleView;
-  showsTasks: boolean;
+  showsAllTasks: boolean;
   /** Undefined returns to the current week. */
   onChangeFrom(from: string | undefined): void;
   onChangeView(view: ScheduleView): void;
@@ -33,7 +33,7 @@ interface ScheduleToolbarProps {
 }
 
 export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
-  const { window, view, showsTasks, onChangeFrom, onChangeView, onToggleTasks } = props;
+  const { window, view, showsAllTasks, onChangeFrom, onChangeView, onToggleTasks } = props;
   const { tw } = useTheme();
   const { isCompact } = useLayout();
   const summary = useApiQuery(getScheduleSummaryQuery(window)).data;
@@ -55,8 +55,8 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
       <ChipGroup label="Rows" options={VIEW_OPTIONS} value={view} onChange={onChangeView} />
       <View style={tw.style('grow flex-row items-center justify-between', isCompact && 'w-full')}>
         <Button
-          label={showsTasks ? 'Hide tasks' : 'Show tasks'}
-          icon={showsTasks ? EyeOff : Eye}
+          label={showsAllTasks ? 'Fewer tasks' : 'All tasks'}
+          icon={showsAllTasks ? EyeOff : Eye}
           variant="link"
           onPress={onToggleTasks}
         />

@@ -12,6 +12,8 @@ export const LOAD_ROW_HEIGHT = 36;
 export const LANE_HEIGHT = 44;
 
 const MAX_HANDLE_WIDTH = 44;
+const EDGE_WIDTH = 32;
+const EDGE_SCROLL_STEP = 8;
 
 export type DragMode = 'move' | 'resizeStart' | 'resizeEnd';
 
@@ -21,6 +23,11 @@ export interface Timeline {
   firstIndex: number;
   dayWidth: number;
   nameWidth: number;
+}
+
+export interface Viewport {
+  left: number;
+  right: number;
 }
 
 /** Inclusive working day indexes. */
@@ -92,6 +99,18 @@ export function getDragMode(frame: BarFrame, grabX: number): DragMode {
     return 'resizeStart';
   }
   return grabX > frame.width - handleWidth && !frame.isEndClipped ? 'resizeEnd' : 'move';
+}
+
+/** Points to scroll while a drag that began at `startX` is held at `pointerX`; 0 away from the edges. */
+export function getEdgeScrollStep(
+  { left, right }: Viewport,
+  startX: number,
+  pointerX: number,
+): number {
+  if (pointerX > startX && pointerX > right - EDGE_WIDTH) {
+    return EDGE_SCROLL_STEP;
+  }
+  return pointerX < startX && pointerX < left + EDGE_WIDTH ? -EDGE_SCROLL_STEP : 0;
 }
 
 /** The period after a drag by `dayOffset` working days. A resize leaves at least one day. */

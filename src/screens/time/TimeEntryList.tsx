@@ -6,6 +6,7 @@ import { PagedList } from '../../components/states/PagedList';
 import type { StateMessageProps } from '../../components/states/StateMessage';
 import { TimeEntryDialog } from '../../components/time/TimeEntryDialog';
 import { GroupHeader } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
@@ -15,14 +16,17 @@ import { formatRelativeDate } from '../../utils/dates';
 import { TimeEntryRow } from './TimeEntryRow';
 import { getGroupMinutes, useTimeTotals } from './useTimeTotals';
 
-interface TimeEntryListProps {
+export interface TimeEntryListProps {
   filter: TimeEntryFilter;
   empty: StateMessageProps;
   header?: ReactElement;
+  /** Entries up to this date are listed under the heading "Last week". */
+  lastWeekEnd?: string;
 }
 
 /** Entries in one card per day. */
-export function TimeEntryList({ filter, empty, header }: TimeEntryListProps): ReactElement {
+export function TimeEntryList(props: TimeEntryListProps): ReactElement {
+  const { filter, empty, header, lastWeekEnd } = props;
   const { tw } = useTheme();
   const { gap } = useLayout();
   const { member } = useSession();
@@ -61,6 +65,10 @@ export function TimeEntryList({ filter, empty, header }: TimeEntryListProps): Re
     );
   }
 
+  const firstEntryOfLastWeek = query.data?.find(
+    ({ workDate }) => lastWeekEnd !== undefined && workDate <= lastWeekEnd,
+  );
+
   return (
     <>
       <PagedList
@@ -68,7 +76,16 @@ export function TimeEntryList({ filter, empty, header }: TimeEntryListProps): Re
         subject="time entries"
         empty={empty}
         header={header}
-        renderItem={renderEntry}
+        renderItem={(entry, index) => (
+          <>
+            {entry.id === firstEntryOfLastWeek?.id && (
+              <Text variant="heading" style={tw`px-1 pb-2`}>
+                Last week
+              </Text>
+            )}
+            {renderEntry(entry, index)}
+          </>
+        )}
       />
       {openEntry && <TimeEntryDialog entry={openEntry} onClose={() => setOpenEntry(undefined)} />}
     </>

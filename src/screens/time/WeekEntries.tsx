@@ -1,17 +1,27 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { ImportButton } from '../../components/imports/ImportButton';
+import { useSession } from '../../context/session';
+import { useToday } from '../../hooks/useToday';
+import { shiftDate } from '../../utils/dates';
 import { BreakdownCard } from './BreakdownCard';
 import { TimeOverview } from './TimeOverview';
 import { WeekCard, type WeekCardProps } from './WeekCard';
+import { getWeek, includePreviousWeek } from './weeks';
 
 /** The entries of a week, or of its selected day, with their totals. */
 export function WeekEntries(props: WeekCardProps): ReactElement {
   const { week, selectedDate } = props;
+  const { member } = useSession();
+  const today = useToday();
   const filter = { ...props.filter, from: selectedDate ?? week.from, to: selectedDate ?? week.to };
+  // The member's current week continues into the last one, whose entries can be restarted.
+  const includesLastWeek =
+    !selectedDate && filter.memberId === member.id && week.from === getWeek(today).from;
   return (
     <TimeOverview
-      filter={filter}
+      filter={includesLastWeek ? { ...filter, ...includePreviousWeek(week) } : filter}
+      lastWeekEnd={includesLastWeek ? shiftDate(week.from, -1) : undefined}
       empty={{
         icon: Timer,
         title: selectedDate ? 'No time on this day' : 'No time in this week',

@@ -7,7 +7,7 @@ import { LongTimerPrompt } from './LongTimerPrompt';
 import { ProjectTimeTab } from './ProjectTimeTab';
 import { TimerSync } from './TimerSync';
 import { TimeScreen } from './TimeScreen';
-import { getWeek } from './weeks';
+import { getWeek, includePreviousWeek } from './weeks';
 
 export const timeFeature: AppFeature = {
   screens: [{ name: 'Time', component: TimeScreen, path: 'time' }],
@@ -21,7 +21,7 @@ export const timeFeature: AppFeature = {
   rowEditors: { timeEntries: TimeEntryFormDialog },
   getPrefetchQueries: ({ member, workspace }) => [
     getTimeEntryListQuery({
-      ...getWeek(getDateInTimeZone(new Date(), workspace.timeZone)),
+      ...includePreviousWeek(getWeek(getDateInTimeZone(new Date(), workspace.timeZone))),
       memberId: member.id,
     }),
   ],

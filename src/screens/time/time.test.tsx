@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSession } from '../../testing/fakeDevice';
 import { createPage, createRefusal } from '../../testing/fakeServer';
+import { pressButton } from '../../testing/pressButton';
 import { renderApp } from '../../testing/renderApp';
 
 const MILLISECONDS_PER_HOUR = 3_600_000;
@@ -39,10 +40,6 @@ function renderRunningTimer(hours) {
       'POST /timer/stop': ENTRY,
     },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a stop after more than 12 hours is sent once the member confirms', async () => {
@@ -84,8 +81,7 @@ async function startTimerOverUnknownLongTimer() {
 test("a start refused for another device's long timer is resent once confirmed", async () => {
   const { server } = await startTimerOverUnknownLongTimer();
 
-  const confirmButton = await screen.findByRole('button', { name: 'Save the long entry' });
-  await act(async () => fireEvent.press(confirmButton));
+  await pressButton('Save the long entry');
 
   await waitFor(() => expect(server.getRequests('POST /timer/start')).toHaveLength(2));
   const [refusedRequest, confirmedRequest] = server.getRequests('POST /timer/start');

@@ -20,6 +20,11 @@ export function getWeek(date: string): Week {
   return { from, to: shiftDate(from, 6) };
 }
 
+/** `week` and the week before it. */
+export function includePreviousWeek(week: Week): Week {
+  return { from: shiftDate(week.from, -7), to: week.to };
+}
+
 export function listWeekDates({ from }: Week): string[] {
   return Array.from({ length: 7 }, (_item, dayOffset) => shiftDate(from, dayOffset));
 }

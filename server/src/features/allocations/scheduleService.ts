@@ -49,12 +49,17 @@ async function buildMemberSchedules(
   return attachTimeOff(transaction, bookedMembers, range);
 }
 
+/** Pages by name; within a page, members without bookings come last. */
 export async function listMemberSchedules(
   transaction: Transaction,
   query: ScheduleQuery,
 ): Promise<Page<MemberSchedule>> {
   const page = await listMembers(transaction, { ...query, active: true });
-  const items = await buildMemberSchedules(transaction, page.items, getWindowRange(query));
+  const schedules = await buildMemberSchedules(transaction, page.items, getWindowRange(query));
+  const items = [
+    ...schedules.filter(({ bookings }) => bookings.length > 0),
+    ...schedules.filter(({ bookings }) => bookings.length === 0),
+  ];
   return { ...page, items };
 }
 

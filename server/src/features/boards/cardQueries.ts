@@ -1,7 +1,11 @@
+import { subSeconds } from 'date-fns';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction.ts';
 import { requireRow } from '../../errors.ts';
-import type { BoardAccess, SharedCard } from './schemas.ts';
+import type { BoardAccess, CardForm, SharedCard } from './schemas.ts';
+
+// The pages run no script, so a double tap submits a form twice.
+const DUPLICATE_WINDOW_SECONDS = 10;
 
 function selectSharedCards({ projectId }: BoardAccess): Sql {
   return sql`
@@ -29,6 +33,31 @@ export async function getSharedCard(
     sql`${selectSharedCards(access)} AND tasks.id = ${taskId}`,
   );
   return requireRow(card, 'Shared task', taskId);
+}
+
+export async function isDuplicateCard(
+  transaction: Transaction,
+  { projectId }: BoardAccess,
+  { title, description }: CardForm,
+): Promise<boolean> {
+  const rows = await transaction.queryRows(sql`
+    SELECT id FROM tasks
+    WHERE project_id = ${projectId} AND shared AND title = ${title}
+      AND description = ${description}
+      AND created_at > ${subSeconds(transaction.now, DUPLICATE_WINDOW_SECONDS)}`);
+  return rows.length > 0;
+}
+
+export async function isDuplicateComment(
+  transaction: Transaction,
+  { contactName }: BoardAccess,
+  { taskId, body }: { taskId: string; body: string },
+): Promise<boolean> {
+  const rows = await transaction.queryRows(sql`
+    SELECT id FROM task_comments
+    WHERE task_id = ${taskId} AND customer_name = ${contactName} AND body = ${body}
+      AND created_at > ${subSeconds(transaction.now, DUPLICATE_WINDOW_SECONDS)}`);
+  return rows.length > 0;
 }
 
 /** The project's team, the task's assignee and commenters, and the member who shared the link. */

@@ -13,7 +13,12 @@ import { createNotifications } from '../notifications/queries.ts';
 import type { NewNotification } from '../notifications/schemas.ts';
 import { insertTaskComment } from '../tasks/commentQueries.ts';
 import { createTask, moveTask } from '../tasks/service.ts';
-import { getSharedCard, listFollowerIds } from './cardQueries.ts';
+import {
+  getSharedCard,
+  isDuplicateCard,
+  isDuplicateComment,
+  listFollowerIds,
+} from './cardQueries.ts';
 import { findBoardAccess, findLinkByToken } from './linkQueries.ts';
 import type { BoardAccess, CardForm } from './schemas.ts';
 
@@ -78,6 +83,9 @@ export async function addCustomerCard(
   access: BoardAccess,
   form: CardForm,
 ): Promise<void> {
+  if (await isDuplicateCard(transaction, access, form)) {
+    return;
+  }
   const task = await createTask(transaction, {
     ...form,
     projectId: access.projectId,
@@ -97,6 +105,9 @@ export async function addCustomerComment(
   { taskId, body }: { taskId: string; body: string },
 ): Promise<void> {
   const card = await getSharedCard(transaction, access, taskId);
+  if (await isDuplicateComment(transaction, access, { taskId, body })) {
+    return;
+  }
   await insertTaskComment(transaction, { taskId, body, customerName: access.contactName });
   await notifyFollowers(transaction, access, {
     kind: 'customerComment',

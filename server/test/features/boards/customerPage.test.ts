@@ -128,3 +128,25 @@ test('a write past the limit of the link answers 429', async () => {
 
   expect(response.status).toBe(429);
 });
+
+test('a card that is submitted twice at once is added once', async () => {
+  const { boardPath } = await createLinkedBoard();
+  const sendCard = () => submitForm(`${boardPath}/cards`, { title: 'Gift cards' });
+
+  await Promise.all([sendCard(), sendCard()]);
+
+  expect(await readPage(boardPath)).toContain('To do 2 Wireframes Gift cards In progress');
+});
+
+test.each([
+  ['Approved', 1],
+  ['Thank you', 2],
+])('"%s" right after "Approved" leaves %i comments', async (body, expectedCount) => {
+  const { manager, task, cardPath } = await createLinkedBoard();
+  await submitForm(`${cardPath}/comments`, { body: 'Approved' });
+
+  await submitForm(`${cardPath}/comments`, { body });
+
+  const { items } = await getBody(manager.get(`/tasks/${task.id}/comments`));
+  expect(items).toHaveLength(expectedCount);
+});

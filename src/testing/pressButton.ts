@@ -1,0 +1,9 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for the button, presses it, and flushes the updates of its asynchronous handler. */
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
+}
