@@ -23,6 +23,16 @@ function buildIsolationStatements(workspaceId: string): string {
     SET LOCAL app.workspace_id = ${pg.escapeLiteral(workspaceId)}`;
 }
 
+/** An API key's member counts as active while the key exists and its creator is an active manager. */
+function buildMembershipQuery(memberId: string | null): string {
+  return `SELECT role, active OR EXISTS (
+      SELECT FROM api_keys
+      JOIN members AS creators ON creators.id = api_keys.member_id
+      WHERE api_keys.id = members.id AND creators.active AND creators.role = 'manager') AS active
+    FROM members
+    WHERE id = ${memberId ? pg.escapeLiteral(memberId) : 'NULL'}`;
+}
+
 function requireUnchangedAccess({ memberId, role }: Principal, membership: Membership): void {
   if (!membership.active) {
     throw new ApiError('unauthenticated', `Member ${memberId} is deactivated.`);
@@ -55,7 +65,7 @@ export async function beginWriteTransaction(
     ${buildIsolationStatements(workspaceId)};
     SET LOCAL idle_in_transaction_session_timeout = '${LOCK_HOLDER_IDLE_TIMEOUT}';
     SELECT pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(workspaceId)}, 0));
-    SELECT role, active FROM members WHERE id = ${memberId ? pg.escapeLiteral(memberId) : 'NULL'}`);
+    ${buildMembershipQuery(memberId)}`);
 
   // pg returns one result per statement. A job has no member, and sign-up has yet to insert it.
   const membership = [results].flat().at(-1)?.rows[0];
