@@ -128,3 +128,17 @@ test('"Ready to invoice" creates a draft for each account', async ({ page }) => 
 
   await expect(getVisibleText(page, '2 invoices')).toBeVisible();
 });
+
+test('a credit note that was issued without mail can be mailed later', async ({ page }) => {
+  const { manager, account } = await createCustomer();
+  const invoice = await manager.post('/invoices', { accountId: account.id, lines: [LINE] });
+  await manager.post(`/invoices/${invoice.id}/send`, { recipientEmails: [] });
+  await manager.post(`/invoices/${invoice.id}/credit-notes`, {});
+  await openApp(page, manager, `/invoices/${invoice.id}`);
+
+  await tapButton(page, 'Actions for Credit note INV-0002');
+  await tapButton(page, 'Send by e-mail');
+  await tapButton(page, 'Send credit note');
+
+  expect((await waitForMail(account.billingEmail)).subject).toContain('INV-0002');
+});

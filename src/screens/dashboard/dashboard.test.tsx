@@ -35,7 +35,7 @@ function renderDashboard(dashboard, role = 'manager') {
     role,
     handlers: {
       'GET /dashboard': dashboard,
-      'GET /schedule/summary': { overAllocatedMemberCount: 0 },
+      'GET /schedule/summary': { overAllocatedMemberCount: 2 },
       'GET /tasks': createPage([]),
       'GET /activities': createPage([]),
     },
@@ -107,4 +107,20 @@ test('a failed request offers a retry instead of zeros', async () => {
 
   expect(await screen.findByText('Couldn’t load the dashboard')).toBeOnTheScreen();
   expect(screen.queryByText('Jan revenue')).toBeNull();
+});
+
+test('a project above its budget needs attention', async () => {
+  const warning = { projectId: 'p1', projectName: 'Webshop', usedPct: 112, isOverBudget: true };
+
+  await renderDashboard({ ...MANAGER_DASHBOARD, budgetWarnings: [warning] });
+
+  expect(
+    await screen.findByRole('button', { name: 'Webshop, Over budget · 112% used' }),
+  ).toBeTruthy();
+});
+
+test('over-allocated members need the attention of a manager', async () => {
+  await renderDashboard(MANAGER_DASHBOARD);
+
+  expect(await screen.findByRole('button', { name: /^2 people are over-allocated/ })).toBeTruthy();
 });
