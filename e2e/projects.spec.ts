@@ -149,3 +149,14 @@ test('a link to the last tab scrolls it into view on a phone', async ({ page }) 
 
   await expect(page.getByRole('tab', { name: 'Chat' })).toBeInViewport({ ratio: 0.9 });
 });
+
+test("a link to the project's time from another tab opens the Time screen", async ({ page }) => {
+  const { manager, project } = await createProject();
+  const period = { start: '2025-01-06T08:00:00Z', end: '2025-01-06T09:00:00Z' };
+  await manager.post('/time-entries', { projectId: project.id, ...period });
+  await openApp(page, manager, `/projects/${project.id}/Finances`);
+
+  await tapButton(page, /^Team time, /);
+
+  await expect(getButton(page, 'My week')).toBeVisible();
+});

@@ -16,10 +16,15 @@ import type { BookingDrag } from './useBookingDrag';
 const LONG_PRESS_MS = 300;
 // Without `danger`, which marks over-allocation.
 const TONES: Tone[] = ['accent', 'success', 'info'];
+const HASH_MULTIPLIER = 11;
+const HASH_MODULUS = 65_521;
 
 function getProjectTone(projectName: string): Tone {
-  const checksum = [...projectName].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return TONES[checksum % TONES.length] ?? 'accent';
+  const hash = [...projectName].reduce(
+    (value, character) => (value * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS,
+    0,
+  );
+  return TONES[hash % TONES.length] ?? 'accent';
 }
 
 interface BookingBarProps {

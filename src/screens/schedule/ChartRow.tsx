@@ -10,6 +10,7 @@ import { countWorkingDays, WORKING_DAYS_PER_WEEK } from '../../../server/src/dom
 import type { Booking, MemberSchedule, ProjectSchedule } from '../../api/schedule';
 import { getTimeOffTitle } from '../../components/time/timeOffText';
 import { useTheme } from '../../context/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { formatNumber } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 import { Bar } from './Bar';
@@ -36,9 +37,9 @@ export function isMemberRow(row: ScheduleRow): row is MemberSchedule {
   return 'hoursPerDay' in row;
 }
 
-function describeRow(row: ScheduleRow): string {
+function describeRow(row: ScheduleRow, isCompact: boolean): string {
   return isMemberRow(row)
-    ? joinParts([row.jobTitle, `${formatNumber(row.hoursPerDay)}\u00A0h`])
+    ? joinParts([!isCompact && row.jobTitle, `${formatNumber(row.hoursPerDay)}\u00A0h`])
     : (row.accountName ?? 'Internal');
 }
 
@@ -53,6 +54,7 @@ export function ChartRow(props: RowOptions & { row: ScheduleRow; chart: Chart })
   const { row, chart, showsAllTasks, onOpenBooking, onAllocate } = props;
   const { timeline, today } = chart;
   const { tw } = useTheme();
+  const { isCompact } = useLayout();
   const drag = useBookingDrag(chart);
   const applyDraft = (booking: Booking): Booking =>
     drag.draft?.id === booking.id ? drag.draft : booking;
@@ -81,7 +83,7 @@ export function ChartRow(props: RowOptions & { row: ScheduleRow; chart: Chart })
       <PinnedCell chart={chart} background="surface">
         <RowName
           name={row.name}
-          description={describeRow(row)}
+          description={describeRow(row, isCompact)}
           hasAvatar={isMemberRow(row)}
           onAllocate={() => onAllocate(row)}
         />
