@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPage, createRefusal } from './testing/fakeServer';
+import { pressButton } from './testing/pressButton';
 import { renderApp } from './testing/renderApp';
 
 test('a 401 returns to sign-in', async () => {
@@ -35,4 +36,14 @@ test('a rendering error shows the recovery screen', async () => {
   await renderApp({ path: 'accounts', handlers });
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+});
+
+test('the recovery screen starts again at the dashboard', async () => {
+  const handlers = { 'GET /accounts': createPage([{ id: 'account-1', name: {} }]) };
+  jest.spyOn(console, 'error').mockImplementation();
+  await renderApp({ path: 'accounts', handlers });
+
+  await pressButton('Start again');
+
+  expect(await screen.findByRole('heading', { name: 'Dashboard' })).toBeOnTheScreen();
 });

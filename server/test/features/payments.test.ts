@@ -77,6 +77,26 @@ test.each([
   expect(getErrorFields(response)).toEqual(['amount']);
 });
 
+test('a refunded payment cannot be deleted', async () => {
+  const { manager, invoice, paymentsPath } = await createWorkspaceWithInvoice();
+  const payment = await createPayment(manager, invoice);
+  await createPayment(manager, invoice, { amount: '-48' });
+
+  const response = await manager.delete(`${paymentsPath}/${payment.id}`);
+
+  expect(response.body.code).toBe('record_in_use');
+});
+
+test('a payment cannot be reduced below its refund', async () => {
+  const { manager, invoice, paymentsPath } = await createWorkspaceWithInvoice();
+  const payment = await createPayment(manager, invoice);
+  await createPayment(manager, invoice, { amount: '-48' });
+
+  const response = await manager.patch(`${paymentsPath}/${payment.id}`, { amount: '47' });
+
+  expect(getErrorFields(response)).toEqual(['amount']);
+});
+
 test('a draft takes no payment', async () => {
   const manager = await createWorkspace();
   const draft = await createInvoice(manager);

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage, createRefusal } from '../../testing/fakeServer';
+import { pressButton } from '../../testing/pressButton';
 import { renderApp } from '../../testing/renderApp';
 
 const ACCOUNT = { id: 'account-1', name: 'Halden Foods', currency: 'EUR', archived: false };
@@ -20,10 +21,6 @@ function renderAccount(handlers = {}, role = 'manager') {
       ...handlers,
     },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an edit sends only the changed field', async () => {

@@ -1,13 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSession, SERVER_URL } from '../../testing/fakeDevice';
 import { createRefusal } from '../../testing/fakeServer';
+import { pressButton } from '../../testing/pressButton';
 import { renderApp } from '../../testing/renderApp';
 
 const INVITATION = { workspaceName: 'Test Studio', email: 'noor@firm.example', role: 'member' };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -12,7 +12,7 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useSession } from '../../context/session';
 import { formatDecimalInput } from '../../utils/numbers';
 import { GROUPING_OPTIONS } from './groupingOptions';
-import type { CreatorValues } from './useInvoiceCreator';
+import type { CreatorValues } from './creatorValues';
 
 const CONTENT_OPTIONS = [
   { value: 'work', label: 'Uninvoiced work' },

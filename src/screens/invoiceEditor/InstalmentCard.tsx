@@ -13,7 +13,7 @@ import { useTheme } from '../../context/theme';
 import { formatAmountInput } from '../../utils/amountInput';
 import { formatMoney } from '../../utils/numbers';
 import { describeInstalmentProblem } from './selectedWork';
-import type { CreatorValues } from './useInvoiceCreator';
+import type { CreatorValues } from './creatorValues';
 
 const SHARE_PERCENTAGES = [10, 25, 30, 50];
 const FIELD_LABEL = 'Invoice now, before VAT';

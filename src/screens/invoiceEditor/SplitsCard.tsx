@@ -16,7 +16,7 @@ import { formatMoney } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 import { IncrementalList } from './IncrementalList';
 import { getConversion } from './selectedWork';
-import type { CreatorValues } from './useInvoiceCreator';
+import type { CreatorValues } from './creatorValues';
 
 function SplitRow({ split, work }: { split: BillableSplit; work: UninvoicedWork }): ReactElement {
   const { values, setFieldValue } = useFormikContext<CreatorValues>();

@@ -8,7 +8,7 @@ import { joinParts } from '../../utils/text';
 import { IncrementalList } from './IncrementalList';
 import { TimeEntryRow, TimeGroup } from './TimeRows';
 import { formatTotalHours, useTimeSelection } from './timeSelection';
-import type { CreatorValues } from './useInvoiceCreator';
+import type { CreatorValues } from './creatorValues';
 
 export function UninvoicedTimeList({ work }: { work: UninvoicedWork }): ReactElement {
   const { timeEntries, currency } = work;

@@ -9,7 +9,7 @@ import { InstalmentCard } from './InstalmentCard';
 import { SplitsCard } from './SplitsCard';
 import { UninvoicedTimeList } from './UninvoicedTimeList';
 import { UnratedTimeNotice } from './UnratedTimeNotice';
-import type { CreatorValues } from './useInvoiceCreator';
+import type { CreatorValues } from './creatorValues';
 
 export function WorkCards({ work }: { work: UninvoicedWork }): ReactElement {
   const { timeEntries, splits, fixedPrices } = work;

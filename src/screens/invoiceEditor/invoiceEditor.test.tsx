@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createRefusal } from '../../testing/fakeServer';
+import { pressButton } from '../../testing/pressButton';
 import { renderApp } from '../../testing/renderApp';
 
 const PATCH_ROUTE = 'PATCH /invoices/invoice-1';
@@ -44,10 +45,6 @@ function renderEditor(invoice = DRAFT) {
       ]),
     },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillField(label, text) {

@@ -5,7 +5,7 @@ import type { PricedLine } from '../../../server/src/domain/totals.ts';
 import { buildSplitLine, type OpenFixedPrice } from '../../../server/src/domain/workLines.ts';
 import type { UninvoicedWork } from '../../api/invoices';
 import { formatMoney, parseDecimal } from '../../utils/numbers';
-import type { CreatorValues } from './useInvoiceCreator';
+import type { CreatorValues } from './creatorValues';
 
 /** Undefined unless `text` is a number above 0. */
 export function parseExchangeRate(text: string): string | undefined {

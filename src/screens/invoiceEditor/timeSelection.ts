@@ -6,7 +6,7 @@ import { useFeedback } from '../../context/feedback';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import type { Action } from '../../types/action';
 import { formatCount } from '../../utils/numbers';
-import type { CreatorValues } from './useInvoiceCreator';
+import type { CreatorValues } from './creatorValues';
 
 type Entries = readonly { id: string; minutes: number }[];
 

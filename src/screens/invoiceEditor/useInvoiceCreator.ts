@@ -1,6 +1,5 @@
 import { object } from 'yup';
 import { MAX_LINE_COUNT } from '../../../server/src/domain/limits.ts';
-import type { TimeGrouping } from '../../../server/src/domain/timeLines.ts';
 import type { PricedLine } from '../../../server/src/domain/totals.ts';
 import { UserFacingError } from '../../api/errors';
 import { createInvoice, getUninvoicedWorkQuery, type UninvoicedWork } from '../../api/invoices';
@@ -13,22 +12,8 @@ import { useNavigator } from '../../hooks/useNavigator';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { useToday } from '../../hooks/useToday';
 import { formatNumber } from '../../utils/numbers';
+import type { CreatorValues } from './creatorValues';
 import { buildInstalments, buildSelectedLines, describeInstalmentProblem } from './selectedWork';
-
-export interface CreatorValues {
-  account: Reference | null;
-  project: Reference | null;
-  content: 'work' | 'empty';
-  until: string;
-  groupBy: TimeGrouping;
-  /** Null takes the project's, else the account's. */
-  currency: string | null;
-  rateToBase: string;
-  excludedTimeEntryIds: string[];
-  excludedSplitIds: string[];
-  /** The typed amounts of instalments. */
-  amountsByProjectId: Record<string, string>;
-}
 
 const CREATOR_SCHEMA = object({
   account: createReferenceRule().required('Choose an account.'),

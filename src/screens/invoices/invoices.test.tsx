@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage, createRefusal } from '../../testing/fakeServer';
+import { pressButton } from '../../testing/pressButton';
 import { renderApp } from '../../testing/renderApp';
 
 const LINE = {
@@ -55,10 +56,6 @@ function renderInvoice(fields = {}, handlers = {}, role = 'manager') {
       ...handlers,
     },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test("sending a draft mails it to the account's billing address by default", async () => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../testing/pressButton';
 import { renderApp } from '../../testing/renderApp';
 
 const DOCUMENT_HTML = '<h1>Quote</h1>';
@@ -26,10 +27,6 @@ function openQuote(status, role = 'manager') {
       'GET /quotes/quote-1/document': DOCUMENT_HTML,
     },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('rejecting without a comment asks for one', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage, createRefusal, NO_RESPONSE } from '../../testing/fakeServer';
+import { pressButton } from '../../testing/pressButton';
 import { renderApp } from '../../testing/renderApp';
 
 const MEMBER = {
@@ -13,10 +14,6 @@ const MEMBER = {
   hoursPerDay: '8',
   active: true,
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { normalizeAmount } from '../../amounts.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { roundAmount, sumAmounts } from '../../domain/money.ts';
-import { InvalidFieldError } from '../../errors.ts';
+import { ApiError, InvalidFieldError } from '../../errors.ts';
 import { updateInvoiceBalance } from '../invoices/balanceQueries.ts';
 import { insertInvoiceEvent } from '../invoices/eventQueries.ts';
 import { getInvoiceHeader, type InvoiceHeader } from '../invoices/queries.ts';
@@ -17,19 +17,31 @@ import {
 } from './queries.ts';
 import type { NewPayment, Payment, PaymentChanges } from './schemas.ts';
 
-async function validateRefund(
+/** What could still be refunded if the payment `excludedPaymentId` did not exist. */
+async function getRefundableAmount(
+  transaction: Transaction,
+  invoice: InvoiceHeader,
+  excludedPaymentId: string,
+): Promise<Big> {
+  const payments = await listAllPayments(transaction, invoice.id);
+  const otherPayments = payments.filter(other => other.id !== excludedPaymentId);
+  const receivedAmount = sumAmounts(otherPayments.map(other => other.amount));
+  // A negative total is owed to the customer, so it is refundable without any payment.
+  return receivedAmount.minus(new Big(invoice.total).lt(0) ? invoice.total : 0);
+}
+
+async function validateAmount(
   transaction: Transaction,
   invoice: InvoiceHeader,
   payment: Payment,
 ): Promise<void> {
-  const payments = await listAllPayments(transaction, invoice.id);
-  const otherPayments = payments.filter(other => other.id !== payment.id);
-  const receivedAmount = sumAmounts(otherPayments.map(other => other.amount));
-  // A negative total is owed to the customer, so it is refundable without any payment.
-  const refundableAmount = receivedAmount.minus(new Big(invoice.total).lt(0) ? invoice.total : 0);
-  if (new Big(payment.amount).lt(0) && refundableAmount.plus(payment.amount).lt(0)) {
-    const limit = roundAmount(refundableAmount, invoice.currency);
-    throw new InvalidFieldError('amount', `Expected a refund of at most ${limit}.`);
+  const refundableAmount = await getRefundableAmount(transaction, invoice, payment.id);
+  if (refundableAmount.plus(payment.amount).lt(0)) {
+    const limit = roundAmount(refundableAmount.neg(), invoice.currency);
+    throw new InvalidFieldError(
+      'amount',
+      `Expected at least ${limit}: refunds must not exceed payments.`,
+    );
   }
 }
 
@@ -47,7 +59,7 @@ export async function recordPayment(
     amount: normalizeAmount(request.amount, invoice.currency),
     note: request.note ?? '',
   };
-  await validateRefund(transaction, invoice, payment);
+  await validateAmount(transaction, invoice, payment);
 
   await insertPayment(transaction, payment);
   await updateInvoiceBalance(transaction, invoice);
@@ -64,7 +76,7 @@ export async function changePayment(
   const invoice = await getInvoiceHeader(transaction, invoiceId);
   const merged = { ...(await getPayment(transaction, invoiceId, paymentId)), ...changes };
   const payment = { ...merged, amount: normalizeAmount(merged.amount, invoice.currency) };
-  await validateRefund(transaction, invoice, payment);
+  await validateAmount(transaction, invoice, payment);
 
   await updatePayment(transaction, payment);
   await updateInvoiceBalance(transaction, invoice);
@@ -79,6 +91,12 @@ export async function deletePayment(
 ): Promise<void> {
   const invoice = await getInvoiceHeader(transaction, invoiceId);
   const payment = await getPayment(transaction, invoiceId, paymentId);
+  if ((await getRefundableAmount(transaction, invoice, paymentId)).lt(0)) {
+    throw new ApiError(
+      'record_in_use',
+      `Payment ${paymentId} has been refunded; delete the refund first.`,
+    );
+  }
 
   await deletePaymentRow(transaction, paymentId);
   await updateInvoiceBalance(transaction, invoice);
