@@ -20,7 +20,7 @@ export function createClient(server, session = {}) {
     });
   }
 
-  function post(path, body, idempotencyKey = randomUUID()) {
+  function postJson(path, body, idempotencyKey = randomUUID()) {
     return sendRequest(path, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', 'Idempotency-Key': idempotencyKey },
@@ -28,7 +28,7 @@ export function createClient(server, session = {}) {
     });
   }
 
-  function upload(content) {
+  function uploadFile(content) {
     const body = new FormData();
     body.set('file', new Blob([content]), 'receipt.txt');
     return sendRequest('/files', { method: 'POST', body });
@@ -46,7 +46,13 @@ export function createClient(server, session = {}) {
     return subscription;
   }
 
-  return { session, get: path => sendRequest(path), post, upload, openSocket };
+  return {
+    session,
+    get: path => sendRequest(path),
+    post: postJson,
+    upload: uploadFile,
+    openSocket,
+  };
 }
 
 /** Signs up a new workspace and returns its manager's client. */

@@ -35,7 +35,7 @@ export async function startServerProcess(
     );
   }
 
-  async function start() {
+  async function startProcess() {
     child = spawn(program, programArguments, {
       cwd: SERVER_DIRECTORY,
       env: { ...environment, PORT: String(port) },
@@ -46,7 +46,7 @@ export async function startServerProcess(
   }
 
   /** Returns the exit code. */
-  async function stop(signal) {
+  async function stopProcess(signal) {
     if (isRunning()) {
       process.kill(-child.pid, signal);
       await once(child, 'exit');
@@ -55,7 +55,7 @@ export async function startServerProcess(
   }
 
   onTestFailed(() => console.error(log.slice(-REPORTED_LOG_LENGTH)));
-  onTestFinished(() => stop('SIGKILL'));
-  await start();
-  return { url, start, stop, isRunning, getPid: () => child.pid };
+  onTestFinished(() => stopProcess('SIGKILL'));
+  await startProcess();
+  return { url, start: startProcess, stop: stopProcess, isRunning, getPid: () => child.pid };
 }

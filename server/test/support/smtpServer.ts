@@ -14,7 +14,7 @@ export async function startSmtpServer(port = 0) {
     unansweredCount: 0,
     mails: [],
     getMailsTo,
-    close,
+    close: closeServer,
   };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -42,7 +42,7 @@ export async function startSmtpServer(port = 0) {
     return smtp.mails.filter(mail => mail.to.value.some(to => to.address === address));
   }
 
-  function close() {
+  function closeServer() {
     return new Promise(resolve => server.close(resolve));
   }
 
