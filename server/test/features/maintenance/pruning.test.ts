@@ -6,7 +6,9 @@ import { createInvitation, requestResetCode } from '../../factories/auth.ts';
 import { createExpense } from '../../factories/bills.ts';
 import { uploadFile } from '../../factories/files.ts';
 import { createConnectedWorkspace } from '../../factories/integrations.ts';
+import { createSentInvoice } from '../../factories/invoices.ts';
 import { notifyMember } from '../../factories/notifications.ts';
+import { createSentQuote } from '../../factories/quotes.ts';
 import { createWorkspace, getBody } from '../../support/clients.ts';
 import { dependencies, setClock, START_TIME, storageDirectory } from '../../support/testServer.ts';
 
@@ -143,4 +145,19 @@ test('attached files are kept while an unattached one is deleted', async () => {
 
   const files = await listRows(manager, 'files');
   expect(files.map(file => file.name).sort()).toEqual(['logo.png', 'receipt.png']);
+});
+
+test.each([
+  { name: 'invoice', createDocument: createSentInvoice },
+  { name: 'quote', createDocument: createSentQuote },
+])('a removed logo is kept while a sent $name shows it', async ({ createDocument }) => {
+  const manager = await createWorkspace();
+  const logo = await uploadFile(manager, { name: 'logo.png', contentType: 'image/png' });
+  await getBody(manager.patch('/workspace', { logoFileId: logo.id }));
+  await createDocument(manager);
+  await getBody(manager.patch('/workspace', { logoFileId: null }));
+
+  await pruneAfterDays(91);
+
+  expect(await listRows(manager, 'files')).toMatchObject([{ id: logo.id }]);
 });
