@@ -94,15 +94,15 @@ export async function getProjectUsage(
   const usage = await transaction.queryOptionalRow<ProjectUsage>(sql`
     SELECT
       (SELECT count(*) FROM tasks WHERE project_id = projects.id) AS task_count,
-      EXISTS (SELECT FROM invoices WHERE project_id = projects.id)
-        OR EXISTS (
-          SELECT FROM time_entries WHERE project_id = projects.id AND invoice_id IS NOT NULL)
-        OR EXISTS (SELECT FROM splits WHERE project_id = projects.id AND invoice_id IS NOT NULL)
-        AS has_invoices,
-      NOT EXISTS (SELECT FROM invoices WHERE project_id = projects.id)
+      billing.has_invoices,
+      NOT billing.has_invoices
         AND NOT EXISTS (SELECT FROM splits WHERE project_id = projects.id)
         AND NOT EXISTS (SELECT FROM time_entries WHERE project_id = projects.id) AS is_deletable
     FROM projects
+    CROSS JOIN LATERAL (
+      SELECT EXISTS (SELECT FROM invoices WHERE project_id = projects.id)
+        OR EXISTS (SELECT FROM invoice_lines WHERE project_id = projects.id) AS has_invoices
+    ) AS billing
     WHERE id = ${projectId}`);
   return requireRow(usage, 'Project', projectId);
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createAccount } from '../../factories/accounts.ts';
 import {
   buildLine,
   createCreditNote,
@@ -56,4 +57,23 @@ test('a fully credited instalment can be invoiced again', async () => {
   const invoice = await createInvoice(manager, buildRequest());
 
   expect(invoice.net).toBe('30000.00');
+});
+
+test('a project with an invoiced instalment cannot move to another account', async () => {
+  const { manager, project, buildRequest } = await createFixedPriceProject();
+  await sendInvoice(manager, await createInvoice(manager, buildRequest('9000')));
+  const otherAccount = await createAccount(manager);
+
+  const response = await manager.patch(`/projects/${project.id}`, { accountId: otherAccount.id });
+
+  expect(response.body.code).toBe('record_in_use');
+});
+
+test('a project with an invoiced instalment is reported as not deletable', async () => {
+  const { manager, project, buildRequest } = await createFixedPriceProject();
+  await sendInvoice(manager, await createInvoice(manager, buildRequest('9000')));
+
+  const response = await manager.get(`/projects/${project.id}/usage`);
+
+  expect(response.body.isDeletable).toBe(false);
 });
