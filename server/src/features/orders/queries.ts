@@ -80,7 +80,7 @@ async function findOrderInvoiceId(
   const invoice = await transaction.queryOptionalRow<{ id: string }>(sql`
     SELECT id
     FROM invoices
-    WHERE order_id = ${orderId} AND status <> 'void'
+    WHERE order_id = ${orderId} AND status <> 'void' AND NOT is_credited
     ORDER BY created_at DESC
     LIMIT 1`);
   return invoice?.id ?? null;

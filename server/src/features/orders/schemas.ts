@@ -41,7 +41,10 @@ export const orderSchema = orderHeaderSchema
   .extend({
     lines: z.array(productLineSchema),
     goods: z.array(orderedGoodsSchema),
-    invoiceId: z.string().nullable().describe('The latest invoice of the order that is not void.'),
+    invoiceId: z
+      .string()
+      .nullable()
+      .describe("The order's invoice, unless it is void or credited."),
   })
   .meta({ id: 'Order' });
 

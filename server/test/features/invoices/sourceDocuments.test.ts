@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createCreditNote, sendInvoice } from '../../factories/invoices.ts';
 import { createConfirmedOrder } from '../../factories/orders.ts';
 import { createApprovedQuote, createQuote } from '../../factories/quotes.ts';
 import { createWorkspace, getBody } from '../../support/clients.ts';
@@ -38,6 +39,17 @@ test('an order that has an invoice cannot be invoiced again', async () => {
   const response = await manager.post('/invoices', { orderId });
 
   expect(response.body.code).toBe('already_exists');
+});
+
+test('an order whose invoice is fully credited can be invoiced again', async () => {
+  const manager = await createWorkspace();
+  const { id: orderId } = await createConfirmedOrder(manager);
+  const draft = await getBody(manager.post('/invoices', { orderId }));
+  await createCreditNote(manager, await sendInvoice(manager, draft));
+
+  const response = await manager.post('/invoices', { orderId });
+
+  expect(response.status).toBe(201);
 });
 
 test("an invoice from an order is linked to the order's quote", async () => {
