@@ -45,7 +45,7 @@ export async function recordMailOutcome(
     WHERE id = ${quoteId} AND recipient_emails = ${recipientEmails}`);
 }
 
-/** The deal's owner. Undefined when the quote has been deleted or withdrawn. */
+/** Undefined when the quote is deleted or withdrawn. `email` is null for an inactive owner. */
 export function findSentQuoteOwner(
   transaction: Transaction,
   quoteId: string,
@@ -54,6 +54,7 @@ export function findSentQuoteOwner(
     SELECT users.email
     FROM quotes
     JOIN deals ON deals.id = quotes.deal_id
-    LEFT JOIN users ON users.member_id = deals.owner_id
+    LEFT JOIN members ON members.id = deals.owner_id AND members.active
+    LEFT JOIN users ON users.member_id = members.id
     WHERE quotes.id = ${quoteId} AND quotes.status = 'sent'`);
 }

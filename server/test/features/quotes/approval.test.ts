@@ -112,3 +112,13 @@ test('the summary counts the quotes that wait for someone', async () => {
     openNet: '100.00',
   });
 });
+
+test('a review does not notify a former salesperson who may no longer read quotes', async () => {
+  const { manager, salesperson } = await createSalesTeam();
+  const { id, revision } = await createPendingQuote(salesperson);
+  await getBody(manager.patch(`/members/${salesperson.member.id}`, { role: 'member' }));
+
+  await getBody(manager.post(`/quotes/${id}/reject`, { revision, comment: 'Charge 20% more' }));
+
+  expect(await listNotifications(salesperson)).toEqual([]);
+});

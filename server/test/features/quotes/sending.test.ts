@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createDeal } from '../../factories/deals.ts';
 import { getPageText } from '../../factories/documents.ts';
 import {
   createApprovedQuote,
@@ -29,6 +30,19 @@ test("a sent quote's mail carries its link and goes back to the deal's owner", a
   const [mail] = smtp.getMailsTo(recipientEmail);
   expect(mail.text).toContain('/quote-links/');
   expect(mail.replyTo.text).toBe(manager.member.email);
+});
+
+test("replies go to the workspace when the deal's owner is deactivated", async () => {
+  const { manager, salesperson } = await createSalesTeam();
+  const { id: dealId } = await createDeal(salesperson);
+  await getBody(manager.patch('/workspace', { billingEmail: 'office@firm.example' }));
+  await getBody(manager.patch(`/members/${salesperson.member.id}`, { active: false }));
+  const recipientEmail = generateEmail();
+  await createSentQuote(manager, { dealId, recipientEmails: [recipientEmail] });
+
+  await runJobs();
+
+  expect(smtp.getMailsTo(recipientEmail)[0].replyTo.text).toBe('office@firm.example');
 });
 
 test('the mail stays waiting while SMTP is unavailable', async () => {
