@@ -61,6 +61,18 @@ export async function hasStoredAmounts(transaction: Transaction): Promise<boolea
   return hasAmounts;
 }
 
+/** The highest counter value among the invoice numbers with `prefix`, or 0 without any. */
+export async function getHighestInvoiceCounter(
+  transaction: Transaction,
+  prefix: string,
+): Promise<number> {
+  const { counter } = await transaction.queryRow<{ counter: number }>(sql`
+    SELECT coalesce(max(digits::integer), 0) AS counter
+    FROM invoices, substr(number, length(${prefix}) + 1) AS digits
+    WHERE starts_with(number, ${prefix}) AND digits ~ '^[0-9]{1,9}$'`);
+  return counter;
+}
+
 export async function replaceAccountCurrency(
   transaction: Transaction,
   previousCurrency: string,

@@ -3,6 +3,7 @@ import { LOGO_CONTENT_TYPES, MAX_LOGO_BYTES } from '../../domain/workspace.ts';
 import { ApiError, InvalidFieldError } from '../../errors.ts';
 import { getOwnUpload } from '../files/queries.ts';
 import {
+  getHighestInvoiceCounter,
   getWorkspace,
   hasStoredAmounts,
   replaceAccountCurrency,
@@ -38,6 +39,11 @@ export async function changeWorkspace(
       'nextInvoiceNumber',
       `Expected at least ${previous.nextInvoiceNumber}.`,
     );
+  }
+  if (workspace.invoicePrefix !== previous.invoicePrefix) {
+    // Imported invoices can already have numbers with the new prefix.
+    const highestCounter = await getHighestInvoiceCounter(transaction, workspace.invoicePrefix);
+    workspace.nextInvoiceNumber = Math.max(workspace.nextInvoiceNumber, highestCounter + 1);
   }
   if (workspace.logoFileId && workspace.logoFileId !== previous.logoFileId) {
     await validateLogo(transaction, workspace.logoFileId);

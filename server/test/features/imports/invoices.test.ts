@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { importFile, listItems } from '../../factories/imports.ts';
+import { createSentInvoice } from '../../factories/invoices.ts';
 import { createWorkspace, getBody } from '../../support/clients.ts';
 
 const HEADER = 'Number,Client,Issue Date,Subtotal,Tax,Invoice Amount,Paid Amount,Last Payment Date';
@@ -69,4 +70,14 @@ test.each([
   const result = await importFile(await createWorkspace(), 'invoices', [HEADER, ...rows]);
 
   expect(result).toMatchObject({ createdCount: 0, errors: [{ code }] });
+});
+
+test('adopting the prefix of imported invoices continues their numbering', async () => {
+  const manager = await createWorkspace();
+  await importInvoice(manager, 'A-0001,Aalto,2026-05-04,100,24,124,,');
+  await getBody(manager.patch('/workspace', { invoicePrefix: 'A-' }));
+
+  const invoice = await createSentInvoice(manager);
+
+  expect(invoice.number).toBe('A-0002');
 });
