@@ -1,21 +1,25 @@
 import { buffer } from 'node:stream/consumers';
+import { runReadTransaction, type Actor } from '../database/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { getFile } from '../features/files/queries.ts';
 
-interface LogoFile {
-  storageKey: string;
-  contentType: string;
-}
-
-/** Null when the file is unreadable: a document without its logo is better than none. */
-export async function readLogoDataUri(
-  { fileStorage, logger }: Dependencies,
-  { storageKey, contentType }: LogoFile,
+/** Also null when the file is unreadable: a document without its logo is better than none. */
+export async function loadLogoDataUri(
+  dependencies: Dependencies,
+  actor: Actor,
+  logoFileId: string | null,
 ): Promise<string | null> {
+  if (!logoFileId) {
+    return null;
+  }
+  const { storageKey, contentType } = await runReadTransaction(dependencies, actor, transaction =>
+    getFile(transaction, logoFileId),
+  );
   try {
-    const content = await buffer(await fileStorage.read(storageKey));
+    const content = await buffer(await dependencies.fileStorage.read(storageKey));
     return `data:${contentType};base64,${content.toString('base64')}`;
   } catch (error) {
-    logger.warn({ err: error, storageKey }, 'The logo file is not readable.');
+    dependencies.logger.warn({ err: error, storageKey }, 'The logo file is not readable.');
     return null;
   }
 }

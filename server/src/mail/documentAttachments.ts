@@ -2,7 +2,7 @@ import type { Dependencies } from '../dependencies.ts';
 import { renderDocumentPdf } from '../documents/pdfQueue.ts';
 import { getPdfFileName, type SalesDocument } from '../documents/salesDocument.ts';
 import { ApiError } from '../errors.ts';
-import type { Mail } from './mailer.ts';
+import type { MailAttachment } from './mailer.ts';
 
 /**
  * The document's PDF, or nothing when Chromium is absent or fails: the mail's link still shows the
@@ -11,7 +11,7 @@ import type { Mail } from './mailer.ts';
 export async function createDocumentAttachments(
   { pdfRenderer, logger }: Dependencies,
   document: SalesDocument,
-): Promise<Mail['attachments']> {
+): Promise<MailAttachment[]> {
   if (!pdfRenderer) {
     return [];
   }

@@ -1,5 +1,11 @@
 import { createTransport } from 'nodemailer';
 
+export interface MailAttachment {
+  filename: string;
+  content: Buffer | string;
+  contentType: string;
+}
+
 export interface Mail {
   /** Display name of the sender. The address is always MAIL_FROM. */
   senderName: string;
@@ -8,7 +14,7 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
-  attachments?: { filename: string; content: Buffer | string; contentType: string }[];
+  attachments?: MailAttachment[];
 }
 
 export interface Mailer {

@@ -1,8 +1,8 @@
-import { addDays, lightFormat, parseISO } from 'date-fns';
 import type { Page } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { calculateDayLoad } from '../../domain/capacity.ts';
 import type { DateRange } from '../../domain/periods.ts';
+import { addDaysToDate } from '../../domain/recurrence.ts';
 import { listWorkingDates } from '../../domain/workingDays.ts';
 import { listMembers } from '../members/queries.ts';
 import { attachTimeOff } from '../timeOff/queries.ts';
@@ -23,7 +23,7 @@ import type {
 } from './schemas.ts';
 
 function getWindowRange({ from, weekCount }: ScheduleWindow): DateRange {
-  return { from, to: lightFormat(addDays(parseISO(from), weekCount * 7 - 1), 'yyyy-MM-dd') };
+  return { from, to: addDaysToDate(from, weekCount * 7 - 1) };
 }
 
 async function attachBookings<Owner extends { id: string }>(

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction.ts';
 import { InvalidFieldError } from '../../errors.ts';
+import { requireDateOrder } from '../../rules.ts';
 import { getMember } from '../members/queries.ts';
 import { getProjectRecord } from '../projects/queries.ts';
-import { requireOrderedDates } from '../timeOff/rules.ts';
 import { getAllocation, insertAllocation, updateAllocation } from './queries.ts';
 import type { Allocation, AllocationChanges, NewAllocation } from './schemas.ts';
 
@@ -24,7 +24,7 @@ export async function createAllocation(
   transaction: Transaction,
   input: NewAllocation,
 ): Promise<Allocation> {
-  requireOrderedDates(input);
+  requireDateOrder(input, 'start', 'end');
   await requireSchedulable(transaction, input);
 
   const id = input.id ?? randomUUID();
@@ -38,7 +38,7 @@ export async function changeAllocation(
   changes: AllocationChanges,
 ): Promise<Allocation> {
   const allocation = { ...(await getAllocation(transaction, allocationId)), ...changes };
-  requireOrderedDates(allocation);
+  requireDateOrder(allocation, 'start', 'end');
   await requireSchedulable(transaction, changes);
 
   await updateAllocation(transaction, allocation);

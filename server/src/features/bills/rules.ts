@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { requirePermission, type Transaction } from '../../database/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
-import { ApiError, createFieldError, InvalidFieldError } from '../../errors.ts';
+import { ApiError, createFieldError } from '../../errors.ts';
 import type { Bill, BillChanges, BillRecord } from './schemas.ts';
 
 const PRICE_FIELDS = ['amount', 'vatPct', 'rateToBase'] as const;
@@ -11,12 +11,6 @@ export function authorizeChanges(transaction: Transaction, changes: BillChanges)
   const isForOtherMember = changes.submitterId && changes.submitterId !== transaction.memberId;
   if (changes.kind === 'bill' || changes.paidDate || isForOtherMember) {
     requirePermission(transaction, 'bills:edit');
-  }
-}
-
-export function validateDates({ date, dueDate }: BillRecord): void {
-  if (dueDate && dueDate < date) {
-    throw new InvalidFieldError('dueDate', `Expected a date on or after date (${date}).`);
   }
 }
 

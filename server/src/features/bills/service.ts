@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { normalizeAmount } from '../../amounts.ts';
 import type { MemberTransaction } from '../../database/transaction.ts';
 import { calculateNetAmount } from '../../domain/splits.ts';
+import { requireDateOrder } from '../../rules.ts';
 import { getOwnUpload } from '../files/queries.ts';
 import { resolveRateToBase } from '../rates/queries.ts';
 import { deleteBill, getBill, insertBill, updateBill } from './queries.ts';
@@ -10,7 +11,6 @@ import {
   protectInvoicedPrice,
   requireEditable,
   requireNoInvoicedSplit,
-  validateDates,
 } from './rules.ts';
 import type { Bill, BillChanges, BillRecord, NewBill } from './schemas.ts';
 import { saveSplits } from './splitService.ts';
@@ -27,7 +27,7 @@ function buildBillRecord(fields: Omit<BillRecord, 'net'>): BillRecord {
   const amount = normalizeAmount(fields.amount, fields.currency);
   const net = calculateNetAmount(amount, fields.vatPct, fields.currency);
   const bill = { ...fields, amount, net };
-  validateDates(bill);
+  requireDateOrder(bill, 'date', 'dueDate');
   return bill;
 }
 

@@ -1,17 +1,10 @@
 import { z } from 'zod';
-import {
-  getSystemActor,
-  runWriteTransaction,
-  type Actor,
-  type Transaction,
-} from '../../database/transaction.ts';
+import { runWriteTransaction, type Transaction } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
-import { OUTGOING_MAIL_LIMIT } from '../../http/rateLimiter.ts';
-import { defineJob } from '../../jobs/job.ts';
-import { attemptDelivery, type DeliveryOutcome } from '../../mail/deliveryAttempt.ts';
 import { renderMailBody } from '../../mail/mailBody.ts';
 import type { Mail } from '../../mail/mailer.ts';
+import { defineMailJob } from '../../mail/mailJob.ts';
 import { getMember } from '../members/queries.ts';
 import { findBoardAccess, getBoardLink, updateLinkMailStatus } from './linkQueries.ts';
 import { getBoardUrl, issueLinkToken } from './linkService.ts';
@@ -46,34 +39,15 @@ async function prepareLinkMail(
   };
 }
 
-async function deliverLinkMail(
-  dependencies: Dependencies,
-  actor: Actor,
-  linkId: string,
-): Promise<DeliveryOutcome> {
-  await dependencies.rateLimiter.consume(OUTGOING_MAIL_LIMIT, actor.workspaceId);
-  const mail = await runWriteTransaction(dependencies, actor, transaction =>
-    prepareLinkMail(dependencies, transaction, linkId),
-  );
-  if (!mail) {
-    return 'failed';
-  }
-  await dependencies.mailer.send(mail);
-  return 'delivered';
-}
-
-export const boardLinkMailJob = defineJob({
+export const boardLinkMailJob = defineMailJob({
   name: 'mail_board_link',
   payload: z.object({ workspaceId: z.string(), linkId: z.string() }),
-  async run({ workspaceId, linkId }, dependencies, helpers) {
-    const actor = await getSystemActor(dependencies, workspaceId);
-    const status = await attemptDelivery(dependencies, helpers, () =>
-      deliverLinkMail(dependencies, actor, linkId),
-    );
-    await runWriteTransaction(dependencies, actor, transaction =>
-      updateLinkMailStatus(transaction, linkId, status),
-    );
-  },
+  prepareMail: (dependencies, actor, { linkId }) =>
+    runWriteTransaction(dependencies, actor, transaction =>
+      prepareLinkMail(dependencies, transaction, linkId),
+    ),
+  recordOutcome: (transaction, { linkId }, outcome) =>
+    updateLinkMailStatus(transaction, linkId, outcome),
 });
 
 /** Delivery starts when `transaction` commits. A link has at most one waiting mail. */

@@ -1,9 +1,6 @@
-import type { Request, Response } from 'express';
-import type { Dependencies } from '../../dependencies.ts';
-import { serveLinkPage } from '../../documents/linkPage.ts';
+import { serveLinkPage, type LinkPageInput } from '../../documents/linkPage.ts';
 import { sendPage } from '../../documents/page.ts';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits.ts';
-import { LINK_PAGE_LIMIT } from '../../http/rateLimiter.ts';
 import { definePublicRoute } from '../../http/route.ts';
 import { listBoardColumns } from '../projects/boardColumnQueries.ts';
 import { commentInputSchema } from '../tasks/schemas.ts';
@@ -31,23 +28,13 @@ const SEE_OTHER = 303;
 const CARD_ERROR = `Enter a title of up to ${MAX_NAME_LENGTH} characters, and details of up to ${MAX_NOTE_LENGTH}.`;
 const COMMENT_ERROR = `Write a comment of up to ${MAX_NOTE_LENGTH} characters.`;
 
-interface PageInput {
-  dependencies: Dependencies;
-  params: { token: string };
-  request: Request;
-  response: Response;
-}
-
-/** Rate-limits `handleRequest`, passes it the board's URL and shows its refusals as pages. */
-function serveBoardPage<Input extends PageInput>(
+/** `serveLinkPage` that passes the board's URL to `handleRequest`. */
+function serveBoardPage<Input extends LinkPageInput & { params: { token: string } }>(
   input: Input,
   handleRequest: (input: Input, boardUrl: string) => Promise<void>,
 ): Promise<void> {
-  const { dependencies, params, request, response } = input;
-  return serveLinkPage(response, async () => {
-    await dependencies.rateLimiter.consume(LINK_PAGE_LIMIT, request.ip ?? '');
-    await handleRequest(input, getBoardUrl(dependencies, params.token));
-  });
+  const boardUrl = getBoardUrl(input.dependencies, input.params.token);
+  return serveLinkPage(input, () => handleRequest(input, boardUrl));
 }
 
 export const pageRoutes = [

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction.ts';
 import { roundAmount } from '../../domain/money.ts';
 import { InvalidFieldError } from '../../errors.ts';
+import { requireDateOrder } from '../../rules.ts';
 import { getFixedCost, insertFixedCost, updateFixedCost, upsertOpeningBalance } from './queries.ts';
 import type {
   FixedCost,
@@ -12,9 +13,7 @@ import type {
 } from './schemas.ts';
 
 function normalizeFixedCost(cost: FixedCost, currency: string): FixedCost {
-  if (cost.end && cost.end < cost.start) {
-    throw new InvalidFieldError('end', `Expected a date on or after start (${cost.start}).`);
-  }
+  requireDateOrder(cost, 'start', 'end');
   return { ...cost, amount: roundAmount(cost.amount, currency) };
 }
 

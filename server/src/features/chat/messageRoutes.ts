@@ -2,7 +2,7 @@ import { createPageSchema, idParamsSchema, listQuerySchema } from '../../http/fi
 import { defineRoute } from '../../http/route.ts';
 import { getChannelRecord } from './channelQueries.ts';
 import { getMessage, listMessages } from './messageQueries.ts';
-import { editMessage, postMessage, removeMessage } from './messageService.ts';
+import { changeMessage, postMessage, removeMessage } from './messageService.ts';
 import {
   messageChangesSchema,
   messageParamsSchema,
@@ -57,7 +57,7 @@ export const messageRoutes = [
     body: messageChangesSchema,
     response: messageSchema,
     handler: ({ transaction, params, body }) =>
-      editMessage(transaction, params.id, params.messageId, body.body),
+      changeMessage(transaction, params.id, params.messageId, body.body),
   }),
   defineRoute({
     operationId: 'deleteMessage',

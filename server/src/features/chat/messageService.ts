@@ -78,7 +78,7 @@ export async function postMessage(
 }
 
 /** Notifies only the members whom the previous body did not mention. */
-export async function editMessage(
+export async function changeMessage(
   transaction: MemberTransaction,
   channelId: string,
   messageId: string,

@@ -1,12 +1,10 @@
 import Big from 'big.js';
+import type { DocumentLine } from '../../documents/salesDocument.ts';
 import { roundAmount, sumAmounts } from '../../domain/money.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
 import type { Invoice, InvoiceLine } from '../invoices/schemas.ts';
 
-export type CreditLine = Pick<
-  InvoiceLine,
-  'projectId' | 'description' | 'qty' | 'unit' | 'unitPrice' | 'vatPct' | 'vatExemptionReason'
->;
+export type CreditLine = DocumentLine & { projectId: string | null };
 
 /** The invoice's lines less the earlier credits, so that all its credit notes cancel it exactly. */
 export function buildRemainderLines(invoice: Invoice, creditedLines: CreditLine[]): CreditLine[] {

@@ -7,6 +7,7 @@ import { getFractionDigits } from '../../domain/money.ts';
 import { requireRow } from '../../errors.ts';
 import { buildFilterCondition } from '../invoices/filters.ts';
 import type { InvoiceFilters } from '../invoices/schemas.ts';
+import { bindLineArrays, LINE_COLUMNS } from '../lines/queries.ts';
 import type { CreditLine } from './lines.ts';
 import type { CreditNote, CreditNoteListQuery } from './schemas.ts';
 
@@ -98,14 +99,12 @@ export function listCreditNoteAmounts(
   );
 }
 
-const LINE_COLUMNS = sql`project_id, description, qty, unit, unit_price, vat_pct, vat_exemption_reason`;
-
 export function listCreditNoteLines(
   transaction: Transaction,
   creditNoteId: string,
 ): Promise<CreditLine[]> {
   return transaction.queryRows(sql`
-    SELECT ${LINE_COLUMNS}
+    SELECT project_id, ${LINE_COLUMNS}
     FROM credit_note_lines
     WHERE credit_note_id = ${creditNoteId}
     ORDER BY position`);
@@ -117,7 +116,7 @@ export function listCreditedLines(
   invoiceId: string,
 ): Promise<CreditLine[]> {
   return transaction.queryRows(sql`
-    SELECT ${LINE_COLUMNS}
+    SELECT project_id, ${LINE_COLUMNS}
     FROM credit_note_lines
     JOIN credit_notes ON credit_notes.id = credit_note_lines.credit_note_id
     WHERE invoice_id = ${invoiceId}
@@ -137,16 +136,11 @@ export async function insertCreditNote(
     VALUES (${note.id}, ${note.invoiceId}, ${note.number}, ${note.kind}, ${note.date},
       ${note.reason}, ${note.net}, ${note.vat}, ${note.total}, ${transaction.now})`);
   await transaction.execute(sql`
-    INSERT INTO credit_note_lines (credit_note_id, ${LINE_COLUMNS}, position)
+    INSERT INTO credit_note_lines (credit_note_id, project_id, ${LINE_COLUMNS}, position)
     SELECT ${note.id}, *
     FROM unnest(
       ${lines.map(line => line.projectId)}::uuid[],
-      ${lines.map(line => line.description)}::text[],
-      ${lines.map(line => line.qty)}::numeric[],
-      ${lines.map(line => line.unit)}::text[],
-      ${lines.map(line => line.unitPrice)}::numeric[],
-      ${lines.map(line => line.vatPct)}::numeric[],
-      ${lines.map(line => line.vatExemptionReason)}::text[]) WITH ORDINALITY`);
+      ${bindLineArrays(lines)}) WITH ORDINALITY`);
 }
 
 export async function addCreditedTotal(

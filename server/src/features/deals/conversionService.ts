@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { allocateCardPosition } from '../../database/positions.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors.ts';
+import { requireStatus } from '../../rules.ts';
 import { resolveStage } from '../pipelines/queries.ts';
 import { insertDefaultBoardColumns } from '../projects/boardColumnQueries.ts';
 import { getProject, insertProject, PROJECT_CARDS } from '../projects/queries.ts';
 import type { Project } from '../projects/schemas.ts';
 import { getDealRecord, updateDeal } from './queries.ts';
 import { getSoldScope } from './documentQueries.ts';
-import { requireDealStatus } from './rules.ts';
 import type { DealConversion } from './schemas.ts';
 
 export async function convertDealToProject(
@@ -17,7 +17,7 @@ export async function convertDealToProject(
   { name, billingType = 'hourly' }: DealConversion,
 ): Promise<Project> {
   const deal = await getDealRecord(transaction, dealId);
-  requireDealStatus(deal, ['won']);
+  requireStatus('Deal', deal, ['won']);
   if (deal.projectId) {
     throw new ApiError('already_exists', `Deal ${dealId} already has project ${deal.projectId}.`);
   }

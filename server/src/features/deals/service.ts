@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { allocateCardPosition } from '../../database/positions.ts';
 import type { MemberTransaction, Transaction } from '../../database/transaction.ts';
 import { ApiError, createFieldError, InvalidFieldError } from '../../errors.ts';
+import { requireStatus } from '../../rules.ts';
 import { getAccount } from '../accounts/queries.ts';
 import { getMember } from '../members/queries.ts';
 import { resolveStage } from '../pipelines/queries.ts';
@@ -16,7 +17,6 @@ import {
   updateDeal,
 } from './queries.ts';
 import { getDealCommitments, resetQuoteApprovals } from './documentQueries.ts';
-import { requireDealStatus } from './rules.ts';
 import type { Deal, DealChanges, DealEvent, DealMove, DealRecord, NewDeal } from './schemas.ts';
 
 const DEAL_DEFAULTS = {
@@ -130,10 +130,10 @@ export async function changeDeal(
     deal.stageId = (await resolveStage(transaction, 'sales', changes)).id;
   }
   if (deal.isLead !== stored.isLead) {
-    requireDealStatus(stored, ['open']);
+    requireStatus('Deal', stored, ['open']);
   }
   if (deal.stageId !== stored.stageId) {
-    requireDealStatus(stored, ['open']);
+    requireStatus('Deal', stored, ['open']);
     deal.order = await allocateDealPosition(transaction, dealId, deal);
   }
   return saveDeal(transaction, stored, deal);
@@ -145,7 +145,7 @@ export async function moveDeal(
   move: DealMove,
 ): Promise<Deal> {
   const deal = await getDealRecord(transaction, dealId);
-  requireDealStatus(deal, ['open']);
+  requireStatus('Deal', deal, ['open']);
   const { id: stageId } = await resolveStage(transaction, 'sales', move);
   const order = await allocateDealPosition(transaction, dealId, move);
   return saveDeal(transaction, deal, { ...deal, stageId, order });
@@ -154,7 +154,7 @@ export async function moveDeal(
 /** Winning a lead also qualifies it. */
 export async function winDeal(transaction: Transaction, dealId: string): Promise<Deal> {
   const deal = await getDealRecord(transaction, dealId);
-  requireDealStatus(deal, ['open']);
+  requireStatus('Deal', deal, ['open']);
   const closedDate = transaction.today;
   return saveDeal(transaction, deal, { ...deal, status: 'won', isLead: false, closedDate });
 }
@@ -165,14 +165,14 @@ export async function loseDeal(
   lostReason: string,
 ): Promise<Deal> {
   const deal = await getDealRecord(transaction, dealId);
-  requireDealStatus(deal, ['open']);
+  requireStatus('Deal', deal, ['open']);
   const closedDate = transaction.today;
   return saveDeal(transaction, deal, { ...deal, status: 'lost', lostReason, closedDate });
 }
 
 export async function reopenDeal(transaction: Transaction, dealId: string): Promise<Deal> {
   const deal = await getDealRecord(transaction, dealId);
-  requireDealStatus(deal, ['won', 'lost']);
+  requireStatus('Deal', deal, ['won', 'lost']);
   const reopened: DealRecord = { ...deal, status: 'open', lostReason: null, closedDate: null };
   return saveDeal(transaction, deal, reopened);
 }

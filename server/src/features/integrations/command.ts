@@ -17,7 +17,7 @@ import { apiKeySchema, createdApiKeySchema, newApiKeySchema } from './apiKeySche
 import { listDeliveries } from './deliveryQueries.ts';
 import { getCredentials, getIntegrationByName, listIntegrations } from './queries.ts';
 import { deliverySchema, integrationChangesSchema, integrationSchema } from './schemas.ts';
-import { sendTestEvent, updateIntegration } from './service.ts';
+import { sendTestEvent, changeIntegration } from './service.ts';
 
 const USAGE = `Usage: manageIntegrations --manager <email> <subcommand>
   list
@@ -52,13 +52,13 @@ const SUBCOMMANDS: Record<string, Subcommand> = {
   async connect(transaction, name, { url = '', events }) {
     const { id } = await getIntegrationByName(transaction, name);
     const changes = { enabled: true, destinationUrl: url, eventTypes: events?.split(',') ?? null };
-    await updateIntegration(transaction, id, parseInput(integrationChangesSchema, changes));
+    await changeIntegration(transaction, id, parseInput(integrationChangesSchema, changes));
     return getCredentials(transaction, id);
   },
   async disconnect(transaction, name) {
     const { id } = await getIntegrationByName(transaction, name);
     const changes = { enabled: false, destinationUrl: null };
-    return integrationSchema.parse(await updateIntegration(transaction, id, changes));
+    return integrationSchema.parse(await changeIntegration(transaction, id, changes));
   },
   async test(transaction, name) {
     const { id } = await getIntegrationByName(transaction, name);

@@ -16,7 +16,7 @@ import {
 } from './deliveryQueries.ts';
 import { updateDeliveryHealth } from './queries.ts';
 import { getRetryDelaySeconds } from './retries.ts';
-import { updateIntegration } from './service.ts';
+import { changeIntegration } from './service.ts';
 import { sendWebhook, type AttemptResult } from './webhookRequest.ts';
 
 // Slack and Google Chat accept one request a second per webhook.
@@ -43,7 +43,7 @@ async function recordFailure(
   }
   await updateDeliveryHealth(transaction, integrationId, false);
   if (isGone) {
-    await updateIntegration(transaction, integrationId, { enabled: false });
+    await changeIntegration(transaction, integrationId, { enabled: false });
   }
 }
 

@@ -86,7 +86,7 @@ export async function insertIntegrations(
 }
 
 /** A new destination has no delivery history, so it resets `last_sync` and `is_failing`. */
-export async function writeIntegration(
+export async function updateIntegration(
   transaction: Transaction,
   { id, enabled, eventTypes, format, destinationUrl }: Integration & Credentials,
 ): Promise<void> {

@@ -18,9 +18,9 @@ import {
 } from './schemas.ts';
 import {
   createCustomIntegration,
-  deleteCustomIntegration,
+  removeCustomIntegration,
   sendTestEvent,
-  updateIntegration,
+  changeIntegration,
 } from './service.ts';
 
 export const integrationRoutes = [
@@ -64,7 +64,7 @@ export const integrationRoutes = [
     params: idParamsSchema,
     body: integrationChangesSchema,
     response: integrationSchema,
-    handler: ({ transaction, params, body }) => updateIntegration(transaction, params.id, body),
+    handler: ({ transaction, params, body }) => changeIntegration(transaction, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteIntegration',
@@ -73,7 +73,7 @@ export const integrationRoutes = [
     path: '/integrations/{id}',
     permission: 'settings:edit',
     params: idParamsSchema,
-    handler: ({ transaction, params }) => deleteCustomIntegration(transaction, params.id),
+    handler: ({ transaction, params }) => removeCustomIntegration(transaction, params.id),
   }),
   defineRoute({
     operationId: 'getIntegrationCredentials',

@@ -8,7 +8,7 @@ import {
   getCredentials,
   getIntegration,
   insertIntegrations,
-  writeIntegration,
+  updateIntegration,
 } from './queries.ts';
 import type { Delivery, Integration, IntegrationChanges, NewIntegration } from './schemas.ts';
 
@@ -16,12 +16,12 @@ function isReceivingEvents(integration: Integration): boolean {
   return integration.enabled && integration.isConnected;
 }
 
-export async function updateIntegration(
+export async function changeIntegration(
   transaction: Transaction,
   integrationId: string,
   changes: IntegrationChanges,
 ): Promise<Integration> {
-  await writeIntegration(transaction, {
+  await updateIntegration(transaction, {
     ...(await getIntegration(transaction, integrationId)),
     ...(await getCredentials(transaction, integrationId)),
     ...changes,
@@ -40,10 +40,10 @@ export async function createCustomIntegration(
   await insertIntegrations(transaction, [
     { id, name, category: 'custom', reach: 'direct', format: 'event' },
   ]);
-  return updateIntegration(transaction, id, changes);
+  return changeIntegration(transaction, id, changes);
 }
 
-export async function deleteCustomIntegration(
+export async function removeCustomIntegration(
   transaction: Transaction,
   integrationId: string,
 ): Promise<void> {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { hashCode } from '../../codes.ts';
+import { serveLinkPage } from '../../documents/linkPage.ts';
 import { sendPage } from '../../documents/page.ts';
 import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
-import { LINK_PAGE_LIMIT } from '../../http/rateLimiter.ts';
 import { definePublicRoute, defineRoute } from '../../http/route.ts';
 import { renderInvalidInvitationPage, renderInvitationPage } from './page.ts';
 import { deleteInvitation, findInvitationByCode, listInvitations } from './queries.ts';
@@ -57,15 +57,15 @@ export const invitationRoutes = [
     path: '/invitations/{code}',
     params: z.object({ code: z.string() }),
     contentType: 'text/html',
-    handler: async ({ dependencies, params: { code }, request, response }) => {
-      const { configuration, clock, pool, rateLimiter } = dependencies;
-      await rateLimiter.consume(LINK_PAGE_LIMIT, String(request.ip));
-      const invitation = await findInvitationByCode(pool, hashCode(code), clock.now());
-      if (invitation) {
-        sendPage(response, renderInvitationPage(invitation, code, configuration.PUBLIC_URL));
-      } else {
-        sendPage(response.status(404), renderInvalidInvitationPage());
-      }
-    },
+    handler: ({ dependencies, params: { code }, request, response }) =>
+      serveLinkPage({ dependencies, request, response }, async () => {
+        const { configuration, clock, pool } = dependencies;
+        const invitation = await findInvitationByCode(pool, hashCode(code), clock.now());
+        if (invitation) {
+          sendPage(response, renderInvitationPage(invitation, code, configuration.PUBLIC_URL));
+        } else {
+          sendPage(response.status(404), renderInvalidInvitationPage());
+        }
+      }),
   }),
 ];

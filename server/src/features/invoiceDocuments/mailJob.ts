@@ -1,74 +1,56 @@
 import { z } from 'zod';
-import {
-  getSystemActor,
-  runReadTransaction,
-  runWriteTransaction,
-  type Actor,
-  type Transaction,
-} from '../../database/transaction.ts';
+import { runReadTransaction, type Actor, type Transaction } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { OUTGOING_MAIL_LIMIT } from '../../http/rateLimiter.ts';
-import { defineJob } from '../../jobs/job.ts';
-import { attemptDelivery } from '../../mail/deliveryAttempt.ts';
 import { createDocumentAttachments } from '../../mail/documentAttachments.ts';
+import type { Mail } from '../../mail/mailer.ts';
+import { defineMailJob } from '../../mail/mailJob.ts';
 import { createUblAttachments } from '../eInvoices/service.ts';
 import { buildInvoiceMail } from './invoiceMail.ts';
 import {
   findWaitingMail,
   insertInvoiceMail,
-  updateMailStatus,
-  type FinalMailStatus,
+  recordMailOutcome,
   type WaitingMail,
 } from './queries.ts';
 import { createInvoiceLink, loadCreditNote, loadInvoice } from './service.ts';
 
-async function deliverMail(
+/** Undefined when the mail is no longer waiting or its invoice is void. */
+async function prepareMail(
   dependencies: Dependencies,
   actor: Actor,
-  { invoiceId, recipientEmails, isReminder, creditNoteId }: WaitingMail,
-): Promise<FinalMailStatus> {
+  { mailId }: { mailId: string },
+): Promise<Mail | undefined> {
+  const mail = await runReadTransaction(dependencies, actor, transaction =>
+    findWaitingMail(transaction, mailId),
+  );
+  if (!mail) {
+    return undefined;
+  }
+  const { invoiceId, creditNoteId, isReminder } = mail;
   const loadedInvoice = creditNoteId
     ? await loadCreditNote(dependencies, actor, creditNoteId)
     : await loadInvoice(dependencies, actor, invoiceId);
-  // The invoice was voided while its mail was waiting.
   if (loadedInvoice.invoice.status === 'void') {
-    return 'failed';
+    return undefined;
   }
 
-  await dependencies.rateLimiter.consume(OUTGOING_MAIL_LIMIT, actor.workspaceId);
   const pdfAttachments = await createDocumentAttachments(dependencies, loadedInvoice.document);
   // A reminder has no XML, which the customer's system would book as a second invoice.
-  const ublAttachments = isReminder
-    ? []
-    : await createUblAttachments(dependencies, actor, { invoiceId, creditNoteId });
+  const ublAttachments = isReminder ? [] : await createUblAttachments(dependencies, actor, mail);
   const url = await createInvoiceLink(dependencies, actor, invoiceId);
-  await dependencies.mailer.send({
+  return {
     ...buildInvoiceMail(loadedInvoice, url, isReminder),
-    to: recipientEmails,
-    attachments: [...(pdfAttachments ?? []), ...ublAttachments],
-  });
-  return 'delivered';
+    to: mail.recipientEmails,
+    attachments: [...pdfAttachments, ...ublAttachments],
+  };
 }
 
-export const invoiceMailJob = defineJob({
+export const invoiceMailJob = defineMailJob({
   name: 'send_invoice_mail',
   payload: z.object({ workspaceId: z.string(), mailId: z.string() }),
-  async run({ workspaceId, mailId }, dependencies, helpers) {
-    const actor = await getSystemActor(dependencies, workspaceId);
-    const mail = await runReadTransaction(dependencies, actor, transaction =>
-      findWaitingMail(transaction, mailId),
-    );
-    if (!mail) {
-      return;
-    }
-
-    const status = await attemptDelivery(dependencies, helpers, () =>
-      deliverMail(dependencies, actor, mail),
-    );
-    await runWriteTransaction(dependencies, actor, transaction =>
-      updateMailStatus(transaction, mailId, status),
-    );
-  },
+  prepareMail,
+  recordOutcome: (transaction, { mailId }, outcome) =>
+    recordMailOutcome(transaction, mailId, outcome),
 });
 
 /** Records a waiting mail, unless it has no recipient. Delivery starts when `transaction` commits. */

@@ -3,13 +3,12 @@ import type pg from 'pg';
 import sql from 'sql-template-tag';
 import { createQueryRunner } from '../../database/queryRunner.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import type { DeliveryOutcome } from '../../mail/mailJob.ts';
 
 interface InvoiceReference {
   workspaceId: string;
   invoiceId: string;
 }
-
-export type FinalMailStatus = 'delivered' | 'failed';
 
 export interface WaitingMail {
   invoiceId: string;
@@ -62,13 +61,14 @@ export function findWaitingMail(
     WHERE id = ${mailId} AND status = 'waiting'`);
 }
 
-export async function updateMailStatus(
+/** Has no effect on a mail that already has an outcome. */
+export async function recordMailOutcome(
   transaction: Transaction,
   mailId: string,
-  status: FinalMailStatus,
+  status: DeliveryOutcome,
 ): Promise<void> {
   await transaction.execute(sql`
     UPDATE invoice_mails
     SET status = ${status}, delivered_at = ${status === 'delivered' ? transaction.now : null}
-    WHERE id = ${mailId}`);
+    WHERE id = ${mailId} AND status = 'waiting'`);
 }

@@ -3,7 +3,6 @@ import { serveLinkPage } from '../../documents/linkPage.ts';
 import { sendPage } from '../../documents/page.ts';
 import { sendDocumentPdf } from '../../documents/pdfDownload.ts';
 import { idParamsSchema } from '../../http/fields.ts';
-import { LINK_PAGE_LIMIT } from '../../http/rateLimiter.ts';
 import { defineManualRoute, definePublicRoute, type Route } from '../../http/route.ts';
 import { describeInvoiceState } from './invoiceContent.ts';
 import { documentLinkSchema, linkParamsSchema } from './schemas.ts';
@@ -64,8 +63,7 @@ export const invoiceDocumentRoutes: Route[] = [
     params: linkParamsSchema,
     contentType: 'text/html',
     handler: ({ dependencies, params, request, response }) =>
-      serveLinkPage(response, async () => {
-        await dependencies.rateLimiter.consume(LINK_PAGE_LIMIT, request.ip ?? '');
+      serveLinkPage({ dependencies, request, response }, async () => {
         const { invoice, document } = await loadLinkedInvoice(dependencies, params.token);
         const pageUrl = getInvoiceUrl(dependencies, params.token);
         const pdfUrl = dependencies.pdfRenderer && `${pageUrl}/pdf`;
@@ -81,8 +79,7 @@ export const invoiceDocumentRoutes: Route[] = [
     params: linkParamsSchema,
     contentType: 'application/pdf',
     handler: ({ dependencies, params, request, response }) =>
-      serveLinkPage(response, async () => {
-        await dependencies.rateLimiter.consume(LINK_PAGE_LIMIT, request.ip ?? '');
+      serveLinkPage({ dependencies, request, response }, async () => {
         const { invoice, document } = await loadLinkedInvoice(dependencies, params.token);
         const pageUrl = getInvoiceUrl(dependencies, params.token);
         await sendDocumentPdf(dependencies, response, { id: invoice.id, document, pageUrl });

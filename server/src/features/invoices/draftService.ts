@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction.ts';
 import { NO_RECURRENCE } from '../../domain/recurrence.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
+import { requireStatus } from '../../rules.ts';
 import { getBillingDefaults, resolveInvoiceRate } from './defaultsQueries.ts';
 import { insertInvoiceEvent } from './eventQueries.ts';
 import { buildInstalmentLines } from './instalmentService.ts';
 import { deleteInvoiceLines, insertInvoiceLines } from './lineQueries.ts';
 import {
-  deleteInvoiceRow,
+  deleteInvoice,
   getInvoice,
   getInvoiceHeader,
   insertDraft,
@@ -15,13 +16,7 @@ import {
   type DraftFields,
 } from './queries.ts';
 import { applyRecurrenceChanges } from './recurrenceService.ts';
-import {
-  completeLine,
-  requireInvoiceStatus,
-  requireMatchingWork,
-  validateDates,
-  validateLineCount,
-} from './rules.ts';
+import { completeLine, requireMatchingWork, validateDates, validateLineCount } from './rules.ts';
 import type { Invoice, InvoiceChanges, NewInvoice } from './schemas.ts';
 import { applySourceDocument } from './sourceDocuments.ts';
 import { buildWorkLines, linkWork, releaseWork } from './workService.ts';
@@ -75,7 +70,7 @@ async function changeDraft(
   changes: InvoiceChanges,
 ): Promise<void> {
   const invoiceId = stored.id;
-  requireInvoiceStatus(stored, ['draft']);
+  requireStatus('Invoice', stored, ['draft']);
   const merged = { ...stored, ...changes };
   const defaults = await getBillingDefaults(transaction, merged);
   const keepsRate = merged.currency === stored.currency && merged.rateToBase === stored.rateToBase;
@@ -104,13 +99,13 @@ async function changeDraft(
 }
 
 /** The recurrence fields can change in any status but `void`, the others only in a draft. */
-export async function updateInvoice(
+export async function changeInvoice(
   transaction: Transaction,
   invoiceId: string,
   changes: InvoiceChanges,
 ): Promise<Invoice> {
   const stored = await getInvoice(transaction, invoiceId);
-  requireInvoiceStatus(stored, ['draft', 'scheduled', 'sent', 'paid']);
+  requireStatus('Invoice', stored, ['draft', 'scheduled', 'sent', 'paid']);
   const { recurrence, nextRun, recurrenceEndDate, ...draftChanges } = changes;
 
   if (Object.keys(draftChanges).length > 0) {
@@ -124,8 +119,8 @@ export async function updateInvoice(
   return getInvoice(transaction, invoiceId);
 }
 
-export async function deleteInvoice(transaction: Transaction, invoiceId: string): Promise<void> {
-  requireInvoiceStatus(await getInvoiceHeader(transaction, invoiceId), ['draft']);
+export async function removeInvoice(transaction: Transaction, invoiceId: string): Promise<void> {
+  requireStatus('Invoice', await getInvoiceHeader(transaction, invoiceId), ['draft']);
   await releaseWork(transaction, invoiceId);
-  await deleteInvoiceRow(transaction, invoiceId);
+  await deleteInvoice(transaction, invoiceId);
 }

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction.ts';
 import { calculateLineAmounts } from '../../domain/totals.ts';
+import { bindLineArrays, LINE_COLUMNS } from '../lines/queries.ts';
 import type { InvoiceLine } from './schemas.ts';
 
 /** A line without its derived values. */
@@ -16,8 +17,8 @@ export async function listInvoiceLines(
       FROM time_entries
       WHERE invoice_id = ${invoice.id}
       GROUP BY invoice_line_id)
-    SELECT id, kind, project_id, product_id, description, qty, unit, unit_price, vat_pct,
-      vat_exemption_reason, coalesce(linked_entries.count, 0) AS time_entry_count,
+    SELECT id, kind, project_id, product_id, ${LINE_COLUMNS},
+      coalesce(linked_entries.count, 0) AS time_entry_count,
       (SELECT jsonb_build_object('kind', bills.kind, 'supplier', supplier, 'date', bills.date)
         FROM splits
         JOIN bills ON bills.id = splits.bill_id
@@ -36,20 +37,15 @@ export async function insertInvoiceLines(
   lines: StoredLine[],
 ): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO invoice_lines (invoice_id, id, kind, project_id, product_id, description, qty,
-      unit, unit_price, vat_pct, vat_exemption_reason, position)
+    INSERT INTO invoice_lines (invoice_id, id, kind, project_id, product_id,
+      ${LINE_COLUMNS}, position)
     SELECT ${invoiceId}, *
     FROM unnest(
       ${lines.map(line => line.id)}::uuid[],
       ${lines.map(line => line.kind)}::text[],
       ${lines.map(line => line.projectId)}::uuid[],
       ${lines.map(line => line.productId)}::uuid[],
-      ${lines.map(line => line.description)}::text[],
-      ${lines.map(line => line.qty)}::numeric[],
-      ${lines.map(line => line.unit)}::text[],
-      ${lines.map(line => line.unitPrice)}::numeric[],
-      ${lines.map(line => line.vatPct)}::numeric[],
-      ${lines.map(line => line.vatExemptionReason)}::text[]) WITH ORDINALITY`);
+      ${bindLineArrays(lines)}) WITH ORDINALITY`);
 }
 
 export async function deleteInvoiceLines(

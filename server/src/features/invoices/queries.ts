@@ -103,7 +103,7 @@ export async function updateDraft(
     WHERE id = ${draft.id}`);
 }
 
-export async function deleteInvoiceRow(transaction: Transaction, invoiceId: string): Promise<void> {
+export async function deleteInvoice(transaction: Transaction, invoiceId: string): Promise<void> {
   await transaction.execute(sql`DELETE FROM invoices WHERE id = ${invoiceId}`);
 }
 

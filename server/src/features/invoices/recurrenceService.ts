@@ -1,6 +1,7 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { findFirstRun, NO_RECURRENCE, type RecurrenceState } from '../../domain/recurrence.ts';
 import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { requireDateOrder } from '../../rules.ts';
 import { insertInvoiceEvent } from './eventQueries.ts';
 import { getInvoice, getInvoiceHeader } from './queries.ts';
 import { reassignRecurrenceSource, updateRecurrence } from './recurrenceQueries.ts';
@@ -28,12 +29,7 @@ function mergeRecurrence(
   }
   const recurrenceAnchorDate = newRun ?? stored.recurrenceAnchorDate ?? stored.issueDate ?? today;
   const nextRun = newRun ?? stored.nextRun ?? findFirstRun(recurrence, recurrenceAnchorDate, today);
-  if (recurrenceEndDate && recurrenceEndDate < nextRun) {
-    throw new InvalidFieldError(
-      'recurrenceEndDate',
-      `Expected a date on or after nextRun ${nextRun}.`,
-    );
-  }
+  requireDateOrder({ nextRun, recurrenceEndDate }, 'nextRun', 'recurrenceEndDate');
   return { recurrence, nextRun, recurrenceAnchorDate, recurrenceEndDate };
 }
 

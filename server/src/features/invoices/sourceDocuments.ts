@@ -1,8 +1,8 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { requireStatus } from '../../rules.ts';
 import { getDealRecord } from '../deals/queries.ts';
 import { getOrder } from '../orders/queries.ts';
-import { requireOrderStatus } from '../orders/rules.ts';
 import type { Order } from '../orders/schemas.ts';
 import { getQuote } from '../quotes/queries.ts';
 import { requireApprovedQuote } from '../quotes/rules.ts';
@@ -25,7 +25,7 @@ async function findSourceDocument(
   }
   if (orderId) {
     const order = await getOrder(transaction, orderId);
-    requireOrderStatus(order, ['confirmed', 'delivered']);
+    requireStatus('Order', order, ['confirmed', 'delivered']);
     if (order.invoiceId) {
       throw new ApiError(
         'already_exists',

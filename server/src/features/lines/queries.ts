@@ -1,5 +1,6 @@
-import sql, { raw } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction.ts';
+import type { DocumentLine } from '../../documents/salesDocument.ts';
 import { calculateLineAmounts } from '../../domain/totals.ts';
 import { requireRow } from '../../errors.ts';
 import type { VatDefaults } from './rules.ts';
@@ -9,6 +10,20 @@ import type { LineRecord, ProductLine } from './schemas.ts';
 export interface LineTable {
   table: string;
   parentColumn: string;
+}
+
+/** The columns of `DocumentLine`, which every table of lines has. */
+export const LINE_COLUMNS = sql`description, qty, unit, unit_price, vat_pct, vat_exemption_reason`;
+
+/** One array for each of `LINE_COLUMNS`, in that order, as arguments of `unnest`. */
+export function bindLineArrays(lines: readonly DocumentLine[]): Sql {
+  return sql`
+    ${lines.map(line => line.description)}::text[],
+    ${lines.map(line => line.qty)}::numeric[],
+    ${lines.map(line => line.unit)}::text[],
+    ${lines.map(line => line.unitPrice)}::numeric[],
+    ${lines.map(line => line.vatPct)}::numeric[],
+    ${lines.map(line => line.vatExemptionReason)}::text[]`;
 }
 
 /** The account's VAT, else the workspace's. */
@@ -31,7 +46,7 @@ export async function listLines(
   document: { id: string; currency: string },
 ): Promise<ProductLine[]> {
   const lines = await transaction.queryRows<LineRecord>(sql`
-    SELECT id, product_id, description, qty, unit, unit_price, vat_pct, vat_exemption_reason
+    SELECT id, product_id, ${LINE_COLUMNS}
     FROM ${raw(table)}
     WHERE ${raw(parentColumn)} = ${document.id}
     ORDER BY position`);
@@ -49,16 +64,10 @@ export async function replaceLines(
     sql`DELETE FROM ${raw(table)} WHERE ${raw(parentColumn)} = ${documentId}`,
   );
   await transaction.execute(sql`
-    INSERT INTO ${raw(table)} (${raw(parentColumn)}, id, product_id, description, qty, unit,
-      unit_price, vat_pct, vat_exemption_reason, position)
+    INSERT INTO ${raw(table)} (${raw(parentColumn)}, id, product_id, ${LINE_COLUMNS}, position)
     SELECT ${documentId}, *
     FROM unnest(
       ${lines.map(line => line.id)}::uuid[],
       ${lines.map(line => line.productId)}::uuid[],
-      ${lines.map(line => line.description)}::text[],
-      ${lines.map(line => line.qty)}::numeric[],
-      ${lines.map(line => line.unit)}::text[],
-      ${lines.map(line => line.unitPrice)}::numeric[],
-      ${lines.map(line => line.vatPct)}::numeric[],
-      ${lines.map(line => line.vatExemptionReason)}::text[]) WITH ORDINALITY`);
+      ${bindLineArrays(lines)}) WITH ORDINALITY`);
 }

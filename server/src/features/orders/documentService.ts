@@ -2,10 +2,9 @@ import { getDateInTimeZone } from '../../clock.ts';
 import { runReadTransaction, type Actor } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDate } from '../../documents/formatting.ts';
-import { readLogoDataUri } from '../../documents/logo.ts';
+import { loadLogoDataUri } from '../../documents/logo.ts';
 import { loadCurrentParties } from '../../documents/parties.ts';
 import type { SalesDocument } from '../../documents/salesDocument.ts';
-import { getFile } from '../files/queries.ts';
 import { getOrder } from './queries.ts';
 import type { OrderStatus } from './schemas.ts';
 
@@ -21,14 +20,12 @@ export async function loadOrderDocument(
   actor: Actor,
   orderId: string,
 ): Promise<SalesDocument> {
-  const { order, seller, buyer, logoFile } = await runReadTransaction(
+  const { order, seller, buyer } = await runReadTransaction(
     dependencies,
     actor,
     async transaction => {
       const order = await getOrder(transaction, orderId);
-      const { seller, buyer } = await loadCurrentParties(transaction, order.accountId);
-      const logoFile = seller.logoFileId ? await getFile(transaction, seller.logoFileId) : null;
-      return { order, seller, buyer, logoFile };
+      return { order, ...(await loadCurrentParties(transaction, order.accountId)) };
     },
   );
   const orderDate = getDateInTimeZone(
@@ -40,7 +37,7 @@ export async function loadOrderDocument(
     title: 'Order',
     number: order.number,
     currency: order.currency,
-    logoDataUri: logoFile && (await readLogoDataUri(dependencies, logoFile)),
+    logoDataUri: await loadLogoDataUri(dependencies, actor, seller.logoFileId),
     seller: { ...seller, email: seller.billingEmail },
     buyer,
     fields: [

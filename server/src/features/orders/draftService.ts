@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction.ts';
 import { InvalidFieldError } from '../../errors.ts';
+import { requireStatus } from '../../rules.ts';
 import { getDealRecord } from '../deals/queries.ts';
 import { getVatDefaults } from '../lines/queries.ts';
 import { buildLineRecords } from '../lines/rules.ts';
@@ -15,7 +16,7 @@ import {
   replaceOrderLines,
   updateOrder,
 } from './queries.ts';
-import { requireOrderStatus, requireStockQuantities } from './rules.ts';
+import { requireStockQuantities } from './rules.ts';
 import type { NewOrder, Order, OrderChanges } from './schemas.ts';
 
 /** What an order takes from its deal or quote. */
@@ -78,7 +79,7 @@ export async function changeOrder(
   { lines, ...changes }: OrderChanges,
 ): Promise<Order> {
   const order = { ...(await getOrder(transaction, orderId)), ...changes };
-  requireOrderStatus(order, lines ? ['draft'] : ['draft', 'confirmed']);
+  requireStatus('Order', order, lines ? ['draft'] : ['draft', 'confirmed']);
   await updateOrder(transaction, order);
   if (!lines) {
     return order;
@@ -92,6 +93,6 @@ export async function changeOrder(
 }
 
 export async function removeOrder(transaction: Transaction, orderId: string): Promise<void> {
-  requireOrderStatus(await getOrderHeader(transaction, orderId), ['draft', 'cancelled']);
+  requireStatus('Order', await getOrderHeader(transaction, orderId), ['draft', 'cancelled']);
   await deleteOrder(transaction, orderId);
 }

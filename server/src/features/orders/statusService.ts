@@ -1,9 +1,10 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { InvalidFieldError } from '../../errors.ts';
+import { requireStatus } from '../../rules.ts';
 import { applyStockChanges } from '../products/stockQueries.ts';
 import { getOrder, updateOrder } from './queries.ts';
-import { requireOrderStatus, requireStockQuantities, requireSufficientStock } from './rules.ts';
+import { requireStockQuantities, requireSufficientStock } from './rules.ts';
 import type { Order, OrderConfirmation } from './schemas.ts';
 
 export async function confirmOrder(
@@ -12,7 +13,7 @@ export async function confirmOrder(
   { allowNegativeStock }: OrderConfirmation,
 ): Promise<Order> {
   const order = await getOrder(transaction, orderId);
-  requireOrderStatus(order, ['draft']);
+  requireStatus('Order', order, ['draft']);
   if (order.lines.length === 0) {
     throw new InvalidFieldError('lines', 'Expected at least 1 line.');
   }
@@ -29,7 +30,7 @@ export async function confirmOrder(
 
 export async function deliverOrder(transaction: Transaction, orderId: string): Promise<Order> {
   const order = await getOrder(transaction, orderId);
-  requireOrderStatus(order, ['confirmed']);
+  requireStatus('Order', order, ['confirmed']);
 
   const deliveredOrder: Order = { ...order, status: 'delivered', deliveredAt: transaction.now };
   await updateOrder(transaction, deliveredOrder);
@@ -38,7 +39,7 @@ export async function deliverOrder(transaction: Transaction, orderId: string): P
 
 export async function cancelOrder(transaction: Transaction, orderId: string): Promise<Order> {
   const order = await getOrder(transaction, orderId);
-  requireOrderStatus(order, ['draft', 'confirmed']);
+  requireStatus('Order', order, ['draft', 'confirmed']);
 
   if (order.status === 'confirmed') {
     await applyStockChanges(transaction, order.goods, { cause: 'order_cancelled', order });

@@ -58,6 +58,6 @@ export async function updatePayment(transaction: Transaction, payment: Payment):
     WHERE id = ${payment.id}`);
 }
 
-export async function deletePaymentRow(transaction: Transaction, paymentId: string): Promise<void> {
+export async function deletePayment(transaction: Transaction, paymentId: string): Promise<void> {
   await transaction.execute(sql`DELETE FROM payments WHERE id = ${paymentId}`);
 }

@@ -9,7 +9,7 @@ import {
   paymentParamsSchema,
   paymentSchema,
 } from './schemas.ts';
-import { changePayment, deletePayment, recordPayment } from './service.ts';
+import { changePayment, removePayment, recordPayment } from './service.ts';
 
 export const paymentRoutes = [
   defineRoute({
@@ -67,6 +67,6 @@ export const paymentRoutes = [
     path: '/invoices/{id}/payments/{paymentId}',
     permission: 'invoices:edit',
     params: paymentParamsSchema,
-    handler: ({ transaction, params }) => deletePayment(transaction, params.id, params.paymentId),
+    handler: ({ transaction, params }) => removePayment(transaction, params.id, params.paymentId),
   }),
 ];

@@ -4,12 +4,12 @@ import { normalizeAmount } from '../../amounts.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { roundAmount, sumAmounts } from '../../domain/money.ts';
 import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { requireStatus } from '../../rules.ts';
 import { updateInvoiceBalance } from '../invoices/balanceQueries.ts';
 import { insertInvoiceEvent } from '../invoices/eventQueries.ts';
 import { getInvoiceHeader, type InvoiceHeader } from '../invoices/queries.ts';
-import { requireInvoiceStatus } from '../invoices/rules.ts';
 import {
-  deletePaymentRow,
+  deletePayment,
   getPayment,
   insertPayment,
   listAllPayments,
@@ -51,7 +51,7 @@ export async function recordPayment(
   request: NewPayment,
 ): Promise<Payment> {
   const invoice = await getInvoiceHeader(transaction, invoiceId);
-  requireInvoiceStatus(invoice, ['sent', 'paid']);
+  requireStatus('Invoice', invoice, ['sent', 'paid']);
   const payment: Payment = {
     id: request.id ?? randomUUID(),
     invoiceId,
@@ -84,7 +84,7 @@ export async function changePayment(
   return payment;
 }
 
-export async function deletePayment(
+export async function removePayment(
   transaction: Transaction,
   invoiceId: string,
   paymentId: string,
@@ -98,7 +98,7 @@ export async function deletePayment(
     );
   }
 
-  await deletePaymentRow(transaction, paymentId);
+  await deletePayment(transaction, paymentId);
   await updateInvoiceBalance(transaction, invoice);
   await insertInvoiceEvent(transaction, invoiceId, 'payment_deleted', payment);
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { allocateCardPosition } from '../../database/positions.ts';
 import { requirePermission, type Transaction } from '../../database/transaction.ts';
-import { isValidDateRange } from '../../domain/projects.ts';
 import { createFieldError, InvalidFieldError } from '../../errors.ts';
+import { requireDateOrder } from '../../rules.ts';
 import { listAccountsByIds } from '../accounts/queries.ts';
 import { resolveStage } from '../pipelines/queries.ts';
 import { resolveRateToBase } from '../rates/queries.ts';
@@ -45,9 +45,7 @@ function validateProject({ billingType, accountId, start, end }: ProjectRecord):
   if (billingType !== 'internal' && !accountId) {
     throw new InvalidFieldError('accountId', 'Required unless billingType is "internal".');
   }
-  if (!isValidDateRange(start, end)) {
-    throw new InvalidFieldError('end', `Expected a date on or after start (${start}).`);
-  }
+  requireDateOrder({ start, end }, 'start', 'end');
 }
 
 /** Stored rates are in the project's currency, and invoices name its account. */

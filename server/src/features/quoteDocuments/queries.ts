@@ -2,6 +2,7 @@ import type pg from 'pg';
 import sql from 'sql-template-tag';
 import { createQueryRunner } from '../../database/queryRunner.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import type { DeliveryOutcome } from '../../mail/mailJob.ts';
 
 export async function insertQuoteLink(
   transaction: Transaction,
@@ -37,7 +38,7 @@ export async function recordWaitingMail(
 export async function recordMailOutcome(
   transaction: Transaction,
   { quoteId, recipientEmails }: { quoteId: string; recipientEmails: string[] },
-  status: 'delivered' | 'failed',
+  status: DeliveryOutcome,
 ): Promise<void> {
   await transaction.execute(sql`
     UPDATE quotes

@@ -1,4 +1,3 @@
-import type { Request } from 'express';
 import { runWriteTransaction } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { renderSalesDocument } from '../../documents/documentTemplate.ts';
@@ -6,22 +5,12 @@ import { serveLinkPage } from '../../documents/linkPage.ts';
 import { sendPage } from '../../documents/page.ts';
 import { sendDocumentPdf } from '../../documents/pdfDownload.ts';
 import { idParamsSchema } from '../../http/fields.ts';
-import { LINK_PAGE_LIMIT } from '../../http/rateLimiter.ts';
 import { defineManualRoute, definePublicRoute, type Route } from '../../http/route.ts';
 import { documentLinkSchema, linkParamsSchema } from '../invoiceDocuments/schemas.ts';
 import { recordLinkResponse } from '../quotes/responseService.ts';
 import { renderQuotePage } from './quotePage.ts';
 import { responseFormSchema } from './schemas.ts';
 import { createQuoteLink, getQuoteUrl, loadQuote, resolveQuoteLink } from './service.ts';
-
-async function openLink(
-  dependencies: Dependencies,
-  request: Request,
-  token: string,
-): ReturnType<typeof resolveQuoteLink> {
-  await dependencies.rateLimiter.consume(LINK_PAGE_LIMIT, request.ip ?? '');
-  return resolveQuoteLink(dependencies, token);
-}
 
 function getPdfUrl(dependencies: Dependencies, token: string): string | null {
   return dependencies.pdfRenderer && `${getQuoteUrl(dependencies, token)}/pdf`;
@@ -63,8 +52,8 @@ export const quoteDocumentRoutes: Route[] = [
     params: linkParamsSchema,
     contentType: 'text/html',
     handler: ({ dependencies, params, request, response }) =>
-      serveLinkPage(response, async () => {
-        const { actor, quoteId } = await openLink(dependencies, request, params.token);
+      serveLinkPage({ dependencies, request, response }, async () => {
+        const { actor, quoteId } = await resolveQuoteLink(dependencies, params.token);
         const loadedQuote = await loadQuote(dependencies, actor, quoteId);
         sendPage(response, renderQuotePage(loadedQuote, getPdfUrl(dependencies, params.token)));
       }),
@@ -78,8 +67,8 @@ export const quoteDocumentRoutes: Route[] = [
     body: responseFormSchema,
     contentType: 'text/html',
     handler: ({ dependencies, params, body, request, response }) =>
-      serveLinkPage(response, async () => {
-        const { actor, quoteId } = await openLink(dependencies, request, params.token);
+      serveLinkPage({ dependencies, request, response }, async () => {
+        const { actor, quoteId } = await resolveQuoteLink(dependencies, params.token);
         if (!body.name) {
           const loadedQuote = await loadQuote(dependencies, actor, quoteId);
           const pdfUrl = getPdfUrl(dependencies, params.token);
@@ -100,8 +89,8 @@ export const quoteDocumentRoutes: Route[] = [
     params: linkParamsSchema,
     contentType: 'application/pdf',
     handler: ({ dependencies, params, request, response }) =>
-      serveLinkPage(response, async () => {
-        const { actor, quoteId } = await openLink(dependencies, request, params.token);
+      serveLinkPage({ dependencies, request, response }, async () => {
+        const { actor, quoteId } = await resolveQuoteLink(dependencies, params.token);
         const { document } = await loadQuote(dependencies, actor, quoteId);
         const pageUrl = getQuoteUrl(dependencies, params.token);
         await sendDocumentPdf(dependencies, response, { id: quoteId, document, pageUrl });

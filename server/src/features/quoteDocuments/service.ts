@@ -5,14 +5,14 @@ import {
   type Actor,
 } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { readLogoDataUri } from '../../documents/logo.ts';
+import { loadLogoDataUri } from '../../documents/logo.ts';
 import type { SalesDocument } from '../../documents/salesDocument.ts';
 import { getQuoteState, type QuoteState } from '../../domain/quotes.ts';
 import { ApiError } from '../../errors.ts';
+import { requireStatus } from '../../rules.ts';
 import { generateToken, hashToken } from '../../secrets.ts';
-import { getFile } from '../files/queries.ts';
 import { getQuote, getQuoteHeader } from '../quotes/queries.ts';
-import { requireApproval, requireQuoteStatus } from '../quotes/rules.ts';
+import { requireApproval } from '../quotes/rules.ts';
 import type { Quote } from '../quotes/schemas.ts';
 import { findQuoteLink, insertQuoteLink } from './queries.ts';
 import { buildQuoteDocument } from './quoteContent.ts';
@@ -32,21 +32,12 @@ export async function loadQuote(
   actor: Actor,
   quoteId: string,
 ): Promise<LoadedQuote> {
-  const { logoFile, ...loaded } = await runReadTransaction(
-    dependencies,
-    actor,
-    async transaction => {
-      const quote = await getQuote(transaction, quoteId);
-      const { logoFileId } = quote.seller;
-      return {
-        quote,
-        state: getQuoteState(quote, transaction.today),
-        logoFile: logoFileId ? await getFile(transaction, logoFileId) : null,
-      };
-    },
-  );
-  const logoDataUri = logoFile && (await readLogoDataUri(dependencies, logoFile));
-  return { ...loaded, document: buildQuoteDocument(loaded.quote, logoDataUri) };
+  const { quote, state } = await runReadTransaction(dependencies, actor, async transaction => {
+    const quote = await getQuote(transaction, quoteId);
+    return { quote, state: getQuoteState(quote, transaction.today) };
+  });
+  const logoDataUri = await loadLogoDataUri(dependencies, actor, quote.seller.logoFileId);
+  return { quote, state, document: buildQuoteDocument(quote, logoDataUri) };
 }
 
 export async function resolveQuoteLink(
@@ -70,7 +61,7 @@ export async function createQuoteLink(
   await runWriteTransaction(dependencies, actor, async transaction => {
     const quote = await getQuoteHeader(transaction, quoteId);
     requireApproval(quote);
-    requireQuoteStatus(quote, ['sent']);
+    requireStatus('Quote', quote, ['sent']);
     await insertQuoteLink(transaction, quoteId, hashToken(token));
   });
   return getQuoteUrl(dependencies, token);

@@ -59,7 +59,7 @@ export async function getQuoteTemplate(
   return requireRow(template, 'Quote template', templateId);
 }
 
-export async function insertTemplateRow(
+export async function insertQuoteTemplate(
   transaction: Transaction,
   { id, name, coverLetter, validityDays }: TemplateFields,
 ): Promise<void> {
@@ -68,7 +68,7 @@ export async function insertTemplateRow(
     VALUES (${id}, ${name}, ${coverLetter}, ${validityDays})`);
 }
 
-export async function updateTemplateRow(
+export async function updateQuoteTemplate(
   transaction: Transaction,
   { id, name, coverLetter, validityDays }: TemplateFields,
 ): Promise<void> {

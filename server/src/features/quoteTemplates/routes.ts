@@ -6,7 +6,7 @@ import {
   quoteTemplateChangesSchema,
   quoteTemplateSchema,
 } from './schemas.ts';
-import { createQuoteTemplate, updateQuoteTemplate } from './service.ts';
+import { createQuoteTemplate, changeQuoteTemplate } from './service.ts';
 
 export const quoteTemplateRoutes = [
   defineRoute({
@@ -49,7 +49,7 @@ export const quoteTemplateRoutes = [
     params: idParamsSchema,
     body: quoteTemplateChangesSchema,
     response: quoteTemplateSchema,
-    handler: ({ transaction, params, body }) => updateQuoteTemplate(transaction, params.id, body),
+    handler: ({ transaction, params, body }) => changeQuoteTemplate(transaction, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteQuoteTemplate',

@@ -7,9 +7,9 @@ import type { LineInput, LineRecord } from '../lines/schemas.ts';
 import { getWorkspace } from '../workspace/queries.ts';
 import {
   getQuoteTemplate,
-  insertTemplateRow,
+  insertQuoteTemplate,
   TEMPLATE_LINES,
-  updateTemplateRow,
+  updateQuoteTemplate,
 } from './queries.ts';
 import type { NewQuoteTemplate, QuoteTemplate, QuoteTemplateChanges } from './schemas.ts';
 
@@ -36,20 +36,20 @@ export async function createQuoteTemplate(
   request: NewQuoteTemplate,
 ): Promise<QuoteTemplate> {
   const { id = randomUUID(), coverLetter = '', validityDays = DEFAULT_VALIDITY_DAYS } = request;
-  await insertTemplateRow(transaction, { id, name: request.name, coverLetter, validityDays });
+  await insertQuoteTemplate(transaction, { id, name: request.name, coverLetter, validityDays });
   if (request.defaultLines) {
     await replaceTemplateLines(transaction, id, request.defaultLines);
   }
   return getQuoteTemplate(transaction, id);
 }
 
-export async function updateQuoteTemplate(
+export async function changeQuoteTemplate(
   transaction: Transaction,
   templateId: string,
   changes: QuoteTemplateChanges,
 ): Promise<QuoteTemplate> {
   const stored = await getQuoteTemplate(transaction, templateId);
-  await updateTemplateRow(transaction, { ...stored, ...changes });
+  await updateQuoteTemplate(transaction, { ...stored, ...changes });
   if (changes.defaultLines) {
     await replaceTemplateLines(transaction, templateId, changes.defaultLines, stored.defaultLines);
   }
@@ -57,7 +57,7 @@ export async function updateQuoteTemplate(
 }
 
 export function createDefaultQuoteTemplate(transaction: Transaction): Promise<void> {
-  return insertTemplateRow(transaction, {
+  return insertQuoteTemplate(transaction, {
     id: randomUUID(),
     name: 'Standard quote',
     coverLetter: DEFAULT_COVER_LETTER,

@@ -1,21 +1,22 @@
 import type { MemberTransaction } from '../../database/transaction.ts';
 import { formatMoney } from '../../documents/formatting.ts';
 import { createFieldError } from '../../errors.ts';
+import { requireStatus } from '../../rules.ts';
 import { createNotifications } from '../notifications/queries.ts';
 import { notifyQuoteOwners } from './notifications.ts';
-import { getQuote, getQuoteHeader, listApproverIds, updateQuoteRow } from './queries.ts';
-import { NO_REVIEW, requireQuoteStatus, requireRevision, requireUnexpiredQuote } from './rules.ts';
+import { getQuote, getQuoteHeader, listApproverIds, updateQuote } from './queries.ts';
+import { NO_REVIEW, requireRevision, requireUnexpiredQuote } from './rules.ts';
 import type { Quote, QuoteReview } from './schemas.ts';
 
 export async function submitQuote(transaction: MemberTransaction, quoteId: string): Promise<Quote> {
   const stored = await getQuote(transaction, quoteId);
-  requireQuoteStatus(stored, ['draft', 'rejected']);
+  requireStatus('Quote', stored, ['draft', 'rejected']);
   requireUnexpiredQuote(stored, transaction.today);
   if (stored.lines.length === 0) {
     throw createFieldError('details_incomplete', 'lines', 'Expected at least 1 line.');
   }
 
-  await updateQuoteRow(transaction, {
+  await updateQuote(transaction, {
     ...stored,
     ...NO_REVIEW,
     status: 'pending',
@@ -42,9 +43,9 @@ export async function reviewQuote(
   const stored = await getQuoteHeader(transaction, quoteId);
   // Checked first: an edit also changes the status, and the revision explains why.
   requireRevision(stored, revision);
-  requireQuoteStatus(stored, ['pending']);
+  requireStatus('Quote', stored, ['pending']);
 
-  await updateQuoteRow(transaction, {
+  await updateQuote(transaction, {
     ...stored,
     status,
     approverId: transaction.memberId,

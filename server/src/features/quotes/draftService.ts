@@ -8,6 +8,7 @@ import {
 } from '../../domain/quotes.ts';
 import { addDaysToDate } from '../../domain/recurrence.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
+import { requireStatus } from '../../rules.ts';
 import { getAccount } from '../accounts/queries.ts';
 import { getDealRecord } from '../deals/queries.ts';
 import type { DealRecord } from '../deals/schemas.ts';
@@ -18,14 +19,14 @@ import { getMember } from '../members/queries.ts';
 import { getQuoteTemplate } from '../quoteTemplates/queries.ts';
 import { findRateToBase, resolveRateToBase } from '../rates/queries.ts';
 import {
-  deleteQuoteRow,
+  deleteQuote,
   getQuote,
   getQuoteHeader,
-  insertQuoteRow,
+  insertQuote,
   QUOTE_LINES,
-  updateQuoteRow,
+  updateQuote,
 } from './queries.ts';
-import { NO_REVIEW, requireQuoteStatus } from './rules.ts';
+import { NO_REVIEW } from './rules.ts';
 import type { NewQuote, Quote, QuoteChanges } from './schemas.ts';
 
 type Pricing = Pick<Quote, 'currency' | 'rateToBase'>;
@@ -74,7 +75,7 @@ export async function createQuote(
   const vatDefaults = await getVatDefaults(transaction, deal.accountId);
   const lines = buildLineRecords(request.lines ?? defaults.lines, vatDefaults);
 
-  await insertQuoteRow(transaction, {
+  await insertQuote(transaction, {
     id,
     dealId: deal.id,
     templateId,
@@ -99,13 +100,13 @@ function listApprovedValues(quote: Omit<Quote, 'lines'>, lines: LineRecord[]): u
 }
 
 /** Returns the quote to draft, unless `changes` equal the stored content. */
-export async function updateQuote(
+export async function changeQuote(
   transaction: Transaction,
   quoteId: string,
   changes: QuoteChanges,
 ): Promise<Quote> {
   const stored = await getQuote(transaction, quoteId);
-  requireQuoteStatus(stored, EDITABLE_STATUSES);
+  requireStatus('Quote', stored, EDITABLE_STATUSES);
   const merged = { ...stored, ...changes };
   const { currency } = merged;
   const keepsPricing = currency === stored.currency && merged.rateToBase === stored.rateToBase;
@@ -121,7 +122,7 @@ export async function updateQuote(
     return stored;
   }
 
-  await updateQuoteRow(transaction, {
+  await updateQuote(transaction, {
     ...edited,
     // A rejection's comment stays, because it says what the edit must achieve.
     ...(stored.status === 'approved' && NO_REVIEW),
@@ -143,7 +144,7 @@ export async function copyQuote(transaction: MemberTransaction, sourceId: string
   return createQuote(transaction, { dealId, templateId, coverLetter, lines, currency, rateToBase });
 }
 
-export async function deleteQuote(transaction: Transaction, quoteId: string): Promise<void> {
-  requireQuoteStatus(await getQuoteHeader(transaction, quoteId), EDITABLE_STATUSES);
-  await deleteQuoteRow(transaction, quoteId);
+export async function removeQuote(transaction: Transaction, quoteId: string): Promise<void> {
+  requireStatus('Quote', await getQuoteHeader(transaction, quoteId), EDITABLE_STATUSES);
+  await deleteQuote(transaction, quoteId);
 }

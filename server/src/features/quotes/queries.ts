@@ -41,7 +41,7 @@ export async function getQuote(transaction: Transaction, quoteId: string): Promi
 }
 
 /** Inserts a draft with the workspace's next quote number. */
-export async function insertQuoteRow(
+export async function insertQuote(
   transaction: Transaction,
   quote: QuoteContent & Pick<Quote, 'id' | 'dealId'>,
 ): Promise<void> {
@@ -58,7 +58,7 @@ export async function insertQuoteRow(
 }
 
 /** Stores the parties only for a quote that has been sent. */
-export async function updateQuoteRow(transaction: Transaction, quote: QuoteHeader): Promise<void> {
+export async function updateQuote(transaction: Transaction, quote: QuoteHeader): Promise<void> {
   await transaction.execute(sql`
     UPDATE quotes
     SET template_id = ${quote.templateId},
@@ -89,7 +89,7 @@ export async function updateQuoteRow(transaction: Transaction, quote: QuoteHeade
     WHERE id = ${quote.id}`);
 }
 
-export async function deleteQuoteRow(transaction: Transaction, quoteId: string): Promise<void> {
+export async function deleteQuote(transaction: Transaction, quoteId: string): Promise<void> {
   await transaction.execute(sql`DELETE FROM quotes WHERE id = ${quoteId}`);
 }
 

@@ -1,7 +1,7 @@
 import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
 import { reviewQuote, submitQuote } from './approvalService.ts';
-import { copyQuote, createQuote, deleteQuote, updateQuote } from './draftService.ts';
+import { copyQuote, createQuote, removeQuote, changeQuote } from './draftService.ts';
 import { getQuoteSummary, listQuotes } from './listQueries.ts';
 import { getQuote } from './queries.ts';
 import { recordResponse } from './responseService.ts';
@@ -72,7 +72,7 @@ export const quoteRoutes = [
     params: idParamsSchema,
     body: quoteChangesSchema,
     response: quoteSchema,
-    handler: ({ transaction, params, body }) => updateQuote(transaction, params.id, body),
+    handler: ({ transaction, params, body }) => changeQuote(transaction, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteQuote',
@@ -81,7 +81,7 @@ export const quoteRoutes = [
     path: '/quotes/{id}',
     permission: 'sales:edit',
     params: idParamsSchema,
-    handler: ({ transaction, params }) => deleteQuote(transaction, params.id),
+    handler: ({ transaction, params }) => removeQuote(transaction, params.id),
   }),
   defineRoute({
     ...QUOTE_ACTION,

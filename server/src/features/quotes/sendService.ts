@@ -1,8 +1,9 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { InvalidFieldError } from '../../errors.ts';
+import { requireStatus } from '../../rules.ts';
 import { enqueueQuoteMail } from '../quoteDocuments/mailJob.ts';
-import { getQuote, getQuoteHeader, updateQuoteRow } from './queries.ts';
-import { requireApproval, requireQuoteStatus, requireUnexpiredQuote } from './rules.ts';
+import { getQuote, getQuoteHeader, updateQuote } from './queries.ts';
+import { requireApproval, requireUnexpiredQuote } from './rules.ts';
 import type { Quote, QuoteHeader } from './schemas.ts';
 
 function getDefaultRecipients({ buyer, accountId }: QuoteHeader): string[] {
@@ -23,11 +24,11 @@ export async function sendQuote(
 ): Promise<Quote> {
   const stored = await getQuoteHeader(transaction, quoteId);
   requireApproval(stored);
-  requireQuoteStatus(stored, ['approved']);
+  requireStatus('Quote', stored, ['approved']);
   requireUnexpiredQuote(stored, transaction.today);
   const recipients = recipientEmails ?? getDefaultRecipients(stored);
 
-  await updateQuoteRow(transaction, { ...stored, status: 'sent', sentDate: transaction.today });
+  await updateQuote(transaction, { ...stored, status: 'sent', sentDate: transaction.today });
   if (recipients.length > 0) {
     await enqueueQuoteMail(transaction, quoteId, recipients);
   }
@@ -41,14 +42,14 @@ export async function mailQuote(
 ): Promise<Quote> {
   const stored = await getQuoteHeader(transaction, quoteId);
   requireApproval(stored);
-  requireQuoteStatus(stored, ['sent']);
+  requireStatus('Quote', stored, ['sent']);
   await enqueueQuoteMail(transaction, quoteId, recipientEmails);
   return getQuote(transaction, quoteId);
 }
 
 export async function withdrawQuote(transaction: Transaction, quoteId: string): Promise<Quote> {
   const stored = await getQuoteHeader(transaction, quoteId);
-  requireQuoteStatus(stored, ['sent']);
-  await updateQuoteRow(transaction, { ...stored, status: 'withdrawn' });
+  requireStatus('Quote', stored, ['sent']);
+  await updateQuote(transaction, { ...stored, status: 'withdrawn' });
   return getQuote(transaction, quoteId);
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { allocateCardPosition } from '../../database/positions.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { isValidDateRange } from '../../domain/projects.ts';
-import { createFieldError, InvalidFieldError } from '../../errors.ts';
+import { createFieldError } from '../../errors.ts';
+import { requireDateOrder } from '../../rules.ts';
 import { getMember } from '../members/queries.ts';
 import { createNotification } from '../notifications/queries.ts';
 import { listBoardColumns } from '../projects/boardColumnQueries.ts';
@@ -20,12 +20,6 @@ const TASK_DEFAULTS = {
   plannedHours: null,
   shared: false,
 };
-
-function validateDates({ start, end }: TaskChanges): void {
-  if (!isValidDateRange(start, end)) {
-    throw new InvalidFieldError('end', `Expected a date on or after start (${start}).`);
-  }
-}
 
 function requireColumn(columns: BoardColumn[], columnId: string): BoardColumn {
   const column = columns.find(({ id }) => id === columnId);
@@ -78,7 +72,7 @@ async function notifyAssignee(transaction: Transaction, task: Task): Promise<voi
 }
 
 export async function createTask(transaction: Transaction, input: NewTask): Promise<Task> {
-  validateDates(input);
+  requireDateOrder(input, 'start', 'end');
   const columns = await listBoardColumns(transaction, input.projectId);
   const [firstColumn] = columns;
   if (!firstColumn) {
@@ -102,7 +96,7 @@ export async function changeTask(
   const stored = await getTask(transaction, taskId);
   const columns = await listBoardColumns(transaction, stored.projectId);
   const task = { ...stored, ...changes, ...resolveProgress(columns, stored, changes) };
-  validateDates(task);
+  requireDateOrder(task, 'start', 'end');
 
   if (task.columnId !== stored.columnId) {
     task.order = await allocateTaskPosition(transaction, taskId, task);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberTransaction } from '../../database/transaction.ts';
+import { requireDateOrder } from '../../rules.ts';
 import { requireOwnerOrManager } from '../timeEntries/rules.ts';
 import { deleteTimeOff, getTimeOff, insertTimeOff, updateTimeOff } from './queries.ts';
-import { requireOrderedDates } from './rules.ts';
 import type { NewTimeOff, TimeOff, TimeOffChanges } from './schemas.ts';
 
 export async function createTimeOff(
@@ -11,7 +11,7 @@ export async function createTimeOff(
 ): Promise<TimeOff> {
   const { id = randomUUID(), memberId = transaction.memberId, note = '' } = input;
   requireOwnerOrManager(transaction, memberId);
-  requireOrderedDates(input);
+  requireDateOrder(input, 'start', 'end');
 
   const type = input.type ?? (memberId === null ? 'other' : 'vacation');
   await insertTimeOff(transaction, { ...input, id, memberId, type, note });
@@ -25,7 +25,7 @@ export async function changeTimeOff(
 ): Promise<TimeOff> {
   const timeOff = { ...(await getTimeOff(transaction, timeOffId)), ...changes };
   requireOwnerOrManager(transaction, timeOff.memberId);
-  requireOrderedDates(timeOff);
+  requireDateOrder(timeOff, 'start', 'end');
 
   await updateTimeOff(transaction, timeOff);
   return timeOff;
