@@ -36,6 +36,7 @@ defineScene('settings-as-member', '/settings', [], 'elias');
 defineScene('settings-sign-out', '/settings', ['Sign out, ']);
 defineScene('settings-profile-form', '/settings/profile', ['Edit your details']);
 defineScene('settings-security', '/settings/security', [], 'newManager');
+defineScene('settings-sign-in-deletion', '/settings/security', ['Delete my sign-in'], 'elias');
 defineScene('settings-password-invalid', '/settings/security', ['Change password', 'Save']);
 
 defineScene('settings-company', '/settings/company');
@@ -52,6 +53,8 @@ defineScene('settings-deactivation', '/settings/members', ['Actions for Jonas', 
 
 defineScene('settings-integrations', '/settings/integrations');
 defineScene('settings-integrations-no-match', '/settings/integrations', [searchForUnlistedApp]);
+defineScene('settings-reminders', '/settings/reminders');
+defineScene('settings-not-allowed', '/settings/members', [], 'elias');
 defineScene('settings-export', '/settings/export');
 
 const ACCOUNT_CREATION_STEPS = ['New account', fillAccountName, 'Save', openPendingChanges];

@@ -10,7 +10,7 @@ import { createEmptyLine, type DefaultVat, type LineValues } from './lineForm';
 import { useIsNarrow } from './useIsNarrow';
 import { useLineOperations } from './useLineOperations';
 
-const MIN_TABLE_WIDTH = 790;
+const MIN_TABLE_WIDTH = 600;
 
 const MemoizedCard = memo(LineEditorCard);
 const MemoizedRow = memo(LineEditorRow);

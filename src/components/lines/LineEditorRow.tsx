@@ -1,29 +1,30 @@
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { calculateLineAmounts } from '../../../server/src/domain/totals.ts';
 import { useTheme } from '../../context/theme';
 import { formatMoney } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
-import { FieldFrame, FieldRow } from '../forms/Field';
+import { FieldFrame } from '../forms/Field';
+import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { parsePricedLine, type LineValues } from './lineForm';
 import {
-  LineButtons,
+  LineMenu,
   LineNumberInput,
+  LineQuantityInput,
   LineTextInput,
-  LineUnitPicker,
   type EditableLine,
 } from './LineInputs';
 import { EXEMPTION_LABELS, LINE_FIELD_LABELS } from './lineLabels';
 
 const COLUMN_CLASSES = {
   description: 'flex-1',
-  qty: 'w-20',
-  unit: 'w-27',
-  unitPrice: 'w-25',
-  vatPct: 'w-16',
-  net: 'w-25',
-  buttons: 'w-22',
+  qty: 'w-28',
+  unitPrice: 'w-22',
+  vatPct: 'w-13',
+  net: 'w-22',
+  menu: 'w-11',
 };
 
 type LineRowProps = EditableLine & { currency: string };
@@ -42,19 +43,18 @@ export function LineEditorHeader(): ReactElement {
   const titles: [title: string, classes: string][] = [
     [LINE_FIELD_LABELS.description, COLUMN_CLASSES.description],
     [LINE_FIELD_LABELS.qty, `${COLUMN_CLASSES.qty} text-right`],
-    ['Unit', `${COLUMN_CLASSES.unit} pl-3`],
     [LINE_FIELD_LABELS.unitPrice, `${COLUMN_CLASSES.unitPrice} text-right`],
     [LINE_FIELD_LABELS.vatPct, `${COLUMN_CLASSES.vatPct} text-right`],
     ['Net', `${COLUMN_CLASSES.net} text-right`],
   ];
   return (
-    <View style={tw`flex-row gap-2 border-b border-border bg-surface-muted py-2.5 pl-4 pr-1`}>
+    <View style={tw`flex-row gap-1.5 border-b border-border bg-surface-muted py-2.5 pl-4`}>
       {titles.map(([title, classes]) => (
         <Text key={title} variant="overline" style={tw.style(classes)}>
           {title}
         </Text>
       ))}
-      <View style={tw.style(COLUMN_CLASSES.buttons)} />
+      <View style={tw.style(COLUMN_CLASSES.menu)} />
     </View>
   );
 }
@@ -65,21 +65,20 @@ export function LineEditorRow({ currency, ...editableLine }: LineRowProps): Reac
   const { tw } = useTheme();
   const caption = describeLine(line);
   return (
-    <View style={tw`gap-1 border-b border-border py-2.5 pl-4 pr-1`}>
-      <View style={tw`flex-row items-center gap-2`}>
+    <View style={tw`gap-1 border-b border-border py-2.5 pl-4`}>
+      <View style={tw`flex-row items-center gap-1.5`}>
         <View style={tw.style(COLUMN_CLASSES.description)}>
           <LineTextInput
             editableLine={editableLine}
             field="description"
             placeholder="Product or service"
             autoFocus={line.description === ''}
+            multiline
+            style={tw`min-h-11`}
           />
         </View>
         <View style={tw.style(COLUMN_CLASSES.qty)}>
-          <LineNumberInput editableLine={editableLine} field="qty" />
-        </View>
-        <View style={tw.style(COLUMN_CLASSES.unit)}>
-          <LineUnitPicker {...editableLine} />
+          <LineQuantityInput {...editableLine} />
         </View>
         <View style={tw.style(COLUMN_CLASSES.unitPrice)}>
           <LineNumberInput editableLine={editableLine} field="unitPrice" />
@@ -87,10 +86,15 @@ export function LineEditorRow({ currency, ...editableLine }: LineRowProps): Reac
         <View style={tw.style(COLUMN_CLASSES.vatPct)}>
           <LineNumberInput editableLine={editableLine} field="vatPct" />
         </View>
-        <Text variant="strong" style={tw.style(COLUMN_CLASSES.net, 'text-right')}>
+        <Text
+          variant="strong"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={tw.style(COLUMN_CLASSES.net, 'text-right')}
+        >
           {formatLineNet(line, currency)}
         </Text>
-        <LineButtons {...editableLine} />
+        <LineMenu {...editableLine} />
       </View>
       {caption ? <Text variant="caption">{caption}</Text> : null}
       {errors && (
@@ -104,14 +108,22 @@ export function LineEditorRow({ currency, ...editableLine }: LineRowProps): Reac
 
 /** A line as a block of labelled fields, where a table does not fit. */
 export function LineEditorCard({ currency, ...editableLine }: LineRowProps): ReactElement {
-  const { line, index, errors } = editableLine;
+  const { line, index, errors, operations } = editableLine;
   const { tw } = useTheme();
   return (
     <View style={tw`border-b border-border`}>
       <View style={tw`flex-row items-center gap-2 bg-surface-muted pl-4 pr-1`}>
         <Text variant="overline" style={tw`flex-1`}>{`Line ${index + 1}`}</Text>
         <Text variant="strong">{formatLineNet(line, currency)}</Text>
-        <LineButtons {...editableLine} />
+        <View style={tw`flex-row`}>
+          <LineMenu {...editableLine} />
+          <IconButton
+            icon={Trash}
+            label={`Remove line ${index + 1}`}
+            variant="plain"
+            onPress={() => operations.removeLine(line)}
+          />
+        </View>
       </View>
       <View style={tw`gap-3 px-4 pb-4 pt-3`}>
         <FieldFrame
@@ -128,20 +140,23 @@ export function LineEditorCard({ currency, ...editableLine }: LineRowProps): Rea
             style={tw`min-h-11`}
           />
         </FieldFrame>
-        <FieldRow minWidth={120}>
-          <FieldFrame label={LINE_FIELD_LABELS.qty} error={errors?.qty}>
-            <LineNumberInput editableLine={editableLine} field="qty" />
-          </FieldFrame>
-          <FieldFrame label="Unit">
-            <LineUnitPicker {...editableLine} />
-          </FieldFrame>
-          <FieldFrame label={LINE_FIELD_LABELS.unitPrice} error={errors?.unitPrice}>
-            <LineNumberInput editableLine={editableLine} field="unitPrice" suffix={currency} />
-          </FieldFrame>
-          <FieldFrame label={LINE_FIELD_LABELS.vatPct} error={errors?.vatPct}>
-            <LineNumberInput editableLine={editableLine} field="vatPct" />
-          </FieldFrame>
-        </FieldRow>
+        <View style={tw`flex-row gap-2`}>
+          <View style={tw`flex-4`}>
+            <FieldFrame label={LINE_FIELD_LABELS.qty} error={errors?.qty}>
+              <LineQuantityInput {...editableLine} />
+            </FieldFrame>
+          </View>
+          <View style={tw`flex-3`}>
+            <FieldFrame label={LINE_FIELD_LABELS.unitPrice} error={errors?.unitPrice}>
+              <LineNumberInput editableLine={editableLine} field="unitPrice" />
+            </FieldFrame>
+          </View>
+          <View style={tw`flex-2`}>
+            <FieldFrame label={LINE_FIELD_LABELS.vatPct} error={errors?.vatPct}>
+              <LineNumberInput editableLine={editableLine} field="vatPct" />
+            </FieldFrame>
+          </View>
+        </View>
       </View>
     </View>
   );

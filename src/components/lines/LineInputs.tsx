@@ -5,16 +5,15 @@ import Copy from 'lucide-react-native/icons/copy';
 import Percent from 'lucide-react-native/icons/percent';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { LINE_UNITS, VAT_EXEMPTION_REASONS } from '../../../server/src/domain/totals.ts';
 import { useTheme } from '../../context/theme';
-import { PickerButton } from '../forms/PickerButton';
 import { SelectDialog } from '../forms/SelectField';
 import { ActionMenu } from '../ui/ActionMenu';
-import { IconButton } from '../ui/Button';
 import { Input, type InputProps } from '../ui/Input';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { changeUnit, type LineValues } from './lineForm';
-import { EXEMPTION_LABELS, LINE_FIELD_LABELS, UNIT_LABELS } from './lineLabels';
+import { EXEMPTION_LABELS, LINE_FIELD_LABELS, UNIT_ABBREVIATIONS, UNIT_LABELS } from './lineLabels';
 import type { LineOperations } from './useLineOperations';
 
 const UNIT_OPTIONS = LINE_UNITS.map(unit => ({ value: unit, label: UNIT_LABELS[unit] }));
@@ -54,21 +53,26 @@ export function LineNumberInput(props: LineInputProps): ReactElement {
       keyboardType={keyboardType}
       autoCorrect={false}
       selectTextOnFocus
-      style={tw`text-right`}
+      style={tw`pl-1 pr-2.5 text-right`}
       {...props}
     />
   );
 }
 
-export function LineUnitPicker({ line, index, operations }: EditableLine): ReactElement {
+function UnitButton({ line, index, operations }: EditableLine): ReactElement {
+  const { tw } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <PickerButton
-        label={`Unit, line ${index + 1}`}
-        text={UNIT_LABELS[line.unit]}
+      <Touchable
+        label={`Unit, line ${index + 1}: ${UNIT_LABELS[line.unit]}`}
         onPress={() => setIsOpen(true)}
-      />
+        style={tw`min-h-11 min-w-11 items-center justify-center border-l border-border px-1`}
+      >
+        <Text variant="strong" color="accent">
+          {UNIT_ABBREVIATIONS[line.unit]}
+        </Text>
+      </Touchable>
       {isOpen && (
         <SelectDialog
           title="Unit"
@@ -82,8 +86,17 @@ export function LineUnitPicker({ line, index, operations }: EditableLine): React
   );
 }
 
-export function LineButtons({ line, index, isLast, operations }: EditableLine): ReactElement {
-  const { tw } = useTheme();
+export function LineQuantityInput(editableLine: EditableLine): ReactElement {
+  return (
+    <LineNumberInput
+      editableLine={editableLine}
+      field="qty"
+      trailing={<UnitButton {...editableLine} />}
+    />
+  );
+}
+
+export function LineMenu({ line, index, isLast, operations }: EditableLine): ReactElement {
   const { insertLine, replaceLine, moveLine, removeLine } = operations;
   const exemptionActions = VAT_EXEMPTION_REASONS.map(reason =>
     line.vatExemptionReason === reason
@@ -107,22 +120,15 @@ export function LineButtons({ line, index, isLast, operations }: EditableLine): 
       onPress: () => insertLine(index + 1, { ...line, caption: undefined }),
     },
     ...exemptionActions,
+    { label: 'Remove', icon: Trash, isDestructive: true, onPress: () => removeLine(line) },
   ];
 
   return (
-    <View style={tw`flex-row`}>
-      <ActionMenu
-        title={`Line ${index + 1}`}
-        label={`Actions for line ${index + 1}`}
-        actions={actions}
-        isPlain
-      />
-      <IconButton
-        icon={Trash}
-        label={`Remove line ${index + 1}`}
-        variant="plain"
-        onPress={() => removeLine(line)}
-      />
-    </View>
+    <ActionMenu
+      title={`Line ${index + 1}`}
+      label={`Actions for line ${index + 1}`}
+      actions={actions}
+      isPlain
+    />
   );
 }

@@ -15,6 +15,13 @@ export const UNIT_LABELS: Record<LineUnit, string> = {
   month: 'Months',
 };
 
+export const UNIT_ABBREVIATIONS: Record<LineUnit, string> = {
+  piece: 'pcs',
+  hour: 'h',
+  day: 'days',
+  month: 'mo',
+};
+
 export const EXEMPTION_LABELS: Record<VatExemptionReason, string> = {
   reverse_charge: 'Reverse charge',
   exempt: 'Exempt from VAT',

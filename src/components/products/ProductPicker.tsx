@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { roundAmount } from '../../../server/src/domain/money.ts';
 import { getProductListQuery, type Product } from '../../api/products';
 import { useSession } from '../../context/session';
-import { formatDecimalInput } from '../../utils/numbers';
+import { formatAmountInput } from '../../utils/amountInput';
 import { joinParts } from '../../utils/text';
 import { RecordPicker, type RecordSource } from '../forms/RecordPicker';
 import type { LineValues } from '../lines/lineForm';
@@ -37,10 +37,17 @@ export function ProductPicker({ currency, rateToBase, onAdd }: ProductPickerProp
   const { baseCurrency } = useSession().workspace;
   const [isOpen, setIsOpen] = useState(false);
 
-  function addProduct({ id, name, unit, price }: Product): void {
+  function addProduct(product: Product): void {
+    const { id, name, sku, unit, price } = product;
     const unitPrice =
       currency === baseCurrency ? price : roundAmount(new Big(price).div(rateToBase), currency);
-    onAdd({ productId: id, description: name, unit, unitPrice: formatDecimalInput(unitPrice) });
+    onAdd({
+      productId: id,
+      description: name,
+      caption: joinParts([sku, getStockBadge(product).label]),
+      unit,
+      unitPrice: formatAmountInput(unitPrice),
+    });
   }
 
   return (

@@ -1,4 +1,3 @@
-import Building from 'lucide-react-native/icons/building-complex';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,7 +6,6 @@ import { AccountFormDialog } from '../../components/accounts/AccountFormDialog';
 import { FixedPage } from '../../components/layout/Page';
 import { SplitView } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
-import { StateMessage } from '../../components/states/StateMessage';
 import { Card } from '../../components/ui/Card';
 import { ChipGroup } from '../../components/ui/Chip';
 import { SearchInput } from '../../components/ui/Input';
@@ -78,21 +76,12 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
       )}
     </Card>
   );
-  const detail = selectedId ? (
+  const detail = selectedId && (
     <AccountDetail
       key={selectedId}
       accountId={selectedId}
       onDeleted={() => setChosenId(undefined)}
     />
-  ) : (
-    <Card style={tw`flex-1`}>
-      <StateMessage
-        icon={Building}
-        tone="neutral"
-        title="No account selected"
-        message="An account’s contacts, work and invoices show here."
-      />
-    </Card>
   );
 
   return (

@@ -1,9 +1,9 @@
 import Handshake from 'lucide-react-native/icons/handshake';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/ui/Button';
+import { ImportButton } from '../../components/imports/ImportButton';
+import { StateMessage } from '../../components/states/StateMessage';
 import { Card } from '../../components/ui/Card';
-import { IconTile } from '../../components/ui/Icon';
-import { ListRow } from '../../components/ui/ListRow';
 import { useRowEffects } from '../../hooks/useRowEffects';
 
 /** Shown above a board for which the server counts no deals, unless one is waiting to sync. */
@@ -14,13 +14,14 @@ export function FirstDealPrompt({ onCreate }: { onCreate(): void }): ReactElemen
   }
   return (
     <Card>
-      <ListRow
+      <StateMessage
+        icon={Handshake}
         title="No open deals"
-        subtitle="Add one, then hold and drag its card through the stages."
-        leading={<IconTile icon={Handshake} />}
-        trailingControl={<Button label="Add a deal" variant="tinted" onPress={onCreate} />}
-        isFirst
-      />
+        message="Add one, then hold and drag its card through the stages."
+        action={{ label: 'Add a deal', icon: Plus, onPress: onCreate }}
+      >
+        <ImportButton kind="deals" />
+      </StateMessage>
     </Card>
   );
 }

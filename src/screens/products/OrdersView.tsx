@@ -6,31 +6,26 @@ import { DEAL_SOURCE } from '../../components/deals/DealField';
 import { RecordPicker } from '../../components/forms/RecordPicker';
 import { Screen } from '../../components/layout/Screen';
 import { OrderRow } from '../../components/orders/OrderRow';
-import { PagedList } from '../../components/states/PagedList';
-import { ChipGroup } from '../../components/ui/Chip';
-import { SearchInput } from '../../components/ui/Input';
 import { useSession } from '../../context/session';
 import { useListExportAction } from '../../hooks/useExportAction';
-import { useLayout } from '../../hooks/useLayout';
 import { useNavigator } from '../../hooks/useNavigator';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useSearch } from '../../hooks/useSearch';
 import { ListDetailPage } from './ListDetailPage';
 import { EMPTY_ORDER_TEXTS, ORDER_FILTER_OPTIONS } from './listFilters';
 import { OrderDetail } from './OrderDetail';
+import { useListState } from './useListState';
 
 export function OrdersView({ viewControl }: { viewControl: ReactNode }): ReactElement {
   const { can } = useSession();
-  const { isWide } = useLayout();
   const navigator = useNavigator();
-  const { inputProps, search } = useSearch();
-  const [filterKey, setFilterKey] = useState<keyof typeof EMPTY_ORDER_TEXTS>('all');
-  const [chosenId, setChosenId] = useState<string>();
+  const listState = useListState<keyof typeof EMPTY_ORDER_TEXTS>('all', orderId =>
+    navigator.navigate('OrderDetail', { orderId }),
+  );
   const [isChoosingDeal, setIsChoosingDeal] = useState(false);
 
+  const { filterKey, search } = listState;
   const status = filterKey === 'all' ? undefined : filterKey;
   const orders = usePagedQuery(getOrderListQuery({ status, search }), { keepsPreviousData: true });
-  const selectedId = isWide ? (chosenId ?? orders.data?.[0]?.id) : undefined;
   const exportAction = useListExportAction('orders', { status, search });
   const createAction = can('sales:edit') && {
     label: 'New order',
@@ -38,14 +33,6 @@ export function OrdersView({ viewControl }: { viewControl: ReactNode }): ReactEl
     onPress: () => setIsChoosingDeal(true),
   };
   const firstAction = !status && createAction && { ...createAction, label: 'Add first order' };
-
-  function openOrder(orderId: string): void {
-    if (isWide) {
-      setChosenId(orderId);
-    } else {
-      navigator.navigate('OrderDetail', { orderId });
-    }
-  }
 
   return (
     <Screen
@@ -56,49 +43,16 @@ export function OrdersView({ viewControl }: { viewControl: ReactNode }): ReactEl
     >
       <ListDetailPage
         viewControl={viewControl}
-        filterControl={
-          <ChipGroup
-            label="Orders shown"
-            options={ORDER_FILTER_OPTIONS}
-            value={filterKey}
-            onChange={nextKey => {
-              setFilterKey(nextKey);
-              setChosenId(undefined);
-            }}
-          />
-        }
-        searchInput={
-          <SearchInput placeholder="Search by number, account or deal" {...inputProps} />
-        }
-        list={
-          <PagedList
-            query={orders}
-            subject="orders"
-            search={search}
-            empty={{ icon: ShoppingCart, ...EMPTY_ORDER_TEXTS[filterKey], action: firstAction }}
-            renderItem={order => (
-              <OrderRow
-                order={order}
-                isSelected={order.id === selectedId}
-                onPress={() => openOrder(order.id)}
-              />
-            )}
-          />
-        }
-        detail={
-          selectedId ? (
-            <OrderDetail
-              key={selectedId}
-              orderId={selectedId}
-              onDeleted={() => setChosenId(undefined)}
-            />
-          ) : null
-        }
-        noSelection={{
-          icon: ShoppingCart,
-          title: 'No order selected',
-          message: 'An order’s lines, stock and delivery show here.',
-        }}
+        subject="orders"
+        state={listState}
+        query={orders}
+        filterOptions={ORDER_FILTER_OPTIONS}
+        searchPlaceholder="Search by number, account or deal"
+        empty={{ icon: ShoppingCart, ...EMPTY_ORDER_TEXTS[filterKey], action: firstAction }}
+        renderRow={(order, rowProps) => <OrderRow order={order} {...rowProps} />}
+        renderDetail={id => (
+          <OrderDetail key={id} orderId={id} onDeleted={listState.clearSelection} />
+        )}
       />
       {isChoosingDeal && (
         <RecordPicker

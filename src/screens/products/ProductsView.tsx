@@ -4,35 +4,30 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { getProductListQuery } from '../../api/products';
 import { ImportButton } from '../../components/imports/ImportButton';
 import { Screen } from '../../components/layout/Screen';
-import { PagedList } from '../../components/states/PagedList';
-import { ChipGroup } from '../../components/ui/Chip';
-import { SearchInput } from '../../components/ui/Input';
 import { useSession } from '../../context/session';
 import { useListExportAction } from '../../hooks/useExportAction';
-import { useLayout } from '../../hooks/useLayout';
 import { useNavigator } from '../../hooks/useNavigator';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useSearch } from '../../hooks/useSearch';
 import { ListDetailPage } from './ListDetailPage';
 import { PRODUCT_FILTER_OPTIONS, PRODUCT_FILTERS } from './listFilters';
 import { ProductDetail } from './ProductDetail';
 import { ProductFormDialog } from './ProductFormDialog';
 import { ProductRow } from './ProductRow';
+import { useListState } from './useListState';
 
 export function ProductsView({ viewControl }: { viewControl: ReactNode }): ReactElement {
   const { can } = useSession();
-  const { isWide } = useLayout();
   const navigator = useNavigator();
-  const { inputProps, search } = useSearch();
-  const [filterKey, setFilterKey] = useState<keyof typeof PRODUCT_FILTERS>('all');
-  const [chosenId, setChosenId] = useState<string>();
+  const listState = useListState<keyof typeof PRODUCT_FILTERS>('all', productId =>
+    navigator.navigate('ProductDetail', { productId }),
+  );
   const [isCreating, setIsCreating] = useState(false);
 
+  const { filterKey, search } = listState;
   const { query, empty } = PRODUCT_FILTERS[filterKey];
   const products = usePagedQuery(getProductListQuery({ ...query, search }), {
     keepsPreviousData: true,
   });
-  const selectedId = isWide ? (chosenId ?? products.data?.[0]?.id) : undefined;
   const exportAction = useListExportAction('products', { ...query, search });
   const createAction = can('products:edit') && {
     label: 'New product',
@@ -41,14 +36,6 @@ export function ProductsView({ viewControl }: { viewControl: ReactNode }): React
   };
   const firstAction = filterKey === 'all' &&
     createAction && { ...createAction, label: 'Add first product' };
-
-  function openProduct(productId: string): void {
-    if (isWide) {
-      setChosenId(productId);
-    } else {
-      navigator.navigate('ProductDetail', { productId });
-    }
-  }
 
   return (
     <Screen
@@ -59,58 +46,31 @@ export function ProductsView({ viewControl }: { viewControl: ReactNode }): React
     >
       <ListDetailPage
         viewControl={viewControl}
-        filterControl={
-          <ChipGroup
-            label="Products shown"
-            options={PRODUCT_FILTER_OPTIONS}
-            value={filterKey}
-            onChange={nextKey => {
-              setFilterKey(nextKey);
-              setChosenId(undefined);
-            }}
-          />
-        }
-        searchInput={<SearchInput placeholder="Search by name or SKU" {...inputProps} />}
-        list={
-          <PagedList
-            query={products}
-            subject="products"
-            search={search}
-            empty={{
-              icon: Package,
-              ...empty,
-              action: firstAction,
-              children: firstAction && <ImportButton kind="products" />,
-            }}
-            renderItem={product => (
-              <ProductRow
-                product={product}
-                isSelected={product.id === selectedId}
-                onPress={() => openProduct(product.id)}
-              />
-            )}
-          />
-        }
-        detail={
-          selectedId ? (
-            <ProductDetail
-              key={selectedId}
-              productId={selectedId}
-              // Pins the default selection, so that a new first row cannot unmount an open form.
-              onDialogOpened={() => setChosenId(selectedId)}
-              onDeleted={() => setChosenId(undefined)}
-            />
-          ) : null
-        }
-        noSelection={{
+        subject="products"
+        state={listState}
+        query={products}
+        filterOptions={PRODUCT_FILTER_OPTIONS}
+        searchPlaceholder="Search by name or SKU"
+        empty={{
           icon: Package,
-          title: 'No product selected',
-          message: 'A product’s price, stock and stock history show here.',
+          ...empty,
+          action: firstAction,
+          children: firstAction && <ImportButton kind="products" />,
         }}
+        renderRow={(product, rowProps) => <ProductRow product={product} {...rowProps} />}
+        renderDetail={id => (
+          <ProductDetail
+            key={id}
+            productId={id}
+            // Pins the default selection, so that a new first row cannot unmount an open form.
+            onDialogOpened={() => listState.openRow(id)}
+            onDeleted={listState.clearSelection}
+          />
+        )}
       />
       {isCreating && (
         <ProductFormDialog
-          onCreated={product => openProduct(product.id)}
+          onCreated={product => listState.openRow(product.id)}
           onClose={() => setIsCreating(false)}
         />
       )}

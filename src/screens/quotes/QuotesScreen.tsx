@@ -8,7 +8,6 @@ import { SplitView } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { QuoteRow } from '../../components/quotes/QuoteRow';
 import { PagedList } from '../../components/states/PagedList';
-import { StateMessage } from '../../components/states/StateMessage';
 import { Card } from '../../components/ui/Card';
 import { ChipGroup } from '../../components/ui/Chip';
 import { SearchInput } from '../../components/ui/Input';
@@ -79,7 +78,7 @@ export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): Reac
       />
     </Card>
   );
-  const detail = selectedId ? (
+  const detail = selectedId && (
     <QuoteDetail
       key={selectedId}
       quoteId={selectedId}
@@ -87,15 +86,6 @@ export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): Reac
       onInteraction={() => openQuote(selectedId)}
       onDeleted={() => navigation.setParams({ quoteId: undefined })}
     />
-  ) : (
-    <Card style={tw`flex-1`}>
-      <StateMessage
-        icon={FileText}
-        tone="neutral"
-        title="No quote selected"
-        message="A quote’s cover letter, lines and progress show here."
-      />
-    </Card>
   );
 
   return (
