@@ -26,7 +26,7 @@ export function ActivityLinkFields(): ReactElement {
   }
 
   return (
-    <FieldRow>
+    <FieldRow minWidth={200}>
       {can('sales:read') && (
         <DealField name="deal" label="Deal" noneLabel="No deal" onChange={applyDeal} />
       )}

@@ -5,6 +5,7 @@ import type { Activity } from '../../api/activities';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useLayout } from '../../hooks/useLayout';
 import type { LocalRow } from '../../types/api';
 import { convertToDate, formatRelativeDate, formatTime } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
@@ -33,6 +34,7 @@ export function ActivityRow(props: ActivityRowProps): ReactElement {
   const { activity, parent, hidesDate, onOpen, onChangeDone } = props;
   const { tw } = useTheme();
   const { member } = useSession();
+  const { isCompact } = useLayout();
   const now = useCurrentMinute();
   const title = getActivityTitle(activity);
   const isLate = isOverdue(activity, now);
@@ -58,12 +60,12 @@ export function ActivityRow(props: ActivityRowProps): ReactElement {
         parent && activity.note.replace(/\s+/g, ' '),
       ])}
       trailing={
-        <View style={tw`items-end`}>
+        <View style={tw.style('items-end', isCompact && 'max-w-22')}>
           <Text variant="strong" color={isLate ? 'danger' : 'secondary'}>
             {formatTime(activity.dueAt)}
           </Text>
           {caption ? (
-            <Text variant="caption" color={isLate ? 'danger' : 'secondary'}>
+            <Text variant="caption" color={isLate ? 'danger' : 'secondary'} style={tw`text-right`}>
               {caption}
             </Text>
           ) : null}

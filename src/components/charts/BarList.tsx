@@ -16,10 +16,17 @@ export interface BarListRow {
   onPress(): unknown;
 }
 
+interface BarListProps {
+  rows: BarListRow[];
+  color?: ColorName;
+  /** The value of a full bar, unless a row has a larger one. */
+  maximum?: number;
+}
+
 /** Horizontal bars, each as long as its share of the largest value. */
-export function BarList({ rows, color }: { rows: BarListRow[]; color?: ColorName }): ReactElement {
+export function BarList({ rows, color, maximum = 0 }: BarListProps): ReactElement {
   const { tw } = useTheme();
-  const maximum = Math.max(...rows.map(row => row.value));
+  const fullValue = Math.max(maximum, ...rows.map(row => row.value));
   return (
     <View style={tw`pb-2`}>
       {rows.map(({ key, label, caption, value, valueText, onPress }) => (
@@ -39,7 +46,7 @@ export function BarList({ rows, color }: { rows: BarListRow[]; color?: ColorName
           <View aria-hidden>
             <ProgressBar
               label={label}
-              fraction={maximum > 0 ? Math.max(0, value) / maximum : 0}
+              fraction={fullValue > 0 ? Math.max(0, value) / fullValue : 0}
               color={color}
             />
           </View>

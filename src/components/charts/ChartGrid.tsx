@@ -5,7 +5,7 @@ import { Text } from '../ui/Text';
 import { HEADROOM } from './ChartColumn';
 import { formatCompactNumber, type Scale } from './chartGeometry';
 
-export const AXIS_WIDTH = 46;
+export const AXIS_WIDTH = 50;
 const TICK_HEIGHT = 20;
 
 /** The value axis and its grid lines, positioned behind the columns. */
@@ -25,7 +25,7 @@ export function ChartGrid({ scale }: { scale: Scale }): ReactElement {
             variant="caption"
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}
-            style={[tw`pr-2 text-right`, { width: AXIS_WIDTH }]}
+            style={[tw`pr-1.5 text-right`, { width: AXIS_WIDTH }]}
           >
             {formatCompactNumber(tick)}
           </Text>

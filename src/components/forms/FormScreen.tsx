@@ -1,7 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { FormikProvider, type FormikValues } from 'formik';
+import { FormikProvider, useFormikContext, type FormikValues } from 'formik';
+import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useTheme } from '../../context/theme';
 import { useDiscardConfirmation, type Form } from '../../hooks/useForm';
@@ -14,14 +15,31 @@ import { FormError } from './FormError';
 
 // The footer rides on the keyboard, so the focused field must clear both.
 const FOOTER_CLEARANCE = 130;
+const SIDE_PANEL_WIDTH = 256;
+
+interface SubmitButtonProps {
+  label: string;
+  icon?: LucideIcon;
+  disabledReason?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Submits the surrounding form. */
+export function SubmitButton(props: SubmitButtonProps): ReactElement {
+  const { isSubmitting, submitForm } = useFormikContext();
+  return <Button variant="primary" isBusy={isSubmitting} onPress={submitForm} {...props} />;
+}
 
 interface FormScreenProps<Values> extends PropsWithChildren {
   form: Form<Values>;
   title: string;
   subtitle?: string;
   submitLabel?: string;
+  submitDisabledReason?: string;
   /** Shown in the footer before the submit button: a total or a second button. */
   footerContent?: ReactNode;
+  /** Stays beside the fields and replaces the footer, so it needs a `FormError` and a `SubmitButton`. */
+  sidePanel?: ReactNode;
   menuActions?: OptionalActions;
 }
 
@@ -29,7 +47,15 @@ interface FormScreenProps<Values> extends PropsWithChildren {
 export function FormScreen<Values extends FormikValues>(
   props: FormScreenProps<Values>,
 ): ReactElement {
-  const { form, submitLabel = 'Save', footerContent, children, ...screenProps } = props;
+  const {
+    form,
+    submitLabel = 'Save',
+    submitDisabledReason,
+    footerContent,
+    sidePanel,
+    children,
+    ...screenProps
+  } = props;
   const { tw } = useTheme();
   const { isCompact, pagePadding, gap } = useLayout();
   const navigator = useNavigator();
@@ -46,11 +72,9 @@ export function FormScreen<Values extends FormikValues>(
       <FormError />
       <View style={tw`flex-row items-center justify-end gap-3`}>
         {footerContent}
-        <Button
+        <SubmitButton
           label={submitLabel}
-          variant="primary"
-          isBusy={form.isSubmitting}
-          onPress={form.submitForm}
+          disabledReason={submitDisabledReason}
           style={isCompact ? tw`shrink grow` : tw`min-w-36`}
         />
       </View>
@@ -59,14 +83,31 @@ export function FormScreen<Values extends FormikValues>(
 
   return (
     <FormikProvider value={form}>
-      <Screen {...screenProps} footer={footer}>
-        <KeyboardAwareScrollView
-          bottomOffset={FOOTER_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ padding: pagePadding, gap }}
-        >
-          {children}
-        </KeyboardAwareScrollView>
+      <Screen {...screenProps} footer={!sidePanel && footer}>
+        <View style={tw`flex-1 flex-row`}>
+          <KeyboardAwareScrollView
+            bottomOffset={FOOTER_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            style={tw`flex-1`}
+            contentContainerStyle={{
+              padding: pagePadding,
+              paddingRight: sidePanel ? gap : pagePadding,
+              gap,
+            }}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+          {sidePanel ? (
+            <View style={{ width: SIDE_PANEL_WIDTH + pagePadding }}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ padding: pagePadding, paddingLeft: 0, gap }}
+              >
+                {sidePanel}
+              </ScrollView>
+            </View>
+          ) : null}
+        </View>
       </Screen>
     </FormikProvider>
   );

@@ -56,7 +56,7 @@ function StackedLine({ line, isFirst }: { line: LineText; isFirst: boolean }): R
       <LineDescription line={line} />
       <View style={tw`flex-row items-baseline justify-between gap-3`}>
         <Text color="secondary" style={tw`shrink`}>
-          {`${line.qty} × ${line.price} · VAT ${line.vat}`}
+          {`${line.qty} × ${line.price} · VAT\u00A0${line.vat}`}
         </Text>
         <Text variant="strong">{line.net}</Text>
       </View>

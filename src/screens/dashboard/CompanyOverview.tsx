@@ -32,9 +32,9 @@ export function CompanyOverview(props: CardProps): ReactElement {
       <Columns
         main={
           <>
+            <GettingStartedCard {...props} />
             <ForecastCard {...props} />
             <AttentionCard {...props} />
-            <GettingStartedCard {...props} />
             <ActivitiesCard />
           </>
         }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Columns } from '../../components/layout/Panes';
 import { MetricGrid } from '../../components/ui/MetricCard';
 import { useSession } from '../../context/session';
+import { formatDate } from '../../utils/dates';
 import { ActivitiesCard } from './ActivitiesCard';
 import type { CardProps } from './cardProps';
 import { OwnTasksCard } from './OwnTasksCard';
@@ -20,7 +21,7 @@ export function PersonalOverview(props: CardProps): ReactElement {
         <OwnHoursTile label="Today" days={ownWeek.filter(day => day.date === today)} />
         <OwnHoursTile label="This week" days={ownWeek} />
         <MonthHoursTile label="This month" memberId={member.id} {...props} />
-        <MonthHoursTile label="Team this month" {...props} />
+        <MonthHoursTile label={`Team in ${formatDate(today, 'MMM')}`} {...props} />
       </MetricGrid>
       <Columns
         main={

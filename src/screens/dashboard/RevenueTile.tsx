@@ -9,13 +9,13 @@ import type { CardProps } from './cardProps';
 
 export function RevenueTile({ dashboard: { revenue }, currency }: CardProps): ReactElement | null {
   const navigator = useNavigator();
-  const { isCompact } = useLayout();
+  const { isWide } = useLayout();
   if (!revenue) {
     return null;
   }
   return (
     <MetricCard
-      label={isCompact ? `${formatDate(revenue.month, 'MMM')} revenue` : 'Revenue this month'}
+      label={isWide ? 'Revenue this month' : `${formatDate(revenue.month, 'MMM')} revenue`}
       value={formatWholeMoney(revenue.net, currency)}
       caption={
         revenue.invoiceCount === 0

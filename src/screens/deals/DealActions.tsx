@@ -3,7 +3,7 @@ import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trophy from 'lucide-react-native/icons/trophy';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { reopenDeal, updateDeal, winDeal, type Deal } from '../../api/deals';
 import { Button } from '../../components/ui/Button';
@@ -14,19 +14,22 @@ import { useNavigator } from '../../hooks/useNavigator';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { useToday } from '../../hooks/useToday';
 import type { Action } from '../../types/action';
-import { ConvertDealDialog } from './ConvertDealDialog';
-import { LoseDealDialog } from './LoseDealDialog';
+
+export type DealDialog = 'lose' | 'convert';
+
+interface DealActionsProps {
+  deal: Deal;
+  onOpenDialog(dialog: DealDialog): void;
+}
 
 /** The deal's next step as the primary button, beside the way to close or reopen it. */
-export function DealActions({ deal }: { deal: Deal }): ReactElement {
+export function DealActions({ deal, onOpenDialog }: DealActionsProps): ReactElement {
   const { tw } = useTheme();
   const { isCompact } = useLayout();
   const canEdit = useSession().can('sales:edit');
   const navigator = useNavigator();
   const saveChange = useSaveChange();
   const today = useToday();
-  const [openDialog, setOpenDialog] = useState<'lose' | 'convert' | null>(null);
-  const closeDialog = (): void => setOpenDialog(null);
 
   function getPrimaryAction(): Action | false {
     const { projectId, status, isLead } = deal;
@@ -41,7 +44,7 @@ export function DealActions({ deal }: { deal: Deal }): ReactElement {
       return {
         label: 'Start project',
         icon: FolderKanban,
-        onPress: () => setOpenDialog('convert'),
+        onPress: () => onOpenDialog('convert'),
       };
     }
     if (isLead) {
@@ -55,20 +58,18 @@ export function DealActions({ deal }: { deal: Deal }): ReactElement {
   const primaryAction = getPrimaryAction();
   const secondaryAction: Action =
     deal.status === 'open'
-      ? { label: 'Mark lost', icon: X, onPress: () => setOpenDialog('lose') }
+      ? { label: 'Mark lost', icon: X, onPress: () => onOpenDialog('lose') }
       : {
           label: 'Reopen',
           icon: RotateCcw,
           onPress: () => saveChange(reopenDeal(deal), 'Reopened'),
         };
-  const buttonStyle = isCompact && tw`flex-1`;
+  const buttonStyle = isCompact && tw`shrink grow`;
 
   return (
     <View style={tw`flex-row gap-2.5`}>
       {canEdit && <Button {...secondaryAction} style={buttonStyle} />}
       {primaryAction && <Button variant="primary" {...primaryAction} style={buttonStyle} />}
-      {openDialog === 'lose' && <LoseDealDialog deal={deal} onClose={closeDialog} />}
-      {openDialog === 'convert' && <ConvertDealDialog deal={deal} onClose={closeDialog} />}
     </View>
   );
 }

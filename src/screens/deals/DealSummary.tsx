@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Deal } from '../../api/deals';
 import { getPipelineListQuery } from '../../api/pipelines';
@@ -17,7 +17,9 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { LocalRow } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
-import { DealActions } from './DealActions';
+import { ConvertDealDialog } from './ConvertDealDialog';
+import { DealActions, type DealDialog } from './DealActions';
+import { LoseDealDialog } from './LoseDealDialog';
 import { StageBar } from './StageBar';
 
 interface DealSummaryProps {
@@ -35,6 +37,10 @@ export function DealSummary({ deal, onEdit }: DealSummaryProps): ReactElement {
   const stage = pipeline?.stages.find(({ id }) => id === deal.stageId);
   const baseValue = new Big(deal.value).times(deal.rateToBase);
   const isOpen = deal.status === 'open';
+  // Not in DealActions, which remounts when a rotation moves it.
+  const [openDialog, setOpenDialog] = useState<DealDialog | null>(null);
+  const closeDialog = (): void => setOpenDialog(null);
+  const actions = <DealActions deal={deal} onOpenDialog={setOpenDialog} />;
 
   function describeWeightedValue(probability: number): string {
     const weightedValue = baseValue.times(probability).div(100).toFixed();
@@ -74,7 +80,7 @@ export function DealSummary({ deal, onEdit }: DealSummaryProps): ReactElement {
         {can('sales:edit') && (
           <Button label="Edit" icon={Pencil} isLabelHidden={isCompact} onPress={onEdit} />
         )}
-        {!isCompact && <DealActions deal={deal} />}
+        {!isCompact && actions}
       </View>
       {pipeline && <StageBar deal={deal} stages={pipeline.stages} />}
       <Facts facts={facts} />
@@ -84,7 +90,9 @@ export function DealSummary({ deal, onEdit }: DealSummaryProps): ReactElement {
           <Text selectable>{deal.note}</Text>
         </View>
       ) : null}
-      {isCompact && <DealActions deal={deal} />}
+      {isCompact && actions}
+      {openDialog === 'lose' && <LoseDealDialog deal={deal} onClose={closeDialog} />}
+      {openDialog === 'convert' && <ConvertDealDialog deal={deal} onClose={closeDialog} />}
     </Card>
   );
 }

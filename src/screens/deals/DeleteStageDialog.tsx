@@ -39,6 +39,7 @@ export function DeleteStageDialog(props: DeleteStageDialogProps): ReactElement {
       form={form}
       title={`Delete ${stage.name}?`}
       submitLabel={`Delete ${nouns.stage}`}
+      isDestructive
       width={440}
       onClose={onClose}
     >

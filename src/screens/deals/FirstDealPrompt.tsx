@@ -1,24 +1,36 @@
 import Handshake from 'lucide-react-native/icons/handshake';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { ImportButton } from '../../components/imports/ImportButton';
 import { StateMessage } from '../../components/states/StateMessage';
 import { Card } from '../../components/ui/Card';
+import { useTheme } from '../../context/theme';
 import { useRowEffects } from '../../hooks/useRowEffects';
+import type { Action } from '../../types/action';
 
-/** Shown above a board for which the server counts no deals, unless one is waiting to sync. */
-export function FirstDealPrompt({ onCreate }: { onCreate(): void }): ReactElement | null {
-  const hasQueuedDeal = useRowEffects('deals', 0).some(effect => effect.isPending);
-  if (hasQueuedDeal) {
-    return null;
+interface FirstDealPromptProps {
+  /** The board. */
+  children: ReactElement;
+  isBoardEmpty: boolean;
+  /** When the server's count was fetched. */
+  countedAt: number;
+  createAction: Action | false;
+}
+
+/** Replaces a board for which the server counts no deals, unless this device has changed one since. */
+export function FirstDealPrompt(props: FirstDealPromptProps): ReactElement {
+  const { children, isBoardEmpty, countedAt, createAction } = props;
+  const { tw } = useTheme();
+  const hasUncountedChange = useRowEffects('deals', countedAt).length > 0;
+  if (!isBoardEmpty || hasUncountedChange) {
+    return children;
   }
   return (
-    <Card>
+    <Card style={tw`flex-1`}>
       <StateMessage
         icon={Handshake}
         title="No open deals"
-        message="Add one, then hold and drag its card through the stages."
-        action={{ label: 'Add a deal', icon: Plus, onPress: onCreate }}
+        message="Each deal is a card that moves through the stages, from first call to won."
+        action={createAction && { ...createAction, label: 'Add a deal' }}
       >
         <ImportButton kind="deals" />
       </StateMessage>

@@ -29,7 +29,7 @@ export function PipelineToolbar(props: PipelineToolbarProps): ReactElement {
   const { pipelines, view, filter, openSummary, onChange } = props;
   const { pipelineId, ownerId, closedMonth } = filter;
   const { tw } = useTheme();
-  const { isWide } = useLayout();
+  const { isCompact } = useLayout();
   const [openPicker, setOpenPicker] = useState<'pipeline' | 'owner' | null>(null);
   const members = usePagedQuery(MEMBER_SOURCE.getQuery(''));
   const ownerName = members.data?.find(({ id }) => id === ownerId)?.name ?? 'One owner';
@@ -41,7 +41,7 @@ export function PipelineToolbar(props: PipelineToolbarProps): ReactElement {
     { value: 'lost', label: 'Lost' },
   ] as const;
   const viewChips = (
-    <View style={tw.style('flex-row gap-2', isWide && 'flex-1')}>
+    <View style={tw.style('flex-row gap-2', !isCompact && 'flex-1')}>
       <ChipGroup
         label="View"
         options={viewOptions}
@@ -62,14 +62,14 @@ export function PipelineToolbar(props: PipelineToolbarProps): ReactElement {
   return (
     <View style={tw`gap-1.5`}>
       <View style={tw`flex-row items-center gap-3`}>
-        <View style={tw.style(isWide ? 'min-w-40 max-w-64' : 'flex-1')}>
+        <View style={tw.style(isCompact ? 'flex-1' : 'min-w-40 max-w-56')}>
           <PickerButton
             label="Pipeline"
             text={pipelines.find(({ id }) => id === pipelineId)?.name ?? 'All pipelines'}
             onPress={() => setOpenPicker('pipeline')}
           />
         </View>
-        {isWide && viewChips}
+        {!isCompact && viewChips}
         <View style={tw`max-w-48`}>
           <Chip
             label={ownerId ? ownerName : 'All owners'}
@@ -79,7 +79,7 @@ export function PipelineToolbar(props: PipelineToolbarProps): ReactElement {
           />
         </View>
       </View>
-      {!isWide && viewChips}
+      {isCompact && viewChips}
       {openPicker === 'pipeline' && (
         <SelectDialog
           title="Pipeline"

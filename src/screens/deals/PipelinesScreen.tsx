@@ -36,7 +36,7 @@ function PipelinePage({ pipelines, pipeline, params, onChange }: PipelinePagePro
   const view = PIPELINE_VIEWS.find(name => name === params.view) ?? 'deals';
   const filter = getViewFilter(view, params, pipeline.id);
   const openFilter = getViewFilter('deals', params, pipeline.id);
-  const summary = useApiQuery(getPipelineSummaryQuery(filter)).data;
+  const { data: summary, dataUpdatedAt } = useApiQuery(getPipelineSummaryQuery(filter));
   const openSummary = useApiQuery(getPipelineSummaryQuery(openFilter)).data;
   const summaryText = summary ? describeSummary(view, summary, workspace.baseCurrency) : ' ';
   const exportAction = useListExportAction(
@@ -65,17 +65,20 @@ function PipelinePage({ pipelines, pipeline, params, onChange }: PipelinePagePro
           onChange={onChange}
         />
         {isCompact && <Text variant="caption">{summaryText}</Text>}
-        {view === 'deals' && summary?.dealCount === 0 && !params.ownerId && createAction && (
-          <FirstDealPrompt onCreate={createAction.onPress} />
-        )}
         {view === 'deals' ? (
-          <DealBoard
-            key={`${pipeline.id} ${params.stageId}`}
-            pipeline={pipeline}
-            summary={summary}
-            ownerId={params.ownerId}
-            initialStageId={params.stageId}
-          />
+          <FirstDealPrompt
+            isBoardEmpty={summary?.dealCount === 0 && !params.ownerId}
+            countedAt={dataUpdatedAt}
+            createAction={createAction}
+          >
+            <DealBoard
+              key={`${pipeline.id} ${params.stageId}`}
+              pipeline={pipeline}
+              summary={summary}
+              ownerId={params.ownerId}
+              initialStageId={params.stageId}
+            />
+          </FirstDealPrompt>
         ) : (
           <DealList
             key={view}

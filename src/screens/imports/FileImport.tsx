@@ -3,6 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import type { ImportKind } from '../../../server/src/domain/imports.ts';
+import { hasErrorCode } from '../../api/errors';
 import { ScrollPage } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
 import { StateMessage } from '../../components/states/StateMessage';
@@ -44,20 +45,18 @@ export function FileImport({ title, kind, file, onChooseFile }: FileImportProps)
       return <ImportProgress workTitle="Importing" uploadFraction={uploadFraction} />;
     }
     if (dryRun.isError) {
+      const retryAction = { label: 'Try again', icon: RefreshCw, onPress: () => dryRun.refetch() };
+      const isFileRefused =
+        hasErrorCode(dryRun.error, 'too_large') || hasErrorCode(dryRun.error, 'invalid_input');
       return (
         <StateMessage
           icon={FileX}
           tone="danger"
           title="This file can’t be previewed"
           message={describeFileError(dryRun.error)}
-          action={chooseAction}
+          action={isFileRefused ? chooseAction : retryAction}
         >
-          <Button
-            label="Try again"
-            icon={RefreshCw}
-            variant="link"
-            onPress={() => dryRun.refetch()}
-          />
+          {!isFileRefused && <Button {...chooseAction} variant="link" />}
         </StateMessage>
       );
     }

@@ -5,9 +5,9 @@ import type { Deal } from '../../api/deals';
 import { RequestError, UserFacingError } from '../../api/errors';
 import { createOrder, updateOrder, type Order } from '../../api/orders';
 import { DateField } from '../../components/forms/DateField';
-import { FormScreen } from '../../components/forms/FormScreen';
+import { FormError } from '../../components/forms/FormError';
+import { FormScreen, SubmitButton } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { Columns } from '../../components/layout/Panes';
 import { FooterTotal } from '../../components/lines/FooterTotal';
 import { LineEditor } from '../../components/lines/LineEditor';
 import {
@@ -23,6 +23,7 @@ import { Notice } from '../../components/ui/Notice';
 import { useFeedback } from '../../context/feedback';
 import { useTheme } from '../../context/theme';
 import { useForm } from '../../hooks/useForm';
+import { useLayout } from '../../hooks/useLayout';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { joinParts } from '../../utils/text';
 import { createChoiceRule, createNoteRule } from '../../utils/validation';
@@ -57,6 +58,7 @@ export function OrderEditorForm(props: OrderEditorFormProps): ReactElement {
   const { order, deal, defaultVat, onSaved } = props;
   const { currency, rateToBase } = order ?? deal;
   const { tw } = useTheme();
+  const { isWide } = useLayout();
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();
   const form = useForm({
@@ -76,6 +78,17 @@ export function OrderEditorForm(props: OrderEditorFormProps): ReactElement {
   });
   const pricedLines = form.values.lines.map(parsePricedLine);
   const isDraft = !order || order.status === 'draft';
+  const totalsCard = (
+    <Card style={tw`gap-3 p-4`}>
+      <TotalsSummary lines={pricedLines} currency={currency} />
+      {isWide && (
+        <>
+          <FormError />
+          <SubmitButton label="Save order" />
+        </>
+      )}
+    </Card>
+  );
 
   return (
     <FormScreen
@@ -84,6 +97,7 @@ export function OrderEditorForm(props: OrderEditorFormProps): ReactElement {
       subtitle={joinParts([deal.accountName, deal.title])}
       submitLabel="Save order"
       footerContent={<FooterTotal lines={pricedLines} currency={currency} />}
+      sidePanel={isWide && totalsCard}
     >
       {isDraft ? (
         <LineEditor
@@ -101,24 +115,16 @@ export function OrderEditorForm(props: OrderEditorFormProps): ReactElement {
           message="To order something else, cancel this order and create a new one."
         />
       )}
-      <Columns
-        main={
-          <Card style={tw`grow gap-3.5 p-4`}>
-            <DateField name="deliveryDate" label="Deliver by" noneLabel="No date" />
-            <TextField
-              name="note"
-              label="Note to the customer"
-              placeholder="Printed on the order"
-              multiline
-            />
-          </Card>
-        }
-        side={
-          <Card style={tw`grow justify-center p-4`}>
-            <TotalsSummary lines={pricedLines} currency={currency} />
-          </Card>
-        }
-      />
+      <Card style={tw`gap-3.5 p-4`}>
+        <DateField name="deliveryDate" label="Deliver by" noneLabel="No date" />
+        <TextField
+          name="note"
+          label="Note to the customer"
+          placeholder="Printed on the order"
+          multiline
+        />
+      </Card>
+      {!isWide && totalsCard}
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Save from 'lucide-react-native/icons/save';
+import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import type { Account } from '../../api/accounts';
 import type { Deal } from '../../api/deals';
@@ -7,9 +8,9 @@ import type { Quote } from '../../api/quotes';
 import type { QuoteTemplate } from '../../api/quoteTemplates';
 import { DateField } from '../../components/forms/DateField';
 import { FieldRow } from '../../components/forms/Field';
-import { FormScreen } from '../../components/forms/FormScreen';
+import { FormError } from '../../components/forms/FormError';
+import { FormScreen, SubmitButton } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { Columns } from '../../components/layout/Panes';
 import { FooterTotal } from '../../components/lines/FooterTotal';
 import { LineEditor } from '../../components/lines/LineEditor';
 import { parseLine } from '../../components/lines/lineForm';
@@ -65,33 +66,24 @@ export function QuoteEditorForm(props: QuoteEditorFormProps): ReactElement {
   const isPastDraft =
     !form.isSubmitting && (quote?.status === 'pending' || quote?.status === 'approved');
 
-  const detailsCard = (
-    <Card style={tw`grow gap-3.5 p-4`}>
-      <FieldRow minWidth={200}>
-        <TemplateField
-          templates={templates}
-          isNewQuote={!quote}
-          createValues={template => createTemplateValues(template, context, today)}
-        />
-        <DateField name="validUntil" label="Valid until" minDate={today} />
-      </FieldRow>
-      <TextField
-        name="coverLetter"
-        label="Cover letter"
-        placeholder="Shown above the lines and in the e-mail"
-        multiline
-        style={tw`min-h-44`}
-      />
-    </Card>
-  );
   const previewButton = (
     <Button label="Preview draft" icon={Eye} onPress={() => setIsPreviewOpen(true)} />
   );
+  const saveButton = (
+    <Button label="Save draft" icon={Save} isLabelHidden={isCompact} onPress={saveDraft} />
+  );
   const summaryCards = (
     <>
-      <Card style={tw`grow justify-center gap-3 p-4`}>
+      <Card style={tw`gap-3 p-4`}>
         <TotalsSummary lines={lines} currency={currency} />
-        {isCompact && previewButton}
+        {isWide && (
+          <>
+            <FormError />
+            <SubmitButton label="Submit for approval" icon={Send} />
+            {saveButton}
+          </>
+        )}
+        {previewButton}
       </Card>
       <ProgressCard quote={quote} accountName={account.name} />
     </>
@@ -106,10 +98,10 @@ export function QuoteEditorForm(props: QuoteEditorFormProps): ReactElement {
       footerContent={
         <>
           <FooterTotal lines={lines} currency={currency} />
-          {!isCompact && previewButton}
-          <Button label="Save draft" icon={Save} isLabelHidden={isCompact} onPress={saveDraft} />
+          {saveButton}
         </>
       }
+      sidePanel={isWide && summaryCards}
     >
       {isPastDraft && (
         <Notice
@@ -118,7 +110,22 @@ export function QuoteEditorForm(props: QuoteEditorFormProps): ReactElement {
         />
       )}
       {quote && <ReviewCommentNotice quote={quote} />}
-      {isWide ? <Columns main={detailsCard} side={summaryCards} /> : detailsCard}
+      <Card style={tw`gap-3.5 p-4`}>
+        <FieldRow minWidth={200}>
+          <TemplateField
+            templates={templates}
+            isNewQuote={!quote}
+            createValues={template => createTemplateValues(template, context, today)}
+          />
+          <DateField name="validUntil" label="Valid until" minDate={today} />
+        </FieldRow>
+        <TextField
+          name="coverLetter"
+          label="Cover letter"
+          placeholder="Shown above the lines and in the e-mail"
+          multiline
+        />
+      </Card>
       <LineEditor
         currency={currency}
         defaultVat={defaultVat}
