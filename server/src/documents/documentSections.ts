@@ -81,10 +81,12 @@ export function renderLines({ lines, currency }: SalesDocument): Html {
 
 export function renderSummary({ lines, currency, settlementFields = [] }: SalesDocument): Html {
   const totals = calculateDocumentTotals(lines, currency);
-  const vatFields = totals.vatSubtotals.map(subtotal => ({
-    label: `VAT ${formatPercent(subtotal.vatPct)} of ${formatMoney(subtotal.net, currency)}`,
-    value: formatMoney(subtotal.vat, currency),
-  }));
+  const vatFields = totals.vatSubtotals
+    .toSorted((first, second) => Number(second.vatPct) - Number(first.vatPct))
+    .map(subtotal => ({
+      label: `VAT ${formatPercent(subtotal.vatPct)} of ${formatMoney(subtotal.net, currency)}`,
+      value: formatMoney(subtotal.vat, currency),
+    }));
   const exemptionReasons = VAT_EXEMPTION_REASONS.filter(reason =>
     lines.some(line => line.vatExemptionReason === reason),
   );

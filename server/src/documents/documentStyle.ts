@@ -6,7 +6,7 @@ const LAYOUT_STYLE = `
   .document p, .document dl, .document dd, .document h2 { margin: 0; }
   .sheet { position: relative; padding: 48px; border: 1px solid #EAE4D9; border-radius: 16px;
     background: #FFFFFF; }
-  .sheet > * + * { margin-top: 28px; }
+  .sheet > * + *, .closing > * + * { margin-top: 28px; }
   .sheet h2, .lines th { color: #6B6254; font-size: 11px; font-weight: 700;
     letter-spacing: 0.06em; text-transform: uppercase; }
   .sheet h2 { margin-bottom: 6px; }
@@ -100,11 +100,12 @@ const PRINT_STYLE = `
     body { background: #FFFFFF; }
     .document { max-width: none; padding: 0; font-size: 12.5px; }
     .sheet { padding: 0; border: 0; }
-    .sheet > * + * { margin-top: 24px; }
+    .sheet > * + *, .closing > * + * { margin-top: 24px; }
     .banner, .response-form { display: none; }
     .lines th, .lines td { padding: 7px 10px; }
     .totals { padding-right: 10px; }
-    .lines tr, .parties, .summary, .payment { break-inside: avoid; }
+    .lines tr, .parties, .closing, .summary, .payment { break-inside: avoid; }
+    .closing { break-before: avoid; }
     .sheet .watermark { position: fixed; top: 30%; }
   }
 `;

@@ -66,8 +66,11 @@ export function renderSalesDocument(document: SalesDocument, slots: DocumentSlot
         <dl class="fields">${renderFields(document.fields)}</dl>
       </div>
       ${coverLetter && html`<section>${renderUserText(coverLetter)}</section>`}
-      ${renderLines(document)} ${renderSummary(document)} ${renderPayment(document)}
-      ${note && html`<section>${renderUserText(note)}</section>`}
+      ${renderLines(document)}
+      <div class="closing">
+        ${renderSummary(document)} ${renderPayment(document)}
+        ${note && html`<section>${renderUserText(note)}</section>`}
+      </div>
     </article>
     ${responseForm && html`<section class="card response-form">${responseForm}</section>`}
   </main>`;

@@ -145,3 +145,14 @@ test('a PDF download past the limit is refused', async () => {
 
   expect(response.status).toBe(429);
 });
+
+test('a total that moves to a new page takes the last line with it', async () => {
+  const lines = Array.from({ length: 20 }, (_value, index) =>
+    buildLine({ description: `Item ${index + 1}` }),
+  );
+  const { pagePath } = await createLinkedDocument({ lines });
+
+  const [, secondPage] = await readPdfPages(pagePath);
+
+  expect(secondPage).toMatch(/Item 20.*Total EUR/s);
+});
