@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
 import type { Schemas } from '../types/api';
 import { createInsertEffect, createUpdateEffect, type Change } from './changes';
 import {
@@ -15,7 +16,7 @@ export type AccountChanges = RequestBody<'patch', '/accounts/{id}'>;
 export function getAccountListQuery(
   filter: ListFilter<'/accounts'>,
 ): PagedQueryDefinition<Account> {
-  const query = { limit: 200, archived: 'false', ...filter };
+  const query = { limit: MAX_PAGE_SIZE, archived: 'false', ...filter };
   return definePagedQuery(createRequest('get', '/accounts', { query }), ['accounts'], {
     compareRows: compareByName,
   });

@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { getActivityTitle } from '../../server/src/domain/activities.ts';
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
 import type { DateRange } from '../../server/src/domain/periods.ts';
 import type { Schemas } from '../types/api';
 import { shiftDate } from '../utils/dates';
@@ -47,7 +48,7 @@ function matchesFilter(activity: Activity, filter: ActivityFilter): boolean {
 }
 
 export function getActivityListQuery(filter: ActivityFilter): PagedQueryDefinition<Activity> {
-  const query = { limit: 200, ...filter };
+  const query = { limit: MAX_PAGE_SIZE, ...filter };
   return definePagedQuery(createRequest('get', '/activities', { query }), ACTIVITY_TABLES, {
     matchesRow: activity => matchesFilter(activity, filter),
     compareRows: filter.sort === 'openFirst' ? compareOpenFirst : compareByDueTime,

@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
 import type { Schemas } from '../types/api';
 import { createDeleteEffect, createInsertEffect, createUpdateEffect, type Change } from './changes';
 import { compareByName, definePagedQuery, type PagedQueryDefinition } from './queries';
@@ -9,7 +10,7 @@ export type ContactChanges = RequestBody<'patch', '/contacts/{id}'>;
 export function getContactListQuery(
   filter: ListFilter<'/contacts'>,
 ): PagedQueryDefinition<Contact> {
-  const query = { limit: 200, ...filter };
+  const query = { limit: MAX_PAGE_SIZE, ...filter };
   return definePagedQuery(createRequest('get', '/contacts', { query }), ['contacts', 'accounts'], {
     compareRows: compareByName,
   });

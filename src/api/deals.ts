@@ -1,4 +1,4 @@
-import type { Schemas, TableName } from '../types/api';
+import type { Schemas } from '../types/api';
 import { createInsertEffect, createUpdateEffect, type Change } from './changes';
 import {
   definePagedQuery,
@@ -22,13 +22,7 @@ type DisplayFields = Pick<Deal, 'accountName' | 'ownerName' | 'stageName' | 'pip
 /** The fields of a new deal that the user chooses. */
 export type DealDraft = Pick<Deal, 'id' | keyof DealChanges> & DisplayFields;
 
-const DEAL_TABLES: [TableName, ...TableName[]] = [
-  'deals',
-  'accounts',
-  'stages',
-  'members',
-  'activities',
-];
+const DEAL_TABLES = ['deals', 'accounts', 'stages', 'members', 'activities'] as const;
 
 const NEW_DEAL_FIELDS = {
   status: 'open',

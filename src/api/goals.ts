@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
 import type { Schemas } from '../types/api';
 import {
   definePagedQuery,
@@ -13,7 +14,7 @@ export type GoalProspect = Schemas['GoalProspect'];
 const GOAL_TABLES = ['goals', 'deals', 'members'] as const;
 
 export function getGoalListQuery(filter: ListFilter<'/goals'>): PagedQueryDefinition<Goal> {
-  const query = { limit: 200, ...filter };
+  const query = { limit: MAX_PAGE_SIZE, ...filter };
   return definePagedQuery(createRequest('get', '/goals', { query }), GOAL_TABLES);
 }
 

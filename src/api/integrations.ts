@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
 import type { Schemas } from '../types/api';
 import { definePagedQuery, type PagedQueryDefinition } from './queries';
 import { createRequest, type ApiRequest } from './request';
@@ -6,7 +7,7 @@ export type Integration = Schemas['Integration'];
 
 /** One page holds the catalog, which the screen groups and filters itself. */
 export function getIntegrationListQuery(): PagedQueryDefinition<Integration> {
-  const request = createRequest('get', '/integrations', { query: { limit: 200 } });
+  const request = createRequest('get', '/integrations', { query: { limit: MAX_PAGE_SIZE } });
   return definePagedQuery(request, ['integrations']);
 }
 

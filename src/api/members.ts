@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
 import type { Schemas } from '../types/api';
 import {
   definePagedQuery,
@@ -10,7 +11,7 @@ import { createRequest, type ApiRequest, type ListFilter, type RequestBody } fro
 export type Member = Schemas['Member'];
 
 export function getMemberListQuery(filter: ListFilter<'/members'>): PagedQueryDefinition<Member> {
-  const query = { limit: 200, ...filter };
+  const query = { limit: MAX_PAGE_SIZE, ...filter };
   return definePagedQuery(createRequest('get', '/members', { query }), ['members']);
 }
 

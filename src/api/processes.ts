@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
 import type { Schemas } from '../types/api';
 import {
   definePagedQuery,
@@ -12,7 +13,9 @@ export type ProcessRun = Schemas['ProcessRun'];
 export type ProcessReport = Schemas['ProcessReport'];
 
 export function getProcessTemplateListQuery(search = ''): PagedQueryDefinition<ProcessTemplate> {
-  const request = createRequest('get', '/process-templates', { query: { limit: 200, search } });
+  const request = createRequest('get', '/process-templates', {
+    query: { limit: MAX_PAGE_SIZE, search },
+  });
   return definePagedQuery(request, ['processTemplates']);
 }
 

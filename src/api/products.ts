@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
 import type { Schemas } from '../types/api';
 import {
   definePagedQuery,
@@ -13,7 +14,7 @@ export type StockMovement = Schemas['StockMovement'];
 export function getProductListQuery(
   filter: ListFilter<'/products'>,
 ): PagedQueryDefinition<Product> {
-  const query = { limit: 200, archived: 'false', ...filter };
+  const query = { limit: MAX_PAGE_SIZE, archived: 'false', ...filter };
   return definePagedQuery(createRequest('get', '/products', { query }), ['products'], {
     matchesRow: ({ archived, type, stock }) =>
       String(archived) === query.archived &&

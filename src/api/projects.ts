@@ -1,4 +1,5 @@
-import type { Schemas, TableName } from '../types/api';
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
+import type { Schemas } from '../types/api';
 import { createUpdateEffect, type Change } from './changes';
 import {
   compareByName,
@@ -12,14 +13,14 @@ import { createRequest, type ApiRequest, type ListFilter, type RequestBody } fro
 export type Project = Schemas['Project'];
 export type ProjectChanges = RequestBody<'patch', '/projects/{id}'>;
 
-const PROJECT_TABLES: [TableName, ...TableName[]] = [
+const PROJECT_TABLES = [
   'projects',
   'accounts',
   'stages',
   'members',
   'tasks',
   'timeEntries',
-];
+] as const;
 
 function matchesFilter(project: Project, filter: ListFilter<'/projects'>): boolean {
   const { status, accountId, stageId, memberId } = filter;
@@ -35,7 +36,7 @@ function matchesFilter(project: Project, filter: ListFilter<'/projects'>): boole
 export function getProjectListQuery(
   filter: ListFilter<'/projects'>,
 ): PagedQueryDefinition<Project> {
-  const query = { limit: 200, ...filter };
+  const query = { limit: MAX_PAGE_SIZE, ...filter };
   return definePagedQuery(createRequest('get', '/projects', { query }), PROJECT_TABLES, {
     matchesRow: project => matchesFilter(project, filter),
     compareRows: compareByName,

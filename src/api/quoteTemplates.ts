@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
 import type { Schemas } from '../types/api';
 import {
   definePagedQuery,
@@ -12,7 +13,7 @@ export type QuoteTemplate = Schemas['QuoteTemplate'];
 const TEMPLATE_TABLES = ['quoteTemplates', 'products'] as const;
 
 export function getQuoteTemplateListQuery(): PagedQueryDefinition<QuoteTemplate> {
-  const request = createRequest('get', '/quote-templates', { query: { limit: 200 } });
+  const request = createRequest('get', '/quote-templates', { query: { limit: MAX_PAGE_SIZE } });
   return definePagedQuery(request, TEMPLATE_TABLES);
 }
 

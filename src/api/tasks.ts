@@ -1,4 +1,5 @@
-import type { Schemas, TableName } from '../types/api';
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
+import type { Schemas } from '../types/api';
 import { createDeleteEffect, createInsertEffect, createUpdateEffect, type Change } from './changes';
 import {
   definePagedQuery,
@@ -23,7 +24,7 @@ interface CardPosition {
   order: number;
 }
 
-const TASK_TABLES: [TableName, ...TableName[]] = [
+const TASK_TABLES = [
   'tasks',
   'projects',
   'boardColumns',
@@ -31,7 +32,7 @@ const TASK_TABLES: [TableName, ...TableName[]] = [
   'timeEntries',
   'taskComments',
   'taskFiles',
-];
+] as const;
 
 const LATEST_DATE = '9999-12-31';
 const LAST_POSITION: CardPosition = { beforeId: null, order: Number.MAX_SAFE_INTEGER };
@@ -52,7 +53,7 @@ function matchesFilter(task: Task, filter: ListFilter<'/tasks'>): boolean {
 }
 
 export function getTaskListQuery(filter: ListFilter<'/tasks'>): PagedQueryDefinition<Task> {
-  const query = { limit: 200, ...filter };
+  const query = { limit: MAX_PAGE_SIZE, ...filter };
   return definePagedQuery(createRequest('get', '/tasks', { query }), TASK_TABLES, {
     matchesRow: task => matchesFilter(task, filter),
     compareRows: compareByEndDate,

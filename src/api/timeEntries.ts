@@ -1,4 +1,5 @@
 import { calculateMinutes, formatMinutes } from '../../server/src/domain/duration.ts';
+import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
 import type { Schemas } from '../types/api';
 import {
   createDeleteEffect,
@@ -22,7 +23,7 @@ export type TimeEntryFilter = Omit<ListFilter<'/time-entries'>, 'limit' | 'runni
 export type TimesheetFilter = Pick<TimeEntryFilter, 'memberId' | 'projectId' | 'billable'>;
 export type TimeGrouping = NonNullable<ListFilter<'/time-entries/summary'>['groupBy']>;
 
-const TABLES = ['timeEntries', 'projects', 'tasks', 'members', 'accounts'] as const;
+const TIME_ENTRY_TABLES = ['timeEntries', 'projects', 'tasks', 'members', 'accounts'] as const;
 
 export function compareByLatestStart(first: TimeEntry, second: TimeEntry): number {
   return Date.parse(second.start) - Date.parse(first.start);
@@ -31,20 +32,21 @@ export function compareByLatestStart(first: TimeEntry, second: TimeEntry): numbe
 function matchesFilter(entry: TimeEntry, filter: TimeEntryFilter): boolean {
   const { from, to, billable, uninvoiced } = filter;
   const idFields = ['memberId', 'projectId', 'accountId', 'taskId', 'invoiceId'] as const;
+  const isUninvoiced = entry.invoiceId === null && !entry.isInvoicedExternally;
   return (
     entry.end !== null &&
     idFields.every(field => !filter[field] || filter[field] === entry[field]) &&
     (!from || entry.workDate >= from) &&
     (!to || entry.workDate <= to) &&
     (!billable || billable === String(entry.billable)) &&
-    (!uninvoiced || uninvoiced === String(entry.invoiceId === null))
+    (!uninvoiced || uninvoiced === String(isUninvoiced))
   );
 }
 
 /** Finished entries, newest first. */
 export function getTimeEntryListQuery(filter: TimeEntryFilter): PagedQueryDefinition<TimeEntry> {
-  const query = { limit: 200, running: 'false', ...filter };
-  return definePagedQuery(createRequest('get', '/time-entries', { query }), TABLES, {
+  const query = { limit: MAX_PAGE_SIZE, running: 'false', ...filter };
+  return definePagedQuery(createRequest('get', '/time-entries', { query }), TIME_ENTRY_TABLES, {
     matchesRow: entry => matchesFilter(entry, filter),
     compareRows: compareByLatestStart,
     prefetchPageCount: 1,
@@ -56,7 +58,7 @@ export function getTimeSummaryQuery(
   groupBy: TimeGrouping,
 ): QueryDefinition<TimeSummary> {
   const query = { ...filter, groupBy };
-  return defineQuery(createRequest('get', '/time-entries/summary', { query }), TABLES);
+  return defineQuery(createRequest('get', '/time-entries/summary', { query }), TIME_ENTRY_TABLES);
 }
 
 export function getTimesheetQuery(
@@ -72,7 +74,7 @@ export function getTimesheetQuery(
 }
 
 export function getTimerQuery(): QueryDefinition<Schemas['Timer']> {
-  return defineQuery(createRequest('get', '/timer', {}), TABLES);
+  return defineQuery(createRequest('get', '/timer', {}), TIME_ENTRY_TABLES);
 }
 
 function createStopEffect(entry: TimeEntry, end: string): RowEffect {
