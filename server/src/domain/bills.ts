@@ -1,10 +1,6 @@
 export const BILL_KINDS = ['bill', 'expense'] as const;
-export type BillKind = (typeof BILL_KINDS)[number];
-
 /** `overdue` is the part of `unpaid` that is past its due date. */
 export const BILL_STATUS_FILTERS = ['unpaid', 'overdue', 'paid'] as const;
-export type BillStatusFilter = (typeof BILL_STATUS_FILTERS)[number];
-
 export function isBillOverdue(
   { paidDate, dueDate }: { paidDate: string | null; dueDate: string | null },
   today: string,

@@ -9,8 +9,6 @@ export const NOTIFICATION_KINDS = [
   'invoice',
   'budget',
 ] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
-
 export const NOTIFICATION_TARGET_TYPES = [
   'deal',
   'quote',

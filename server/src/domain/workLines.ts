@@ -37,7 +37,7 @@ export interface BillableSplit {
 }
 
 /** The split before VAT, in the invoice's currency. */
-export function convertSplit(
+function convertSplit(
   split: BillableSplit,
   invoice: { currency: string; rateToBase: string },
 ): string {

@@ -119,7 +119,7 @@ test.each(restrictions)('no GET route shows $valueName to role $role', ({ role, 
   expect(listPathsContaining(role, valueName)).toEqual([]);
 });
 
-// Shows that the sweep reaches each value.
+// Proves that the test above requests a route that returns each value.
 test.each(Object.keys(VALUES))('a GET route shows %s to a manager', valueName => {
   expect(listPathsContaining('manager', valueName)).not.toEqual([]);
 });

@@ -10,7 +10,7 @@ import {
 import { memberSchema } from '../members/schemas.ts';
 import { workspaceSchema } from '../workspace/schemas.ts';
 
-export const newPasswordField = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_NAME_LENGTH);
+const newPasswordField = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_NAME_LENGTH);
 
 const passwordField = z.string().max(MAX_NAME_LENGTH);
 const deviceNameField = nameField.optional().meta({ description: 'Shown in the session list.' });

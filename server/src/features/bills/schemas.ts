@@ -114,7 +114,7 @@ export const billListQuerySchema = listQuerySchema.extend(filterFields);
 export const billFilterSchema = listQuerySchema.pick({ search: true }).extend(filterFields);
 
 export type Bill = z.infer<typeof billSchema>;
-export type Split = z.infer<typeof splitSchema>;
+type Split = z.infer<typeof splitSchema>;
 export type BillSummary = z.infer<typeof billSummarySchema>;
 export type SplitInput = z.infer<typeof splitInputSchema>;
 export type BillChanges = z.infer<typeof billChangesSchema>;

@@ -44,7 +44,7 @@ export const dealSchema = z
   })
   .meta({ id: 'Deal' });
 
-export const dealEventSchema = z
+const dealEventSchema = z
   .object({
     id: z.int(),
     type: z.enum(['created', 'moved', 'qualified', 'unqualified', 'won', 'lost', 'reopened']),

@@ -3,7 +3,7 @@ import { MAX_LINE_COUNT } from '../../domain/limits.ts';
 import { LINE_UNITS, VAT_EXEMPTION_REASONS } from '../../domain/totals.ts';
 import { idField, noteField, percentField, quantityField } from '../../http/fields.ts';
 
-export const lineInputSchema = z
+const lineInputSchema = z
   .strictObject({
     id: idField.optional().describe('The id of the stored line that this line replaces.'),
     productId: idField.nullable().optional(),

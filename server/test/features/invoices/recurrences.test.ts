@@ -153,7 +153,7 @@ test('a foreign-currency draft without a current rate cannot be sent', async () 
   expect(response.body.code).toBe('exchange_rate_required');
 });
 
-test('confirming the old rate by hand lets the draft be sent', async () => {
+test("entering the source's rate manually lets the draft be sent", async () => {
   const manager = await createWorkspace();
   const draft = await createDraftWithoutRate(manager);
 
