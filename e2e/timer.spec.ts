@@ -164,3 +164,16 @@ test('a refused edit stays visible while the changes around it sync', async ({ p
   await page.goto('/pending-changes');
   await expect(page.getByText('This is on an invoice, so it’s locked.')).toBeVisible();
 });
+
+test('one tap in the top bar of a form continues the last entry', async ({ page }) => {
+  const { manager, project } = await createProjectWithTasks();
+  const period = { start: '2027-01-04T09:00:00Z', end: '2027-01-04T10:00:00Z' };
+  await manager.post('/time-entries', { projectId: project.id, ...period });
+  await openApp(page, manager, '/projects');
+  await tapButton(page, 'New project');
+  await expect(page.getByRole('heading', { name: 'New project' })).toBeVisible();
+
+  await tapButton(page, 'Continue Loyalty pilot');
+
+  await expect.poll(async () => (await listEntries(manager))[0].minutes).toBeNull();
+});
