@@ -1,11 +1,31 @@
-import { useMemo } from 'react';
-import { useStoreSelector } from '../store/store';
-import { getVisibleEffects, type VisibleEffect } from '../sync/rowEffects';
+import { startTransition, useEffect, useMemo, useState } from 'react';
+import { getVisibleEffects, haveSameEffects, type VisibleEffect } from '../sync/rowEffects';
+import { useSyncEngine } from '../sync/SyncProvider';
 import type { TableName } from '../types/api';
 
 /** This device's changes to `table` that data fetched at `dataUpdatedAt` does not include yet. */
 export function useRowEffects(table: TableName, dataUpdatedAt: number): VisibleEffect[] {
-  const queue = useStoreSelector(state => state.queue);
+  const { store } = useSyncEngine();
+  const [queue, setQueue] = useState(store.getState().queue);
+
+  useEffect(() => {
+    function updateQueue(): void {
+      const latestQueue = store.getState().queue;
+      if (haveSameEffects(queue, latestQueue, table)) {
+        return;
+      }
+      if (table === 'timeEntries') {
+        // The timer responds first; its lists and totals follow in a background render.
+        startTransition(() => setQueue(latestQueue));
+      } else {
+        setQueue(latestQueue);
+      }
+    }
+
+    updateQueue();
+    return store.subscribe(updateQueue);
+  }, [store, queue, table]);
+
   return useMemo(
     () => getVisibleEffects(queue, table, dataUpdatedAt),
     [queue, table, dataUpdatedAt],

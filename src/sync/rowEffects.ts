@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import type { RowEffect } from '../api/changes';
 import type { QueueState } from '../store/queueSlice';
 import type { LocalRow, Row, TableName } from '../types/api';
@@ -21,6 +22,15 @@ export function getVisibleEffects(
     .filter(change => !change.refusal)
     .flatMap(change => change.effects.map(effect => ({ ...effect, isPending: true })));
   return [...confirmedEffects, ...pendingEffects].filter(effect => effect.table === table);
+}
+
+export function haveSameEffects(first: QueueState, second: QueueState, table: TableName): boolean {
+  const firstEffects = getVisibleEffects(first, table, 0);
+  const secondEffects = getVisibleEffects(second, table, 0);
+  return (
+    firstEffects.length === secondEffects.length &&
+    firstEffects.every((effect, index) => shallowEqual(effect, secondEffects[index]))
+  );
 }
 
 /**

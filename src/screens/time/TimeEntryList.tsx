@@ -59,7 +59,7 @@ export function TimeEntryList(props: TimeEntryListProps): ReactElement {
           entry={entry}
           isOwnList={filter.memberId === member.id}
           showsProject={!filter.projectId}
-          onPress={() => setOpenEntry(entry)}
+          onOpen={setOpenEntry}
         />
       </View>
     );

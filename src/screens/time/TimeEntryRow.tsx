@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { formatMinutes } from '../../../server/src/domain/duration.ts';
 import type { TimeEntry } from '../../api/timeEntries';
 import { getEntryContext, getEntryTitle } from '../../components/time/entryText';
@@ -18,11 +18,12 @@ interface TimeEntryRowProps {
   /** A row of the member's own list offers a restart; any other names its member. */
   isOwnList: boolean;
   showsProject: boolean;
-  onPress(): void;
+  onOpen(entry: TimeEntry): void;
 }
 
-export function TimeEntryRow(props: TimeEntryRowProps): ReactElement {
-  const { entry, isOwnList, showsProject, onPress } = props;
+// Memoized, because each start and stop of the timer renders the list.
+export const TimeEntryRow = memo(function TimeEntryRow(props: TimeEntryRowProps): ReactElement {
+  const { entry, isOwnList, showsProject, onOpen } = props;
   const { isCompact } = useLayout();
   const { startTracking } = useTimerActions();
   const title = getEntryTitle(entry);
@@ -46,7 +47,7 @@ export function TimeEntryRow(props: TimeEntryRowProps): ReactElement {
         </>
       }
       trailingControl={isOwnList && <TimerTile name={title} onPress={() => startTracking(entry)} />}
-      onPress={onPress}
+      onPress={() => onOpen(entry)}
     />
   );
-}
+});
