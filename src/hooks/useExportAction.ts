@@ -7,7 +7,7 @@ import { useFileActions } from './useFiles';
 import { useToday } from './useToday';
 
 /** Downloads the response to `request` as `<name>-<today>.csv` and opens the share sheet. */
-export function useExportAction(request: ApiRequest, name: string): Action {
+function useExportAction(request: ApiRequest, name: string): Action {
   const { shareDownload } = useFileActions();
   const { showToast } = useFeedback();
   const today = useToday();

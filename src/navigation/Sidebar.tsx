@@ -1,7 +1,6 @@
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
-import { CommonActions } from '@react-navigation/native';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/ui/Button';
@@ -13,12 +12,11 @@ import { useTheme } from '../context/theme';
 import { useContributions } from '../hooks/useContributions';
 import { useLayout } from '../hooks/useLayout';
 import type { SidebarItem } from '../types/feature';
-import { navigationRef } from './navigationRef';
 import { SidebarLink } from './SidebarLink';
 
 const TITLED_SECTIONS = ['Sales', 'Work', 'Finance'] as const;
 
-function SidebarHeader(): ReactElement {
+const SidebarHeader = memo(function SidebarHeader(): ReactElement {
   const { tw } = useTheme();
   const { isRail, isCompact } = useLayout();
   const { updatePreferences } = usePreferences();
@@ -51,9 +49,9 @@ function SidebarHeader(): ReactElement {
       )}
     </View>
   );
-}
+});
 
-export function Sidebar({ state, navigation }: DrawerContentComponentProps): ReactElement {
+export function Sidebar({ state }: DrawerContentComponentProps): ReactElement {
   const { tw } = useTheme();
   const { isRail } = useLayout();
   const insets = useSafeAreaInsets();
@@ -61,21 +59,11 @@ export function Sidebar({ state, navigation }: DrawerContentComponentProps): Rea
   const stackedNames = state.routes[0]?.state?.routes.map(route => route.name) ?? ['Dashboard'];
   const activeName = stackedNames.filter(name => items.some(item => item.route === name)).at(-1);
 
-  function openItem({ route }: SidebarItem): void {
-    navigation.closeDrawer();
-    navigationRef.dispatch(CommonActions.reset({ routes: [{ name: route }] }));
-  }
-
   function renderLinks(section: SidebarItem['section']): ReactElement[] {
     return items
       .filter(item => item.section === section)
       .map(item => (
-        <SidebarLink
-          key={item.route}
-          item={item}
-          isActive={item.route === activeName}
-          onPress={() => openItem(item)}
-        />
+        <SidebarLink key={item.route} item={item} isActive={item.route === activeName} />
       ));
   }
 

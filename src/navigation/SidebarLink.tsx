@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { CommonActions, DrawerActions } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../components/ui/Badge';
 import { Gradient } from '../components/ui/Gradient';
@@ -8,14 +9,21 @@ import { Touchable } from '../components/ui/Touchable';
 import { useTheme } from '../context/theme';
 import { useLayout } from '../hooks/useLayout';
 import type { SidebarItem } from '../types/feature';
+import { navigationRef } from './navigationRef';
 
 interface SidebarLinkProps {
   item: SidebarItem;
   isActive: boolean;
-  onPress(): void;
 }
 
-export function SidebarLink({ item, isActive, onPress }: SidebarLinkProps): ReactElement {
+function openSection({ route }: SidebarItem): void {
+  navigationRef.dispatch(DrawerActions.closeDrawer());
+  navigationRef.dispatch(CommonActions.reset({ routes: [{ name: route }] }));
+}
+
+// Memoized, because the sidebar renders on every navigation.
+export const SidebarLink = memo(function SidebarLink(props: SidebarLinkProps): ReactElement {
+  const { item, isActive } = props;
   const { label, icon, useBadgeCount = () => 0 } = item;
   const { tw } = useTheme();
   const { isRail } = useLayout();
@@ -26,7 +34,7 @@ export function SidebarLink({ item, isActive, onPress }: SidebarLinkProps): Reac
     <Touchable
       role="link"
       label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
-      onPress={onPress}
+      onPress={() => openSection(item)}
       style={tw.style(
         'min-h-11 flex-row items-center gap-3 overflow-hidden rounded-xl',
         isRail ? 'justify-center' : 'px-3',
@@ -45,4 +53,4 @@ export function SidebarLink({ item, isActive, onPress }: SidebarLinkProps): Reac
       )}
     </Touchable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { create, type TailwindFn } from 'twrnc';
 import { PALETTES, type Palette } from './palette';
 
@@ -9,7 +9,7 @@ export const ICON_STROKE_WIDTH = 1.9;
 
 const WORDMARK_FONT = 'SpaceGrotesk-Bold';
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: WORDMARK_FONT, fontSize: 44, lineHeight: 48, letterSpacing: -1 },
   wordmark: { fontFamily: WORDMARK_FONT, fontSize: 19, lineHeight: 26 },
   metric: { fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.5 },
@@ -26,12 +26,12 @@ export const TEXT_STYLES = {
     letterSpacing: 0.6,
     textTransform: 'uppercase',
   },
-} satisfies Record<string, TextStyle>;
+});
 
-export const SHADOWS = {
+export const SHADOWS = StyleSheet.create({
   card: { boxShadow: '0 1px 3px rgba(34, 28, 19, 0.05)' },
   floating: { boxShadow: '0 8px 24px rgba(20, 17, 11, 0.24)' },
-} satisfies Record<string, ViewStyle>;
+});
 
 export interface Theme {
   isDark: boolean;

@@ -2,20 +2,23 @@ import Big from 'big.js';
 import { getFractionDigits, roundAmount } from '../../server/src/domain/money.ts';
 
 const DECIMAL_SEPARATOR = (1.5).toLocaleString().includes(',') ? ',' : '.';
-const moneyFormats = new Map<string, Intl.NumberFormat>();
+// Creating a format takes far longer than using one.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+function getNumberFormat(options: Intl.NumberFormatOptions): Intl.NumberFormat {
+  const key = JSON.stringify(options);
+  const format = numberFormats.get(key) ?? new Intl.NumberFormat(undefined, options);
+  numberFormats.set(key, format);
+  return format;
+}
 
 function getMoneyFormat(currency: string, minDigits: number, maxDigits: number): Intl.NumberFormat {
-  const key = `${currency}:${minDigits}:${maxDigits}`;
-  const format =
-    moneyFormats.get(key) ??
-    new Intl.NumberFormat(undefined, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: minDigits,
-      maximumFractionDigits: maxDigits,
-    });
-  moneyFormats.set(key, format);
-  return format;
+  return getNumberFormat({
+    style: 'currency',
+    currency,
+    minimumFractionDigits: minDigits,
+    maximumFractionDigits: maxDigits,
+  });
 }
 
 /** `€1,234.50` */
@@ -35,7 +38,7 @@ export function formatUnitPrice(amount: string, currency: string): string {
 }
 
 export function formatNumber(value: string | number, maximumFractionDigits = 2): string {
-  return Number(value).toLocaleString(undefined, { maximumFractionDigits });
+  return getNumberFormat({ maximumFractionDigits }).format(Number(value));
 }
 
 /** `1 invoice`, `2 invoices` */

@@ -2,19 +2,25 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
+import { Deferred } from './Deferred';
 
 const LIST_PANE_SHARE = 0.35;
 
-/** A list beside its detail when the layout is wide; otherwise the list alone. */
+/** A list beside its detail when the layout is wide and there is one; otherwise the list alone. */
 export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactElement {
   const { tw } = useTheme();
   const { isWide, contentWidth, gap } = useLayout();
+  const isSplit = isWide && Boolean(detail);
   return (
     <View style={[tw`flex-1 flex-row`, { gap }]}>
-      <View style={isWide ? { width: Math.round(contentWidth * LIST_PANE_SHARE) } : tw`flex-1`}>
+      <View style={isSplit ? { width: Math.round(contentWidth * LIST_PANE_SHARE) } : tw`flex-1`}>
         {list}
       </View>
-      {isWide && <View style={tw`flex-1`}>{detail}</View>}
+      {isSplit && (
+        <View style={tw`flex-1`}>
+          <Deferred>{detail}</Deferred>
+        </View>
+      )}
     </View>
   );
 }

@@ -9,6 +9,9 @@ import { MissingDataView } from './QueryView';
 import { Skeleton } from './Skeleton';
 import { StateMessage, type StateMessageProps } from './StateMessage';
 
+// FlashList's default measures two rows a pass, and each pass is a layout of the whole screen.
+const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 16 };
+
 interface PagedListProps<Item> {
   query: PagedState<Item>;
   /** Plural and lower case, such as `accounts`. */
@@ -67,6 +70,7 @@ export function PagedList<Item extends Row>(props: PagedListProps<Item>): ReactE
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={header}
       ListFooterComponent={footer || null}
+      overrideProps={FIRST_DRAW_OPTIONS}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       refreshing={isRefreshing && !query.isPaused}

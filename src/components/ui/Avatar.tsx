@@ -8,7 +8,7 @@ import { Text } from './Text';
 const TONES: Tone[] = ['accent', 'success', 'info', 'danger'];
 
 /** A stable tone for a name or id. */
-export function pickTone(key: string): Tone {
+function pickTone(key: string): Tone {
   const checksum = Array.from(key).reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return TONES[checksum % TONES.length] ?? 'accent';
 }

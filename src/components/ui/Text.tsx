@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../../context/theme';
 import type { ColorName } from '../../theme/palette';
 import { TEXT_STYLES } from '../../theme/theme';
 
-const TABULAR_NUMERALS: TextStyle = { fontVariant: ['tabular-nums'] };
+const STYLES = StyleSheet.create({ tabularNumerals: { fontVariant: ['tabular-nums'] } });
 const SECONDARY_VARIANTS = ['label', 'caption', 'overline'];
 
 interface TextProps extends NativeTextProps {
@@ -23,7 +19,7 @@ export function Text({ variant = 'body', color, style, ...props }: TextProps): R
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
-      style={[TEXT_STYLES[variant], TABULAR_NUMERALS, { color: colors[colorName] }, style]}
+      style={[TEXT_STYLES[variant], STYLES.tabularNumerals, { color: colors[colorName] }, style]}
       {...props}
     />
   );

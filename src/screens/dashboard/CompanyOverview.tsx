@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Deferred } from '../../components/layout/Deferred';
 import { Columns } from '../../components/layout/Panes';
 import { MetricGrid } from '../../components/ui/MetricCard';
 import { ActivitiesCard } from './ActivitiesCard';
@@ -34,15 +35,19 @@ export function CompanyOverview(props: CardProps): ReactElement {
           <>
             <GettingStartedCard {...props} />
             <ForecastCard {...props} />
-            <AttentionCard {...props} />
-            <ActivitiesCard />
+            <Deferred>
+              <AttentionCard {...props} />
+              <ActivitiesCard />
+            </Deferred>
           </>
         }
         side={
           <>
             <PipelineCard {...props} />
-            <GoalsCard {...props} />
-            <OwnTasksCard isHiddenWhenEmpty />
+            <Deferred>
+              <GoalsCard {...props} />
+              <OwnTasksCard isHiddenWhenEmpty />
+            </Deferred>
           </>
         }
       />
