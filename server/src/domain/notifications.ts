@@ -9,6 +9,7 @@ export const NOTIFICATION_KINDS = [
   'invoice',
   'budget',
 ] as const;
+
 export const NOTIFICATION_TARGET_TYPES = [
   'deal',
   'quote',

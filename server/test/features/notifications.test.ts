@@ -77,3 +77,15 @@ test('the inbox is ordered by creation time, not by insertion', async () => {
 
   expect(notifications.map(({ title }) => title)).toEqual(['Noon', 'Morning']);
 });
+
+test('a role change removes the notifications about records that the new role may not read', async () => {
+  const manager = await createWorkspace();
+  const accountant = await addMember(manager, 'finance');
+  for (const targetType of ['quote', 'invoice', 'task']) {
+    await notifyMember(accountant, { targetType });
+  }
+
+  await getBody(manager.patch(`/members/${accountant.member.id}`, { role: 'member' }));
+
+  expect(await listNotifications(accountant)).toMatchObject([{ targetType: 'task' }]);
+});

@@ -2,6 +2,7 @@ import type { Transaction } from '../../database/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { InvalidFieldError } from '../../errors.ts';
 import { deleteMemberSessions } from '../auth/sessionQueries.ts';
+import { deleteUnreadableNotifications } from '../notifications/queries.ts';
 import { fillMissingRates } from '../timeEntries/rateQueries.ts';
 import { stopRunningTimer } from '../timeEntries/timerQueries.ts';
 import {
@@ -42,6 +43,9 @@ export async function changeMember(
 
   if (changes.billRate || changes.hourlyCost) {
     await fillMissingRates(transaction, { memberId });
+  }
+  if (changes.role) {
+    await deleteUnreadableNotifications(transaction, member);
   }
   if (!member.active) {
     await stopRunningTimer(transaction, memberId);

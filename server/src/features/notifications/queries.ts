@@ -2,6 +2,11 @@ import sql from 'sql-template-tag';
 import { combineConditions } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { MemberTransaction, Transaction } from '../../database/transaction.ts';
+import {
+  NOTIFICATION_TARGET_TYPES,
+  type NotificationTargetType,
+} from '../../domain/notifications.ts';
+import { hasPermission, type Permission, type Role } from '../../domain/permissions.ts';
 import { requireRow } from '../../errors.ts';
 import type {
   NewNotification,
@@ -11,6 +16,16 @@ import type {
 } from './schemas.ts';
 
 const MAX_BODY_LENGTH = 300;
+
+const PERMISSIONS_BY_TARGET_TYPE: Record<NotificationTargetType, Permission> = {
+  deal: 'sales:read',
+  quote: 'sales:read',
+  invoice: 'invoices:read',
+  task: 'workspace:use',
+  project: 'workspace:use',
+  channel: 'workspace:use',
+  activity: 'workspace:use',
+};
 
 const NOTIFICATION_COLUMNS = sql`id, kind, title, body, target_type, target_id, read, created_at`;
 
@@ -96,4 +111,17 @@ export async function markAllNotificationsRead(transaction: MemberTransaction): 
     UPDATE notifications
     SET read = true
     WHERE member_id = ${transaction.memberId} AND NOT read`);
+}
+
+/** A notification repeats its target's values, so it needs the permission to read the target. */
+export async function deleteUnreadableNotifications(
+  transaction: Transaction,
+  member: { id: string; role: Role },
+): Promise<void> {
+  const unreadableTypes = NOTIFICATION_TARGET_TYPES.filter(
+    type => !hasPermission(member.role, PERMISSIONS_BY_TARGET_TYPE[type]),
+  );
+  await transaction.execute(sql`
+    DELETE FROM notifications
+    WHERE member_id = ${member.id} AND target_type = ANY(${unreadableTypes})`);
 }
