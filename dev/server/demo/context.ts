@@ -1,4 +1,4 @@
-import { addDays, lightFormat, parseISO } from 'date-fns';
+import { addDaysToDate } from '../../../server/src/domain/recurrence.ts';
 import type { Session } from '../../../server/src/features/auth/schemas.ts';
 import type { PersonKey } from './people.ts';
 
@@ -73,7 +73,7 @@ export function createDemoContext(
   return {
     clients,
     setClock,
-    getDate: dayOffset => lightFormat(addDays(parseISO(today), dayOffset), 'yyyy-MM-dd'),
+    getDate: dayOffset => addDaysToDate(today, dayOffset),
     setId: (key, id) => void idsByKey.set(key, id),
     getId(key) {
       const id = idsByKey.get(key);

@@ -1,4 +1,5 @@
 import { serveLinkPage, type LinkPageInput } from '../../documents/linkPage.ts';
+import { linkParamsSchema } from '../../documents/linkSchemas.ts';
 import { sendPage } from '../../documents/page.ts';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits.ts';
 import { definePublicRoute } from '../../http/route.ts';
@@ -16,7 +17,6 @@ import {
 } from './customerService.ts';
 import { getBoardUrl } from './linkService.ts';
 import {
-  boardPageParamsSchema,
   cardFormSchema,
   cardPageParamsSchema,
   commentFormSchema,
@@ -43,7 +43,7 @@ export const pageRoutes = [
     summary: "The customer's page of a board's shared cards",
     method: 'get',
     path: '/boards/{token}',
-    params: boardPageParamsSchema,
+    params: linkParamsSchema,
     contentType: 'text/html',
     handler: input =>
       serveBoardPage(input, async ({ dependencies, params, response }, boardUrl) => {
@@ -64,7 +64,7 @@ export const pageRoutes = [
     summary: "The customer's form for a new card",
     method: 'get',
     path: '/boards/{token}/new-card',
-    params: boardPageParamsSchema,
+    params: linkParamsSchema,
     contentType: 'text/html',
     handler: input =>
       serveBoardPage(input, async ({ dependencies, params, response }, boardUrl) => {
@@ -81,7 +81,7 @@ export const pageRoutes = [
     summary: 'Add a shared card as the customer; redirects to the board',
     method: 'post',
     path: '/boards/{token}/cards',
-    params: boardPageParamsSchema,
+    params: linkParamsSchema,
     body: cardFormSchema,
     contentType: 'text/html',
     handler: input =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { linkParamsSchema } from '../../documents/linkSchemas.ts';
 import { MAX_BOARD_COLUMN_COUNT } from '../../domain/boards.ts';
 import { idField, nameField, noteField } from '../../http/fields.ts';
 
@@ -39,8 +40,7 @@ export const boardUrlSchema = z
   .object({ url: z.string().describe('Opens the board without a session.') })
   .meta({ id: 'BoardUrl' });
 
-export const boardPageParamsSchema = z.object({ token: z.string() });
-export const cardPageParamsSchema = boardPageParamsSchema.extend({ taskId: idField });
+export const cardPageParamsSchema = linkParamsSchema.extend({ taskId: idField });
 
 // The form schemas accept any text, so that the page can show invalid input again with its error.
 export const cardFormSchema = z.object({ title: z.string(), description: z.string().default('') });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ACTIVITY_TYPES } from '../../domain/activities.ts';
 import {
   amountField,
   booleanParameter,
@@ -39,7 +40,7 @@ export const dealSchema = z
     updatedAt: z.string().nullable(),
     updatedById: z.string().nullable(),
     updatedByName: z.string().nullable(),
-    nextActivityType: z.enum(['meeting', 'demo', 'call', 'todo']).nullable(),
+    nextActivityType: z.enum(ACTIVITY_TYPES).nullable(),
     nextActivityDueAt: z.string().nullable(),
   })
   .meta({ id: 'Deal' });

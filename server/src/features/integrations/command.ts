@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
-import sql from 'sql-template-tag';
-import { createQueryRunner } from '../../database/queryRunner.ts';
 import {
   runWriteTransaction,
   type MemberActor,
@@ -9,9 +7,10 @@ import {
 } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { MAX_PAGE_SIZE } from '../../domain/limits.ts';
-import { requireRow } from '../../errors.ts';
+import { NotFoundError } from '../../errors.ts';
 import { idParamsSchema } from '../../http/fields.ts';
 import { parseInput } from '../../http/validation.ts';
+import { findCredentials } from '../auth/queries.ts';
 import { deleteApiKey, insertApiKey, listApiKeys } from './apiKeyQueries.ts';
 import { apiKeySchema, createdApiKeySchema, newApiKeySchema } from './apiKeySchemas.ts';
 import { listDeliveries } from './deliveryQueries.ts';
@@ -83,18 +82,12 @@ const SUBCOMMANDS: Record<string, Subcommand> = {
   },
 };
 
-/** Searches all workspaces: the address is what identifies one. */
 async function getManagerActor({ pool }: Dependencies, email: string): Promise<MemberActor> {
-  const manager = await createQueryRunner(pool).queryOptionalRow<
-    Omit<MemberActor, 'sessionId'>
-  >(sql`
-    SELECT users.workspace_id, users.member_id, members.role, workspaces.time_zone,
-      workspaces.base_currency
-    FROM users
-    JOIN members ON (members.workspace_id, members.id) = (users.workspace_id, users.member_id)
-    JOIN workspaces ON workspaces.id = users.workspace_id
-    WHERE users.email = lower(${email}) AND members.active AND members.role = 'manager'`);
-  return { ...requireRow(manager, 'Active manager', email), sessionId: randomUUID() };
+  const credentials = await findCredentials(pool, email.toLowerCase());
+  if (!credentials?.active || credentials.role !== 'manager') {
+    throw new NotFoundError('Active manager', email);
+  }
+  return { ...credentials, sessionId: randomUUID() };
 }
 
 /** Runs the subcommand in `args` as the manager named by `--manager`, and returns its output. */

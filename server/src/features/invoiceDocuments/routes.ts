@@ -1,11 +1,11 @@
 import { renderSalesDocument } from '../../documents/documentTemplate.ts';
 import { serveLinkPage } from '../../documents/linkPage.ts';
+import { documentLinkSchema, linkParamsSchema } from '../../documents/linkSchemas.ts';
 import { sendPage } from '../../documents/page.ts';
 import { sendDocumentPdf } from '../../documents/pdfDownload.ts';
 import { idParamsSchema } from '../../http/fields.ts';
 import { defineManualRoute, definePublicRoute, type Route } from '../../http/route.ts';
 import { describeInvoiceState } from './invoiceContent.ts';
-import { documentLinkSchema, linkParamsSchema } from './schemas.ts';
 import {
   createInvoiceLink,
   getInvoiceUrl,

@@ -1,7 +1,7 @@
 import type { Feature } from '../../feature.ts';
-import { listExchangeRatesByIds } from './queries.ts';
 import { rateRoutes } from './routes.ts';
 import { exchangeRateSchema } from './schemas.ts';
+import { listExchangeRatesByIds } from './tableQueries.ts';
 
 export const ratesFeature: Feature = {
   routes: rateRoutes,

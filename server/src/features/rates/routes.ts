@@ -1,13 +1,6 @@
 import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
-import {
-  deleteExchangeRate,
-  getDailyRates,
-  getExchangeRate,
-  listExchangeRates,
-  updateExchangeRate,
-  upsertExchangeRate,
-} from './queries.ts';
+import { getDailyRates } from './queries.ts';
 import {
   dailyRatesQuerySchema,
   dailyRatesSchema,
@@ -16,6 +9,13 @@ import {
   exchangeRateSchema,
   newExchangeRateSchema,
 } from './schemas.ts';
+import {
+  deleteExchangeRate,
+  getExchangeRate,
+  listExchangeRates,
+  updateExchangeRate,
+  upsertExchangeRate,
+} from './tableQueries.ts';
 
 export const rateRoutes = [
   defineRoute({
