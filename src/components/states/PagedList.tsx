@@ -35,8 +35,11 @@ export function PagedList<Item extends Row>(props: PagedListProps<Item>): ReactE
     void query.refetch().finally(() => setIsRefreshing(false));
   }
 
+  // That the device has no matching row says nothing about the server's list.
+  const isUnknown = !query.data || (query.isPartial && !search);
+
   function renderEmptyState(): ReactElement {
-    if (!query.data) {
+    if (isUnknown) {
       return <MissingDataView query={query} subject={subject} />;
     }
     if (search) {
@@ -59,7 +62,7 @@ export function PagedList<Item extends Row>(props: PagedListProps<Item>): ReactE
       <>
         {header}
         {renderEmptyState()}
-        {query.data && footer}
+        {!isUnknown && footer}
       </>
     );
   }
