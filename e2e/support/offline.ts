@@ -10,6 +10,18 @@ export async function waitForCachedUrls(page, urls) {
   await expect.poll(getMissingUrls, { timeout: 45_000 }).toEqual([]);
 }
 
+/** Waits until the device has stored the detail of an invoice, quote or order with `text`. */
+export async function waitForStoredDocument(page, text) {
+  const readShards = () =>
+    page.evaluate(() =>
+      Object.keys(localStorage)
+        .filter(key => key.includes('|documents/'))
+        .map(key => localStorage.getItem(key))
+        .join(),
+    );
+  await expect.poll(async () => (await readShards()).includes(text), { timeout: 45_000 }).toBe(true);
+}
+
 /**
  * Starts the app at `path` without a connection. Unlike `context.setOffline`, this lets the
  * preview's own files load, as those of an installed app do.

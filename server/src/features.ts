@@ -9,6 +9,7 @@ import { chatFeature } from './features/chat/feature.ts';
 import { contactsFeature } from './features/contacts/feature.ts';
 import { dashboardFeature } from './features/dashboard/feature.ts';
 import { dealsFeature } from './features/deals/feature.ts';
+import { documentDetailsFeature } from './features/documentDetails/feature.ts';
 import { eInvoicesFeature } from './features/eInvoices/feature.ts';
 import { exportsFeature } from './features/exports/feature.ts';
 import { createFileRoutes } from './features/files/routes.ts';
@@ -55,6 +56,7 @@ const businessFeatures: Feature[] = [
   productsFeature,
   quotesFeature,
   ordersFeature,
+  documentDetailsFeature,
   boardsFeature,
   processesFeature,
   allocationsFeature,

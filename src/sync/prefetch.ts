@@ -3,6 +3,7 @@ import { getQueryKey, type Page, type QueryDefinition } from '../api/queries';
 import type { Row } from '../types/api';
 import { getCacheKey, type CacheStorage } from './cacheStorage';
 import { PAGING_OPTIONS } from './queryCache';
+import type { SyncEngine } from './syncEngine';
 
 // About 1,000 rows: five pages of 200, after the first page of 50 of a list without a `limit`.
 const LARGE_PAGE_COUNT = 5;
@@ -28,19 +29,16 @@ function prefetchQuery(queryClient: QueryClient, definition: Definition): Promis
 
 /**
  * Any change to a table invalidates the details of all its rows. To spare the network, a detail is
- * fetched again only when it is old, disagrees with its list row, or predates an instant in that
- * row, such as a channel's `latestSentAt`.
+ * fetched again only when it is old or predates an instant in its list row, such as
+ * a channel's `latestSentAt`.
  */
 function isDetailOutdated(queryClient: QueryClient, detail: Definition, row: Row): boolean {
-  const state = queryClient.getQueryState<Record<string, unknown>>(getQueryKey(detail));
+  const state = queryClient.getQueryState(getQueryKey(detail));
   if (!state?.data || Date.now() - state.dataUpdatedAt > MAX_DETAIL_AGE_MS) {
     return true;
   }
-  const { data, dataUpdatedAt } = state;
-  return Object.entries(row).some(([field, value]) =>
-    field in data
-      ? JSON.stringify(data[field]) !== JSON.stringify(value)
-      : field.endsWith('At') && Date.parse(value) > dataUpdatedAt,
+  return Object.entries(row).some(
+    ([field, value]) => field.endsWith('At') && Date.parse(value) > state.dataUpdatedAt,
   );
 }
 
@@ -62,7 +60,7 @@ function getOutdatedDetails(queryClient: QueryClient, list: Definition): Definit
  * network to the open screen.
  */
 export async function prefetchQueries(
-  { queryClient, cacheStorage }: { queryClient: QueryClient; cacheStorage: CacheStorage },
+  { queryClient, cacheStorage, documentCache }: SyncEngine,
   definitions: Definition[],
   shouldContinue: () => boolean,
 ): Promise<void> {
@@ -76,5 +74,6 @@ export async function prefetchQueries(
 
   pinQueries(cacheStorage, definitions);
   await prefetchInOrder(definitions);
+  await documentCache.refresh(shouldContinue);
   await prefetchInOrder(definitions.flatMap(list => getOutdatedDetails(queryClient, list)));
 }

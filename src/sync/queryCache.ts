@@ -10,7 +10,7 @@ import type { ApiQueryKey, Page } from '../api/queries';
 import { CACHE_KEY_PREFIX, getCacheKey, MAX_ENTRY_LENGTH, type CacheStorage } from './cacheStorage';
 
 // Raise it when a response's shape changes, so that cached responses are fetched again.
-const CACHE_FORMAT_VERSION = '1';
+export const CACHE_FORMAT_VERSION = '2';
 const SEARCH_GC_TIME_MS = 60_000;
 
 export const PAGING_OPTIONS = {

@@ -9,6 +9,7 @@ import type { AppStore } from '../store/store';
 import type { Schemas } from '../types/api';
 import { createCacheStorage, type CacheStorage } from './cacheStorage';
 import { createChangeFeed } from './changeFeed';
+import { createDocumentCache, type DocumentCache } from './documentCache';
 import { createMemberStorage, type MemberStorage } from './memberStorage';
 import { createMutationQueue, type MutationQueue } from './mutationQueue';
 import { openQueryCache } from './queryCache';
@@ -22,6 +23,7 @@ export interface SyncEngine {
   queue: MutationQueue;
   storage: MemberStorage;
   cacheStorage: CacheStorage;
+  documentCache: DocumentCache;
   /** Resolves when the open queries reflect everything committed before the call. */
   pullChanges(): Promise<void>;
   /** Sends the queue, pulls the changes and repeats the open queries that failed. */
@@ -48,7 +50,7 @@ export async function openSyncEngine(
   let hasEnded = false;
   const storage = createMemberStorage(services.storage, session);
   const cacheStorage = createCacheStorage(storage);
-  const { store, waitForWrite } = await openPersistentStore(storage, cacheStorage.clear);
+  const { store, waitForWrite } = await openPersistentStore(storage, clearCaches);
 
   function handleOutcome(failure: Failure | null): void {
     if (failure?.code === 'unauthenticated' && !hasEnded) {
@@ -61,6 +63,11 @@ export async function openSyncEngine(
 
   const http = createHttpClient({ services, ...session, onOutcome: handleOutcome });
   const queryClient = await openQueryCache(http, cacheStorage);
+  const documentCache = createDocumentCache({ http, queryClient, storage });
+
+  async function clearCaches(): Promise<void> {
+    await Promise.all([cacheStorage.clear(), documentCache.clear()]);
+  }
 
   async function applySessionState({ member, workspace }: Schemas['SessionState']): Promise<void> {
     const updatedSession = { ...session, member, workspace };
@@ -69,7 +76,7 @@ export async function openSyncEngine(
     }
     if (member.role !== session.member.role) {
       store.dispatch(queueSlice.actions.clearConfirmedEffects());
-      await Promise.all([queryClient.resetQueries(), cacheStorage.clear()]);
+      await Promise.all([queryClient.resetQueries(), clearCaches()]);
     }
     session = updatedSession;
     await saveSession(session);
@@ -127,6 +134,7 @@ export async function openSyncEngine(
     queue,
     storage,
     cacheStorage,
+    documentCache,
     pullChanges,
     exchangeChanges,
     close,

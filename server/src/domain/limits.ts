@@ -7,6 +7,7 @@ export const MAX_IMPORT_ROW_COUNT = 100_000;
 export const MAX_LINE_COUNT = 1000;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_BULK_PAGE_SIZE = 5000;
+export const MAX_DETAIL_BATCH_SIZE = 50;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 20_000;
 export const MAX_INTEGER_DIGITS = 12;

@@ -3,6 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { combineConditions } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import { selectVersion } from '../../documents/version.ts';
 import type { InvoiceStatus, InvoiceStatusFilter } from '../../domain/invoices.ts';
 import { getFractionDigits, roundAmount, sumAmounts } from '../../domain/money.ts';
 import { sumCreditNotes } from '../creditNotes/queries.ts';
@@ -26,7 +27,7 @@ export function selectListColumns(today: string): Sql {
     projects.name AS project_name, invoices.number, invoices.status, invoices.issue_date,
     invoices.due_date, invoices.paid_date, invoices.currency, invoices.rate_to_base,
     invoices.net, invoices.vat, invoices.total, invoices.balance, invoices.credited_total,
-    invoices.quote_id, invoices.order_id,
+    invoices.quote_id, invoices.order_id, ${selectVersion('invoices')},
     invoices.is_credited, invoices.recurrence, invoices.next_run,
     CASE WHEN ${buildOverdueCondition(today)} THEN ${today}::date - invoices.due_date ELSE 0 END
       AS overdue_day_count`;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { versionSchema } from '../../documents/version.ts';
 import {
   INVOICE_STATUS_FILTERS,
   INVOICE_STATUSES,
@@ -78,6 +79,7 @@ export const invoiceListItemSchema = z
     isCredited: z.boolean().describe('Credit notes cancel the whole invoice.'),
     recurrence: z.enum(RECURRENCES),
     nextRun: z.string().nullable(),
+    version: versionSchema,
   })
   .meta({ id: 'InvoiceListItem' });
 

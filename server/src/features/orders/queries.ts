@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { combineConditions, createSearchPattern } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import { selectVersion } from '../../documents/version.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
 import { requireRow } from '../../errors.ts';
 import { matchDealSearch } from '../deals/filters.ts';
@@ -16,7 +17,7 @@ const SELECT_ORDERS = sql`
     deals.account_id, accounts.name AS account_name, orders.quote_id, orders.delivery_date,
     orders.note, orders.currency, orders.rate_to_base, orders.net, orders.vat, orders.total,
     orders.created_at, orders.confirmed_at, orders.delivered_at, orders.cancelled_at,
-    orders.sequence_number AS sort_key
+    ${selectVersion('orders')}, orders.sequence_number AS sort_key
   FROM orders
   JOIN deals ON deals.id = orders.deal_id
   JOIN accounts ON accounts.id = deals.account_id`;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { versionSchema } from '../../documents/version.ts';
 import { dateField, idField, listQuerySchema, noteField } from '../../http/fields.ts';
 import { linesField, productLineSchema } from '../lines/schemas.ts';
 
@@ -25,6 +26,7 @@ export const orderHeaderSchema = z
     confirmedAt: z.string().nullable(),
     deliveredAt: z.string().nullable(),
     cancelledAt: z.string().nullable(),
+    version: versionSchema,
   })
   .meta({ id: 'OrderHeader' });
 

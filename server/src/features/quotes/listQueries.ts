@@ -2,6 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { combineConditions, createSearchPattern } from '../../database/fragments.ts';
 import { createPage, type Page, type Sortable } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import { selectVersion } from '../../documents/version.ts';
 import { getFractionDigits } from '../../domain/money.ts';
 import { matchDealSearch } from '../deals/filters.ts';
 import type { QuoteListItem, QuoteListQuery, QuoteSummary } from './schemas.ts';
@@ -14,7 +15,7 @@ export const LIST_COLUMNS = sql`
   quotes.id, quotes.number, quotes.deal_id, deals.title AS deal_title, deals.account_id,
   accounts.name AS account_name, quotes.status, quotes.revision, quotes.customer_response,
   quotes.valid_until, quotes.submitter_id, quotes.submitted_at, quotes.currency,
-  quotes.rate_to_base, quotes.net, quotes.vat, quotes.total,
+  quotes.rate_to_base, quotes.net, quotes.vat, quotes.total, ${selectVersion('quotes')},
   (SELECT name FROM members WHERE id = quotes.submitter_id) AS submitter_name`;
 
 function matchSearch(search: string): Sql {

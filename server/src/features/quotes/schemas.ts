@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { versionSchema } from '../../documents/version.ts';
 import { MAX_RECIPIENT_COUNT } from '../../domain/invoices.ts';
 import { CUSTOMER_RESPONSES, QUOTE_STATUSES } from '../../domain/quotes.ts';
 import {
@@ -35,6 +36,7 @@ export const quoteListItemSchema = z
     net: z.string(),
     vat: z.string(),
     total: z.string(),
+    version: versionSchema,
   })
   .meta({ id: 'QuoteListItem' });
 
