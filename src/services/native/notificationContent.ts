@@ -18,7 +18,11 @@ const REMINDER_CHANNEL = {
 };
 export const ANDROID_CHANNELS = [TIMER_CHANNEL, REMINDER_CHANNEL];
 
-export const IOS_TIMER_CATEGORY = { id: 'timer', actions: [{ id: STOP_ACTION_ID, title: 'Stop' }] };
+// React Native starts with the app's scene, which iOS need not connect for a background action.
+export const IOS_TIMER_CATEGORY = {
+  id: 'timer',
+  actions: [{ id: STOP_ACTION_ID, title: 'Stop', foreground: true }],
+};
 
 const ANDROID_DEFAULTS = {
   smallIcon: 'ic_notification',
