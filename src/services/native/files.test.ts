@@ -12,7 +12,9 @@ const RECEIPT = { uri: 'file:///cache/a%20b.jpg', name: 'a.jpg', contentType: 'i
 
 function mockResponse(status, headers = {}) {
   const response = Promise.resolve({ info: () => ({ status, headers }), text: () => '{}' });
-  BlobUtil.fetch.mockReturnValue(Object.assign(response, { uploadProgress: () => response }));
+  BlobUtil.fetch.mockReturnValue(
+    Object.assign(response, { progress: jest.fn(), uploadProgress: jest.fn() }),
+  );
 }
 
 function getUploadedPart() {

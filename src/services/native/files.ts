@@ -9,6 +9,7 @@ import {
   getKeptDirectory,
 } from './paths';
 import { pickFile, pickImage, takePhoto } from './pickers';
+import { cancelWhenStalled } from './stallTimeout';
 
 const { fs } = BlobUtil;
 
@@ -53,17 +54,18 @@ export const nativeFileServices: FileServices = {
         data: BlobUtil.wrap(path),
       },
     ];
-    const response = await BlobUtil.fetch(
+    const transfer = BlobUtil.fetch(
       'POST',
       url,
       { ...headers, 'Content-Type': 'multipart/form-data' },
       parts,
-    ).uploadProgress((sentBytes, totalBytes) => onProgress?.(sentBytes / totalBytes));
+    );
+    const response = await cancelWhenStalled(transfer, onProgress);
     return { status: response.info().status, text: await response.text() };
   },
   async downloadFile({ url, headers, name }) {
     const path = await createCachePath(name);
-    const response = await BlobUtil.config({ path }).fetch('GET', url, headers);
+    const response = await cancelWhenStalled(BlobUtil.config({ path }).fetch('GET', url, headers));
     const { status, headers: responseHeaders } = response.info();
     if (status !== 200) {
       return { status, text: await fs.readFile(path, 'utf8') };

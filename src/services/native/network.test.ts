@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { subscribeToNetwork } from './network';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -22,4 +23,13 @@ test.each([
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('the state is read again when the app returns to the foreground', () => {
+  const listenToAppState = jest.spyOn(AppState, 'addEventListener');
+  subscribeToNetwork(jest.fn());
+
+  listenToAppState.mock.lastCall[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });
