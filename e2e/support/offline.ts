@@ -19,7 +19,9 @@ export async function waitForStoredDocument(page, text) {
         .map(key => localStorage.getItem(key))
         .join(),
     );
-  await expect.poll(async () => (await readShards()).includes(text), { timeout: 45_000 }).toBe(true);
+  await expect
+    .poll(async () => (await readShards()).includes(text), { timeout: 45_000 })
+    .toBe(true);
 }
 
 /**
