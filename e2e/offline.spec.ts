@@ -10,7 +10,12 @@ import {
 } from './support/app';
 import { createDeals } from './support/deals';
 import { PHONE } from './support/environment';
-import { restoreConnection, restartOffline, waitForCachedUrls, waitForStoredDocument } from './support/offline';
+import {
+  restoreConnection,
+  restartOffline,
+  waitForCachedUrls,
+  waitForStoredDocument,
+} from './support/offline';
 
 const OFFLINE_BANNER = 'Offline – changes will sync';
 const REFUSAL_BANNER = '1 change couldn’t be saved Review';
@@ -103,7 +108,9 @@ test('a cold start without a connection opens the main lists and their details',
 });
 
 for (const listPath of ['/invoices', '/quotes', '/orders']) {
-  test(`the 120th row of ${listPath} opens with its lines after an offline start`, async ({ page }) => {
+  test(`the 120th row of ${listPath} opens with its lines after an offline start`, async ({
+    page,
+  }) => {
     const manager = await createWorkspace();
     const [{ id: dealId, accountId }] = await createDeals(manager, ['Webshop']);
     const parent = listPath === '/invoices' ? { accountId } : { dealId };

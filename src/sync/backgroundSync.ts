@@ -8,7 +8,7 @@ import { openChangeSocket } from './changeSocket';
 import { pinQueries, prefetchQueries } from './prefetch';
 import { serializeRuns } from './serialize';
 import type { SyncEngine } from './syncEngine';
-import { throttle } from './throttle';
+import { createThrottledTask } from './throttle';
 
 const POLL_INTERVAL_MS = 60_000;
 const RETRY_INTERVAL_MS = 5000;
@@ -31,7 +31,7 @@ export function startBackgroundSync(
     return !isStopped && isOnline && !isServerFailing;
   }
 
-  const prefetch = throttle(
+  const prefetch = createThrottledTask(
     serializeRuns(() => prefetchQueries(engine, getPrefetchQueries(), canReachServer)),
     MIN_PREFETCH_INTERVAL_MS,
   );
@@ -43,7 +43,7 @@ export function startBackgroundSync(
       prefetch.request();
     }
   });
-  const notifiedSync = throttle(requestSync, MIN_NOTIFIED_SYNC_INTERVAL_MS);
+  const notifiedSync = createThrottledTask(requestSync, MIN_NOTIFIED_SYNC_INTERVAL_MS);
 
   function handleNetworkChange(isOnline: boolean): void {
     if (isOnline && closeSocket) {

@@ -75,7 +75,9 @@ export function createDocumentCache({ http, queryClient, storage }: Dependencies
     }
     const initialClearCount = clearCount;
     const storedDocuments = await readShard(storage, key);
-    const keptDocuments = storedDocuments.filter(stored => rows.some(row => isCurrent(stored, row)));
+    const keptDocuments = storedDocuments.filter(stored =>
+      rows.some(row => isCurrent(stored, row)),
+    );
     const outdatedRows = rows.filter(row => !keptDocuments.some(kept => isCurrent(kept, row)));
     const documents = [...keptDocuments, ...(await fetchDocuments(source, outdatedRows))];
     // After a role change, a response that was in flight may hold what the member may not read.

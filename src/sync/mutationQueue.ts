@@ -10,7 +10,7 @@ const FORM_WAIT_MS = 4000;
 
 const { addChange, removeChange, retryChange } = queueSlice.actions;
 
-export type SaveOutcome = 'confirmed' | 'queued';
+type SaveOutcome = 'confirmed' | 'queued';
 
 export interface MutationQueue {
   /** Stores the change and returns without waiting for the server: for the timer and card moves. */

@@ -108,7 +108,7 @@ export async function openSyncEngine(
     }
   }
 
-  async function close(): Promise<void> {
+  async function closeEngine(): Promise<void> {
     hasEnded = true;
     store.dispatch(connectionSlice.actions.setOnline(false));
     await Promise.allSettled([waitForWrite()]);
@@ -123,7 +123,7 @@ export async function openSyncEngine(
 
   async function clearAllButQueue(): Promise<void> {
     store.dispatch(queueSlice.actions.clearConfirmedEffects());
-    await close();
+    await closeEngine();
     await storage.destroy([STORE_KEY]);
   }
 
@@ -137,7 +137,7 @@ export async function openSyncEngine(
     documentCache,
     pullChanges,
     exchangeChanges,
-    close,
+    close: closeEngine,
     clearDeviceData,
     clearAllButQueue,
   };

@@ -1,11 +1,11 @@
-import { throttle } from './throttle';
+import { createThrottledTask } from './throttle';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('a burst of requests runs the task at once and once more after the interval', () => {
   const task = jest.fn();
-  const throttledTask = throttle(task, 1000);
+  const throttledTask = createThrottledTask(task, 1000);
 
   Array.from({ length: 50 }).forEach(throttledTask.request);
   const immediateRunCount = task.mock.calls.length;
@@ -16,7 +16,7 @@ test('a burst of requests runs the task at once and once more after the interval
 
 test('cancelling drops the waiting run', () => {
   const task = jest.fn();
-  const throttledTask = throttle(task, 1000);
+  const throttledTask = createThrottledTask(task, 1000);
   throttledTask.request();
   throttledTask.request();
 

@@ -4,7 +4,7 @@ export interface ThrottledTask {
 }
 
 /** Runs `task` at once, then at most once per `intervalMs`. The last request always gets a run. */
-export function throttle(task: () => unknown, intervalMs: number): ThrottledTask {
+export function createThrottledTask(task: () => unknown, intervalMs: number): ThrottledTask {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isRequested = false;
 

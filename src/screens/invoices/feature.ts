@@ -1,7 +1,5 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { getInvoiceListQuery, getInvoiceQuery, getInvoiceSummaryQuery } from '../../api/invoices';
-import { getPaymentsQuery } from '../../api/payments';
-import { addDetailQueries } from '../../api/queries';
+import { getInvoiceListQuery, getInvoiceSummaryQuery } from '../../api/invoices';
 import { hasPermission } from '../../../server/src/domain/permissions.ts';
 import type { AppFeature } from '../../types/feature';
 import { InvoiceDetailScreen } from './InvoiceDetailScreen';
@@ -33,12 +31,6 @@ export const invoicesFeature: AppFeature = {
   accountSections: [{ component: InvoicesSection, order: 40, permission }],
   getPrefetchQueries: ({ member }) =>
     hasPermission(member.role, permission)
-      ? [
-          addDetailQueries(getInvoiceListQuery({}), ({ id }) => [
-            getInvoiceQuery(id),
-            getPaymentsQuery(id),
-          ]),
-          getInvoiceSummaryQuery({}),
-        ]
+      ? [getInvoiceListQuery({}), getInvoiceSummaryQuery({})]
       : [],
 };

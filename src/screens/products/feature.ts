@@ -1,8 +1,7 @@
 import Package from 'lucide-react-native/icons/package';
 import { hasPermission } from '../../../server/src/domain/permissions.ts';
-import { getOrderListQuery, getOrderQuery } from '../../api/orders';
+import { getOrderListQuery } from '../../api/orders';
 import { getProductListQuery } from '../../api/products';
-import { addDetailQueries } from '../../api/queries';
 import type { AppFeature } from '../../types/feature';
 import { OrderDetailScreen } from './OrderDetailScreen';
 import { OrderEditorScreen } from './OrderEditorScreen';
@@ -45,9 +44,6 @@ export const productsFeature: AppFeature = {
   dealSections: [{ component: OrdersSection, order: 30 }],
   getPrefetchQueries: ({ member }) =>
     hasPermission(member.role, 'products:read')
-      ? [
-          getProductListQuery({}),
-          addDetailQueries(getOrderListQuery({}), ({ id }) => [getOrderQuery(id)]),
-        ]
+      ? [getProductListQuery({}), getOrderListQuery({})]
       : [],
 };

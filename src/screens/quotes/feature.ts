@@ -1,7 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { hasPermission } from '../../../server/src/domain/permissions.ts';
-import { addDetailQueries } from '../../api/queries';
-import { getQuoteListQuery, getQuoteQuery, getQuoteSummaryQuery } from '../../api/quotes';
+import { getQuoteListQuery, getQuoteSummaryQuery } from '../../api/quotes';
 import { getQuoteTemplateListQuery } from '../../api/quoteTemplates';
 import type { AppFeature } from '../../types/feature';
 import { NewQuoteDialog } from './NewQuoteDialog';
@@ -61,10 +60,6 @@ export const quotesFeature: AppFeature = {
   dealSections: [{ component: QuotesSection, order: 20, permission }],
   getPrefetchQueries: ({ member }) =>
     hasPermission(member.role, permission)
-      ? [
-          addDetailQueries(getQuoteListQuery({}), ({ id }) => [getQuoteQuery(id)]),
-          getQuoteSummaryQuery(),
-          getQuoteTemplateListQuery(),
-        ]
+      ? [getQuoteListQuery({}), getQuoteSummaryQuery(), getQuoteTemplateListQuery()]
       : [],
 };
