@@ -1,17 +1,11 @@
-import type { DeviceServices, ListableStorage } from '../../src/services/deviceServices';
+import type { DeviceServices } from '../../src/services/deviceServices';
 import { createLinkInbox } from '../../src/services/linkInbox';
 import { browserFileServices } from './browserFileServices';
 import { browserNotificationServices } from './browserNotificationServices';
 import { browserSharingServices } from './browserSharingServices';
+import { browserStorage } from './browserStorage';
 
 declare const SERVER_PORT: string;
-
-const storage: ListableStorage = {
-  getItem: async key => localStorage.getItem(key),
-  setItem: async (key, value) => localStorage.setItem(key, value),
-  removeItem: async key => localStorage.removeItem(key),
-  getAllKeys: async () => Object.keys(localStorage),
-};
 
 function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
   const reportStatus = (): void => listener(navigator.onLine);
@@ -26,8 +20,8 @@ function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
 
 export const browserDeviceServices: DeviceServices = {
   defaultServerUrl: `http://localhost:${SERVER_PORT}`,
-  storage,
-  secureStorage: storage,
+  storage: browserStorage,
+  secureStorage: browserStorage,
   subscribeToNetwork,
   httpAdapter: 'xhr',
   createSocket: url => new WebSocket(url),
