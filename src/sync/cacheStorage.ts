@@ -2,7 +2,8 @@ import type { AsyncStorage } from '@tanstack/react-query-persist-client';
 import type { MemberStorage } from './memberStorage';
 
 export const CACHE_KEY_PREFIX = 'query';
-export const MAX_CACHE_LENGTH = 8_000_000;
+// A first start in a workspace of 500 members stores 7.4 million characters.
+export const MAX_CACHE_LENGTH = 12_000_000;
 // Android reads a value through a 2 MB cursor window, and a character can take 3 bytes.
 export const MAX_ENTRY_LENGTH = 650_000;
 
