@@ -105,7 +105,6 @@ const PRINT_STYLE = `
     .lines th, .lines td { padding: 7px 10px; }
     .totals { padding-right: 10px; }
     .lines tr, .parties, .closing, .summary, .payment { break-inside: avoid; }
-    .closing { break-before: avoid; }
     .sheet .watermark { position: fixed; top: 30%; }
   }
 `;
