@@ -112,7 +112,7 @@ test("inviting a member's address in another case is refused by field name", asy
   expect(getErrorFields(response)).toEqual(['email']);
 });
 
-test('only the recipient learns that the address belongs to another workspace', async () => {
+test('only the recipient is told that the address belongs to another workspace', async () => {
   const otherManager = await createWorkspace();
   const { code } = await createInvitation(await createWorkspace(), {
     email: otherManager.member.email,

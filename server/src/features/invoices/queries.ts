@@ -116,7 +116,7 @@ export async function allocateInvoiceNumber(transaction: Transaction): Promise<s
   return formatInvoiceNumber(prefix, counter);
 }
 
-/** Stores what sending fixes for good: the number, the dates, the rate and both parties' details. */
+/** Stores what sending makes immutable: the number, the dates, the rate and both parties' details. */
 export async function freezeInvoice(
   transaction: Transaction,
   invoice: InvoiceHeader & { number: string; issueDate: string },
