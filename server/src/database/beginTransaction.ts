@@ -1,6 +1,8 @@
 import pg from 'pg';
+import sql from 'sql-template-tag';
 import { includesRole, type Role } from '../domain/permissions.ts';
 import { ApiError } from '../errors.ts';
+import { createQueryRunner } from './queryRunner.ts';
 
 // One multi-statement query saves round trips but cannot take parameters, hence the literals.
 
@@ -24,13 +26,17 @@ function buildIsolationStatements(workspaceId: string): string {
 }
 
 /** An API key's member counts as active while the key exists and its creator is an active manager. */
-function buildMembershipQuery(memberId: string | null): string {
-  return `SELECT role, active OR EXISTS (
+function findMembership(
+  client: pg.PoolClient,
+  memberId: string | null,
+): Promise<Membership | undefined> {
+  return createQueryRunner(client).queryOptionalRow(sql`
+    SELECT role, active OR EXISTS (
       SELECT FROM api_keys
       JOIN members AS creators ON creators.id = api_keys.member_id
       WHERE api_keys.id = members.id AND creators.active AND creators.role = 'manager') AS active
     FROM members
-    WHERE id = ${memberId ? pg.escapeLiteral(memberId) : 'NULL'}`;
+    WHERE id = ${memberId}`);
 }
 
 function requireUnchangedAccess({ memberId, role }: Principal, membership: Membership): void {
@@ -60,15 +66,16 @@ export async function beginWriteTransaction(
   principal: Principal,
 ): Promise<void> {
   const { workspaceId, memberId } = principal;
-  const results = await client.query<Membership>(`
-    BEGIN;
-    ${buildIsolationStatements(workspaceId)};
-    SET LOCAL idle_in_transaction_session_timeout = '${LOCK_HOLDER_IDLE_TIMEOUT}';
-    SELECT pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(workspaceId)}, 0));
-    ${buildMembershipQuery(memberId)}`);
+  const [, membership] = await Promise.all([
+    client.query(`
+      BEGIN;
+      ${buildIsolationStatements(workspaceId)};
+      SET LOCAL idle_in_transaction_session_timeout = '${LOCK_HOLDER_IDLE_TIMEOUT}';
+      SELECT pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(workspaceId)}, 0))`),
+    findMembership(client, memberId),
+  ]);
 
-  // pg returns one result per statement. A job has no member, and sign-up has yet to insert it.
-  const membership = [results].flat().at(-1)?.rows[0];
+  // A job has no member, and sign-up has yet to insert it.
   if (membership) {
     requireUnchangedAccess(principal, membership);
   }

@@ -19,6 +19,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionTimeoutMillis: 5000,
     // An open connection keeps its prepared statements.
     idleTimeoutMillis: 600_000,
+    // Statements that are not awaited one by one are sent at once, and run in order.
+    pipeline: true,
     options: '-c TimeZone=UTC -c random_page_cost=1.1 -c jit=off',
     types,
   });

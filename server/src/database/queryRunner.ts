@@ -12,6 +12,10 @@ export interface QueryRunner {
   execute(statement: Sql): Promise<number>;
 }
 
+interface Connection {
+  query(statement: pg.QueryArrayConfig): Promise<pg.QueryArrayResult>;
+}
+
 // Bounds the memory that prepared statements take on each connection.
 const MAX_PREPARED_STATEMENT_COUNT = 2000;
 const statementNames = new Map<string, string>();
@@ -39,7 +43,7 @@ function buildRows<Row>(result: pg.QueryArrayResult): Row[] {
 }
 
 /** A runner on the pool itself bypasses row-level security; use it only to identify a workspace. */
-export function createQueryRunner(connection: pg.Pool | pg.PoolClient): QueryRunner {
+export function createQueryRunner(connection: Connection): QueryRunner {
   function runStatement({ text, values }: Sql): Promise<pg.QueryArrayResult> {
     return connection.query({ name: getStatementName(text), text, values, rowMode: 'array' });
   }

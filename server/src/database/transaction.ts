@@ -55,14 +55,22 @@ async function runTransaction<TransactionActor extends Actor, Result>(
   callback: TransactionCallback<TransactionActor, Result>,
 ): Promise<Result> {
   const client = await pool.connect();
+  let isOpen = true;
+  const queryRunner = createQueryRunner({
+    // When one branch of a Promise.all fails, the others must not reach the released connection.
+    query: statement =>
+      isOpen ? client.query(statement) : Promise.reject(new Error('The transaction has ended.')),
+  });
   try {
     await (mode === 'read' ? beginReadTransaction : beginWriteTransaction)(client, actor);
     const now = clock.now();
     const result = await callback({
       ...actor,
-      ...createQueryRunner(client),
+      ...queryRunner,
       now: now.toISOString(),
       today: getDateInTimeZone(now, actor.timeZone),
+    }).finally(() => {
+      isOpen = false;
     });
     await client.query('COMMIT');
     client.release();

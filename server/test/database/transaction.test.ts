@@ -65,3 +65,13 @@ test('40 unfinished reads of one workspace do not stall another workspace', asyn
 
   expect(response.status).toBe(200);
 });
+
+test('a statement after the end of its transaction is refused', async () => {
+  const manager = await createWorkspace();
+  const actor = await getSystemActor(dependencies, manager.workspace.id);
+  const transaction = await runReadTransaction(dependencies, actor, async current => current);
+
+  const lateRead = transaction.queryRows(sql`SELECT id FROM workspaces`);
+
+  await expect(lateRead).rejects.toThrow('The transaction has ended.');
+});

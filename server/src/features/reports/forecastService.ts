@@ -89,12 +89,12 @@ export async function listForecastItems(
   transaction: Transaction,
   { from, to }: DateRange,
 ): Promise<ForecastItem[]> {
-  const items = [
-    ...(await listPlannedItems(transaction)),
-    ...(await listRunItems(transaction, to)),
-    ...(await listWorkItems(transaction, to)),
-  ];
-  return items.filter(({ date }) => date >= from && date <= to);
+  const itemLists = await Promise.all([
+    listPlannedItems(transaction),
+    listRunItems(transaction, to),
+    listWorkItems(transaction, to),
+  ]);
+  return itemLists.flat().filter(({ date }) => date >= from && date <= to);
 }
 
 export function sumForecastByMonth(

@@ -17,9 +17,9 @@ const RUN_HORIZON_MONTH_COUNT = 12;
 function sumFutureRuns(
   { id, endDate, fixedPriceNet }: UninvoicedProject,
   instalments: RecurringInstalment[],
-  today: string,
+  horizonDate: string,
 ): Big {
-  const lastDate = getLaterDate(endDate ?? today, addMonthsToDate(today, RUN_HORIZON_MONTH_COUNT));
+  const lastDate = getLaterDate(endDate ?? horizonDate, horizonDate);
   const runTotal = sumAmounts(
     instalments
       .filter(instalment => instalment.projectId === id)
@@ -31,11 +31,14 @@ function sumFutureRuns(
 /** Active projects with work that neither a planned invoice nor a future run covers. */
 export async function listUnplannedWork(transaction: Transaction): Promise<UninvoicedProject[]> {
   const { today, baseCurrency } = transaction;
-  const projects = await listUninvoicedProjects(transaction);
-  const instalments = await listRecurringInstalments(transaction);
+  const [projects, instalments] = await Promise.all([
+    listUninvoicedProjects(transaction),
+    listRecurringInstalments(transaction),
+  ]);
+  const horizonDate = addMonthsToDate(today, RUN_HORIZON_MONTH_COUNT);
   return projects
     .map(project => {
-      const net = new Big(project.net).minus(sumFutureRuns(project, instalments, today));
+      const net = new Big(project.net).minus(sumFutureRuns(project, instalments, horizonDate));
       return { ...project, net: roundAmount(net, baseCurrency) };
     })
     .filter(project => Number(project.net) > 0);

@@ -4,7 +4,7 @@ import type { Transaction } from '../../database/transaction.ts';
 import { getFractionDigits, roundAmount, sumAmounts } from '../../domain/money.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { buildFilterCondition } from './filters.ts';
-import type { TimeSummary, TimeSummaryQuery } from './schemas.ts';
+import type { TimeEntryFilter, TimeSummary, TimeSummaryQuery } from './schemas.ts';
 
 interface GroupRow {
   key: string | null;
@@ -37,22 +37,34 @@ const GROUPINGS = {
   },
 };
 
-/** One row per group and exchange rate. The rate is applied afterwards. */
-function selectSums({ groupBy, ...filter }: TimeSummaryQuery): Sql {
+const ENTRY_SUMS = sql`
+  sum(minutes) AS minutes, sum(minutes) FILTER (WHERE billable) AS billable_minutes,
+  sum(minutes * entries.bill_rate) FILTER (WHERE billable) AS rate_minutes`;
+
+function selectProjectSums(filter: TimeEntryFilter): Sql {
   const isFilteredByProjectOnly = Object.keys(filter).every(
     field => field === 'projectId' || field === 'accountId',
   );
-  if (groupBy === 'project' && isFilteredByProjectOnly) {
-    return sql`
-      SELECT project_id AS key, rate_to_base, minutes, billable_minutes, rate_minutes
-      FROM project_time_totals AS entries
-      JOIN projects ON projects.id = entries.project_id
-      WHERE ${buildFilterCondition(filter)}`;
+  if (isFilteredByProjectOnly) {
+    return sql`SELECT * FROM project_time_totals AS entries WHERE ${buildFilterCondition(filter)}`;
   }
   return sql`
-    SELECT ${GROUPINGS[groupBy].column} AS key, rate_to_base, sum(minutes) AS minutes,
-      sum(minutes) FILTER (WHERE billable) AS billable_minutes,
-      sum(minutes * entries.bill_rate) FILTER (WHERE billable) AS rate_minutes
+    SELECT project_id, ${ENTRY_SUMS}
+    FROM time_entries AS entries
+    WHERE ${buildFilterCondition(filter)}
+    GROUP BY project_id`;
+}
+
+/** One row per group and exchange rate. The rate is applied afterwards. */
+function selectSums({ groupBy, ...filter }: TimeSummaryQuery): Sql {
+  if (groupBy === 'project') {
+    return sql`
+      SELECT project_id AS key, rate_to_base, minutes, billable_minutes, rate_minutes
+      FROM (${selectProjectSums(filter)}) AS project_sums
+      JOIN projects ON projects.id = project_sums.project_id`;
+  }
+  return sql`
+    SELECT ${GROUPINGS[groupBy].column} AS key, rate_to_base, ${ENTRY_SUMS}
     FROM time_entries AS entries
     JOIN projects ON projects.id = entries.project_id
     WHERE ${buildFilterCondition(filter)}
