@@ -1,6 +1,6 @@
-import { Readable, pipeline as connectStreams } from 'node:stream';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { stringify } from 'csv-stringify';
+import { stringify, type Options } from 'csv-stringify/sync';
 import type { Response } from 'express';
 
 export const CSV_CONTENT_TYPE = 'text/csv';
@@ -14,6 +14,9 @@ export interface CsvColumn<Row> {
 
 type RowSource<Row> = Iterable<Row> | AsyncIterable<Row>;
 
+const CSV_OPTIONS: Options = { record_delimiter: 'windows', quoted_match: /[\r\n]/ };
+const CHUNK_ROW_COUNT = 200;
+
 // Includes the full-width forms, which some spreadsheet locales also evaluate.
 const FORMULA_START_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
 
@@ -25,21 +28,26 @@ function formatCell<Row>(column: CsvColumn<Row>, row: Row): string {
   return isFormula ? `'${value}` : String(value);
 }
 
-async function* generateRecords<Row>(
+/** Yields many rows at a time, since compression has a fixed cost for each chunk. */
+async function* generateChunks<Row>(
   columns: CsvColumn<Row>[],
   rows: RowSource<Row>,
-): AsyncGenerator<string[]> {
-  yield columns.map(column => column.header);
+): AsyncGenerator<string> {
+  yield stringify([columns.map(column => column.header)], { ...CSV_OPTIONS, bom: true });
+  let records: string[][] = [];
   for await (const row of rows) {
-    yield columns.map(column => formatCell(column, row));
+    records.push(columns.map(column => formatCell(column, row)));
+    if (records.length === CHUNK_ROW_COUNT) {
+      yield stringify(records, CSV_OPTIONS);
+      records = [];
+    }
   }
+  yield stringify(records, CSV_OPTIONS);
 }
 
 /** RFC 4180 in UTF-8, with a byte-order mark for Excel. Reads `rows` as the stream is consumed. */
 export function createCsvStream<Row>(columns: CsvColumn<Row>[], rows: RowSource<Row>): Readable {
-  const stringifier = stringify({ bom: true, record_delimiter: 'windows', quoted_match: /[\r\n]/ });
-  // An error destroys the returned stream, so its consumer receives it.
-  return connectStreams(Readable.from(generateRecords(columns, rows)), stringifier, () => null);
+  return Readable.from(generateChunks(columns, rows), { objectMode: false });
 }
 
 export async function sendCsv<Row>(

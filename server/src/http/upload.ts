@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
@@ -35,4 +38,19 @@ export async function receiveUpload(
     throw new InvalidFieldError('file', 'Expected multipart/form-data with one field "file".');
   }
   return request.file;
+}
+
+/** Keeps the multipart field `file` in a private temporary directory while `callback` runs. */
+export async function runWithTemporaryUpload<Result>(
+  { request, response, maxBytes }: { request: Request; response: Response; maxBytes: number },
+  callback: (filePath: string) => Promise<Result>,
+): Promise<Result> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'millrace-upload-'));
+  try {
+    const storage = multer.diskStorage({ destination: directory });
+    const upload = await receiveUpload(request, response, storage, maxBytes);
+    return await callback(upload.path);
+  } finally {
+    await rm(directory, { recursive: true, force: true });
+  }
 }

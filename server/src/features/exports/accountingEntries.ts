@@ -12,7 +12,7 @@ import {
 } from './accountingQueries.ts';
 import { createNumberColumn, createTextColumn, type ExportColumn } from './columns.ts';
 import { BILL_COLUMNS } from './financeColumns.ts';
-import { iteratePages } from './rowSources.ts';
+import { iteratePages } from './pages.ts';
 import type { ZipEntry } from './zip.ts';
 
 function createDocumentColumns(baseCurrency: string): ExportColumn<DocumentRow>[] {

@@ -1,8 +1,8 @@
 import sql, { type Sql } from 'sql-template-tag';
+import { iterateRows } from '../../database/cursor.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { getFractionDigits } from '../../domain/money.ts';
 import type { DateRange } from '../../domain/periods.ts';
-import { iterateRows } from './rowSources.ts';
 
 export interface DocumentRow {
   type: 'invoice' | 'credit_note';

@@ -6,7 +6,7 @@ import { CSV_CONTENT_TYPE, sendCsv } from '../../http/csv.ts';
 import { defineManualRoute, type Route } from '../../http/route.ts';
 import { selectPermittedColumns, type ExportColumn } from './columns.ts';
 import { runExportTransaction } from './exportTransaction.ts';
-import { iteratePages } from './rowSources.ts';
+import { iteratePages } from './pages.ts';
 
 interface ListExport<Filter, Row> {
   operationId: string;

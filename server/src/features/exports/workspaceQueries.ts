@@ -1,8 +1,8 @@
 import pg from 'pg';
 import sql, { join, raw } from 'sql-template-tag';
+import { iterateRows } from '../../database/cursor.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { FileRow } from '../files/schemas.ts';
-import { iterateRows } from './rowSources.ts';
 
 /** Credentials and the server's own bookkeeping. Add every new table that holds a secret. */
 const EXCLUDED_TABLES = [

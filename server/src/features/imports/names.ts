@@ -20,16 +20,3 @@ export function createKey(...parts: (string | number | null)[]): string {
 export function indexRows<Row>(rows: Row[], getKey: (row: Row) => string): Map<string, Row> {
   return new Map(rows.map(row => [getKey(row), row] as const).reverse());
 }
-
-/** Matches each stored key once, so that identical rows of one file are all kept. */
-export function createDuplicateMatcher(storedKeys: string[]): (key: string) => boolean {
-  const unmatchedCounts = new Map<string, number>();
-  storedKeys.forEach(key => unmatchedCounts.set(key, (unmatchedCounts.get(key) ?? 0) + 1));
-  return key => {
-    const unmatchedCount = unmatchedCounts.get(key) ?? 0;
-    if (unmatchedCount > 0) {
-      unmatchedCounts.set(key, unmatchedCount - 1);
-    }
-    return unmatchedCount > 0;
-  };
-}

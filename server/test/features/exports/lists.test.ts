@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { BATCH_SIZE } from '../../../src/features/exports/rowSources.ts';
+import { BATCH_SIZE } from '../../../src/database/cursor.ts';
 import { createAccount } from '../../factories/accounts.ts';
 import { createBill, createExpense } from '../../factories/bills.ts';
 import { getCsvRows, insertAccounts } from '../../factories/exports.ts';

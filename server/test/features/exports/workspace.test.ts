@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { afterEach, expect, test, vi } from 'vitest';
-import { BATCH_SIZE } from '../../../src/features/exports/rowSources.ts';
+import { BATCH_SIZE } from '../../../src/database/cursor.ts';
 import { hashToken } from '../../../src/secrets.ts';
 import { createAccount } from '../../factories/accounts.ts';
 import { getZipFiles, insertAccounts, parseCsv } from '../../factories/exports.ts';

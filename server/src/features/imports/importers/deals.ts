@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import type { ImportField } from '../../../domain/imports.ts';
-import { createDuplicateMatcher, createKey, normalizeKeyword } from '../names.ts';
+import { DuplicateMatcher } from '../duplicateMatcher.ts';
+import { createKey, normalizeKeyword } from '../names.ts';
 import { EXCHANGE_RATE_RANGE, type RowReader } from '../parsing/rowReader.ts';
 import { loadAccountResolver } from '../plan/accounts.ts';
 import { loadMemberResolver } from '../plan/members.ts';
@@ -78,11 +79,12 @@ export const dealImporter: Importer<DealValues> = {
       SELECT accounts.name AS account, title
       FROM deals
       JOIN accounts ON accounts.id = deals.account_id`);
-    const matchDuplicate = createDuplicateMatcher(storedDeals.map(createDealKey));
+    const duplicates = new DuplicateMatcher();
+    storedDeals.forEach(deal => duplicates.addStoredKey(createDealKey(deal)));
 
     return {
       planRecord(values) {
-        if (matchDuplicate(createDealKey(values))) {
+        if (duplicates.matchKey(createDealKey(values))) {
           return 'duplicate';
         }
         const { account, owner, pipeline, stage, ...columns } = values;

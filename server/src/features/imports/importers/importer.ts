@@ -3,6 +3,8 @@ import type { ImportPlan } from '../plan/plan.ts';
 import type { ImportValues } from '../schemas.ts';
 
 export interface Planner<Values> {
+  /** Loads the stored records that concern only this batch, before `planRecord` sees it. */
+  prepareBatch?(records: Values[]): Promise<void>;
   /** Adds the record's rows to the plan unless it exists already. May throw a `RowError`. */
   planRecord(values: Values): 'new' | 'duplicate';
 }

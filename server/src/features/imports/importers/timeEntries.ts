@@ -1,7 +1,9 @@
 import Big from 'big.js';
 import sql from 'sql-template-tag';
+import { iterateRows } from '../../../database/cursor.ts';
 import type { ImportField } from '../../../domain/imports.ts';
-import { createDuplicateMatcher, createKey, indexRows } from '../names.ts';
+import { DuplicateMatcher } from '../duplicateMatcher.ts';
+import { createKey, indexRows } from '../names.ts';
 import { MAX_AMOUNT, type RowReader } from '../parsing/rowReader.ts';
 import { MILLISECONDS_PER_SECOND, SECONDS_PER_HOUR } from '../parsing/times.ts';
 import { loadMemberResolver, type MemberReference } from '../plan/members.ts';
@@ -61,10 +63,22 @@ function createEntryKey({ memberId, projectId, startedAt, minutes, note }: Entry
   return createKey(memberId, projectId, startedAt, minutes, note);
 }
 
+function iterateEntriesByStart(
+  { transaction }: ImportPlan,
+  starts: string[],
+): AsyncGenerator<EntryIdentity> {
+  return iterateRows(
+    transaction,
+    sql`SELECT member_id, project_id, started_at, minutes, note
+      FROM time_entries
+      WHERE started_at = ANY(${starts})`,
+  );
+}
+
 async function loadTaskResolver(
   plan: ImportPlan,
 ): Promise<(projectId: string, title: string) => string> {
-  const tasks = indexRows(
+  const tasks: Map<string, { id: string }> = indexRows(
     await plan.transaction.queryRows<{ id: string; projectId: string; title: string }>(
       sql`SELECT id, project_id, title FROM tasks ORDER BY created_at, id`,
     ),
@@ -72,7 +86,8 @@ async function loadTaskResolver(
   );
   return (projectId, title) => {
     const key = createKey(projectId, title);
-    const task = tasks.get(key) ?? plan.addRow('tasks', { projectId, title });
+    const task =
+      tasks.get(key) ?? plan.addRow('tasks', { projectId, title, position: -tasks.size - 1 });
     tasks.set(key, task);
     return task.id;
   };
@@ -83,7 +98,6 @@ export const timeEntryImporter: Importer<TimeEntryValues> = {
     const period = readTimePeriod(reader);
     const billRate = readBillRate(reader, period);
     return {
-      ...period,
       project: reader.readText('project') ?? DEFAULT_PROJECT_NAME,
       account: reader.readText('account'),
       task: reader.readText('task'),
@@ -94,6 +108,7 @@ export const timeEntryImporter: Importer<TimeEntryValues> = {
       invoiced: reader.readBoolean('invoiced') ?? false,
       billRate,
       currency: reader.readCurrency('currency', ['billRate', 'billableAmount']),
+      ...period,
     };
   },
 
@@ -101,10 +116,8 @@ export const timeEntryImporter: Importer<TimeEntryValues> = {
     const { findProject, planProject } = await loadProjectResolver(plan);
     const resolveMember = await loadMemberResolver(plan);
     const resolveTask = await loadTaskResolver(plan);
-    const storedEntries = await plan.transaction.queryRows<EntryIdentity>(
-      sql`SELECT member_id, project_id, started_at, minutes, note FROM time_entries`,
-    );
-    const matchDuplicate = createDuplicateMatcher(storedEntries.map(createEntryKey));
+    const duplicates = new DuplicateMatcher();
+    const loadedStartTimes = new Set<number>();
 
     function resolveProject({
       project: name,
@@ -127,17 +140,27 @@ export const timeEntryImporter: Importer<TimeEntryValues> = {
     }
 
     return {
+      // Each start is looked up once, before the import has stored an entry with it.
+      async prepareBatch(records) {
+        const starts = records
+          .map(record => record.start)
+          .filter(start => !loadedStartTimes.has(Date.parse(start)));
+        starts.forEach(start => loadedStartTimes.add(Date.parse(start)));
+        for await (const entry of iterateEntriesByStart(plan, starts)) {
+          duplicates.addStoredKey(createEntryKey(entry));
+        }
+      },
+
       planRecord(values) {
         const project = resolveProject(values);
         const member = resolveMember(values.person, values.email);
         const { start: startedAt, minutes, note } = values;
         const identity = { memberId: member.id, projectId: project.id, startedAt, minutes, note };
-        if (matchDuplicate(createEntryKey(identity))) {
+        if (duplicates.matchKey(createEntryKey(identity))) {
           return 'duplicate';
         }
         const billable = values.billable ?? project.billingType === 'hourly';
         plan.addRow('time_entries', {
-          ...identity,
           taskId: values.task && resolveTask(project.id, values.task),
           endedAt: values.end,
           workDate: values.workDate,
@@ -145,6 +168,7 @@ export const timeEntryImporter: Importer<TimeEntryValues> = {
           isInvoicedExternally: values.invoiced || (billable && Boolean(plan.options.markInvoiced)),
           billRate: values.billRate ?? getCurrentBillRate(project, member),
           hourlyCost: member.hourlyCost,
+          ...identity,
         });
         return 'new';
       },

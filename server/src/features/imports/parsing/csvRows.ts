@@ -1,8 +1,9 @@
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
+import { isUtf8 } from 'node:buffer';
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream';
 import { parse } from 'csv-parse';
 import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import type { Delimiter } from '../../../domain/imports.ts';
 import { MAX_IMPORT_ROW_COUNT } from '../../../domain/limits.ts';
 import { ApiError, InvalidFieldError } from '../../../errors.ts';
@@ -13,39 +14,46 @@ export interface CsvRow {
   cells: string[];
 }
 
+export interface CsvSource {
+  filePath: string;
+  encoding: string;
+  /** Reads only the start of the file. */
+  maxBytes?: number;
+}
+
 const DETECTED_ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
-const CHUNK_BYTES = 64 * 1024;
 const CONTENT_CHARACTER = /[\p{L}\p{N}\p{So}]/u;
 // Leaves room for an empty row after every data row.
 const MAX_ROW_NUMBER = 3 * MAX_IMPORT_ROW_COUNT;
 
-/** Converts an uploaded file to UTF-8 without a byte-order mark. */
-export function decodeFile(bytes: Buffer, requestedEncoding?: string): Buffer {
-  const encoding =
-    requestedEncoding ??
-    chardet.detect(bytes, { includeEncodings: DETECTED_ENCODINGS, maxBytes: bytes.length + 1 })
-      .encoding;
+export async function detectEncoding(filePath: string): Promise<string> {
+  const bytes = await readFile(filePath);
+  // UTF-16 text can be valid UTF-8, but has NUL bytes.
+  if (isUtf8(bytes) && !bytes.includes(0)) {
+    return 'utf-8';
+  }
+  // Imported on first use: its language models add 25 MB to the resident size.
+  const { chardet } = await import('jschardet');
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: DETECTED_ENCODINGS,
+    maxBytes: bytes.length + 1,
+  });
   if (!encoding) {
     throw new InvalidFieldError('file', 'The file is binary; expected CSV text.');
   }
   // "utf-8-sig" is UTF-8 with a byte-order mark, which iconv-lite strips by itself.
-  return Buffer.from(iconv.decode(bytes, encoding.replace(/-sig$/i, '')));
+  return encoding.replace(/-sig$/i, '');
 }
 
 export function createRowLimitError(): ApiError {
   return new ApiError('too_large', `The file exceeds ${MAX_IMPORT_ROW_COUNT} rows.`);
 }
 
-/** Yields to the event loop between chunks, so that a large file does not stall other requests. */
-async function* generateChunks(content: Buffer): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < content.length; offset += CHUNK_BYTES) {
-    yield content.subarray(offset, offset + CHUNK_BYTES);
-    await setImmediate();
-  }
-}
-
 /** Omits empty rows and ruled lines. Throws a `CsvError` at a quote that is never closed. */
-export async function* readCsvRows(content: Buffer, delimiter: Delimiter): AsyncGenerator<CsvRow> {
+export async function* readCsvRows(
+  { filePath, encoding, maxBytes = Infinity }: CsvSource,
+  delimiter: Delimiter,
+): AsyncGenerator<CsvRow> {
   const parser = parse({
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -53,8 +61,16 @@ export async function* readCsvRows(content: Buffer, delimiter: Delimiter): Async
     relax_quotes: true,
     ltrim: true,
   });
+  // An error destroys the parser, so the loop receives it.
+  pipeline(
+    createReadStream(filePath, { end: maxBytes - 1 }),
+    iconv.decodeStream(encoding),
+    iconv.encodeStream('utf-8'),
+    parser,
+    () => null,
+  );
   let rowNumber = 0;
-  for await (const record of Readable.from(generateChunks(content)).pipe(parser)) {
+  for await (const record of parser) {
     rowNumber += 1;
     if (rowNumber > MAX_ROW_NUMBER) {
       throw createRowLimitError();

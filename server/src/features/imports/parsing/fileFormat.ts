@@ -70,40 +70,51 @@ function getColumnIndexes(
   );
 }
 
-/** The one convention that the cells prove. Undefined when they prove none, or several. */
-function inferConvention<Convention>(
-  { rows }: Table,
-  columnIndexes: (number | undefined)[],
-  inferFromCell: (text: string) => Convention | undefined,
-): Convention | undefined {
-  const indexes = columnIndexes.filter(index => index !== undefined);
-  const texts = new Set(rows.flatMap(({ cells }) => indexes.map(index => cells[index] ?? '')));
-  const conventions = new Set(
-    [...texts].filter(text => text.length <= MAX_SCALAR_LENGTH).map(inferFromCell),
-  );
-  conventions.delete(undefined);
-  return conventions.size === 1 ? [...conventions][0] : undefined;
+function listScalarCells(cells: string[], columnIndexes: number[]): string[] {
+  return columnIndexes
+    .map(index => cells[index] ?? '')
+    .filter(text => text.length <= MAX_SCALAR_LENGTH);
 }
 
-export function inferFileFormat(
+/** The one convention that the cells prove. Undefined when they prove none, or several. */
+function getOnlyConvention<Convention>(
+  conventions: Set<Convention | undefined>,
+): Convention | undefined {
+  const provenConventions = [...conventions].filter(convention => convention !== undefined);
+  return provenConventions.length === 1 ? provenConventions[0] : undefined;
+}
+
+/** Reads every row, so it also throws for a file that is malformed or has too many rows. */
+export async function inferFileFormat(
   table: Table,
   mapping: ColumnMapping,
   options: ImportOptions,
   workspace: WorkspaceContext,
-): FileFormat {
+): Promise<FileFormat> {
   const columnIndexes = getColumnIndexes(table, mapping, options);
   const currencyKeys = [...columnIndexes.keys()].filter(key => !(key in mapping));
-  const dateIndexes = DATE_FIELDS.map(field => columnIndexes.get(field));
-  const numberIndexes = [...NUMBER_FIELDS, ...currencyKeys].map(key => columnIndexes.get(key));
+  const dateIndexes = DATE_FIELDS.flatMap(field => columnIndexes.get(field) ?? []);
+  const numberIndexes = [...NUMBER_FIELDS, ...currencyKeys].flatMap(
+    key => columnIndexes.get(key) ?? [],
+  );
+
+  const dateOrders = new Set<DateOrder | undefined>();
+  const decimalSeparators = new Set<DecimalSeparator | undefined>();
+  for await (const { cells } of table.iterateRows()) {
+    for (const text of listScalarCells(cells, dateIndexes)) {
+      dateOrders.add(inferDateOrder(splitDateTime(text).dateText));
+    }
+    for (const text of listScalarCells(cells, numberIndexes)) {
+      decimalSeparators.add(inferDecimalSeparator(text));
+    }
+  }
+
   return {
     ...workspace,
     columnNames: table.columnNames,
     columnIndexes,
-    dateOrder:
-      options.dateOrder ??
-      inferConvention(table, dateIndexes, text => inferDateOrder(splitDateTime(text).dateText)),
-    decimalSeparator:
-      options.decimalSeparator ?? inferConvention(table, numberIndexes, inferDecimalSeparator),
+    dateOrder: options.dateOrder ?? getOnlyConvention(dateOrders),
+    decimalSeparator: options.decimalSeparator ?? getOnlyConvention(decimalSeparators),
     convertToInstant: createInstantConverter(workspace.timeZone),
   };
 }

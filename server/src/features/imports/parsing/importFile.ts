@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { WorkspaceContext } from '../../../database/transaction.ts';
 import { REQUIRED_FIELD_GROUPS } from '../../../domain/imports.ts';
 import { MAX_NAME_LENGTH } from '../../../domain/limits.ts';
@@ -14,22 +13,35 @@ import type {
 import { inferFileFormat, type FileFormat } from './fileFormat.ts';
 import { resolveMapping } from './mapping.ts';
 import { RowReader } from './rowReader.ts';
-import { readTable, type Table } from './table.ts';
+import { openTable, type Table } from './table.ts';
 
-export interface ImportFile {
-  columns: ImportPreview['columns'];
-  mapping: ColumnMapping;
+/** Consecutive rows of a file, each validated by itself. */
+export interface RecordBatch {
   records: { rowNumber: number; values: ImportValues }[];
   errors: ImportError[];
 }
 
-const ROWS_PER_EVENT_LOOP_TURN = 1000;
+export interface ImportFile {
+  columns: ImportPreview['columns'];
+  mapping: ColumnMapping;
+  /** Can be iterated once. */
+  batches: Iterable<RecordBatch> | AsyncIterable<RecordBatch>;
+}
+
+// A batch ends at either limit, which bounds the memory of an import.
+const MAX_BATCH_RECORD_COUNT = 1000;
+const MAX_BATCH_CHARACTER_COUNT = 500_000;
 const EXAMPLE_ROW_COUNT = 50;
 
-function describeColumns({ columnNames, rows }: Table): ImportPreview['columns'] {
-  const exampleRows = rows.slice(0, EXAMPLE_ROW_COUNT);
-  return columnNames.map((name, index) => {
-    const example = exampleRows.map(row => row.cells[index]).find(Boolean) ?? '';
+async function describeColumns(table: Table): Promise<ImportPreview['columns']> {
+  const exampleRows: string[][] = [];
+  for await (const { cells } of table.iterateRows()) {
+    if (exampleRows.push(cells) === EXAMPLE_ROW_COUNT) {
+      break;
+    }
+  }
+  return table.columnNames.map((name, index) => {
+    const example = exampleRows.map(cells => cells[index]).find(Boolean) ?? '';
     return { name, example: example.slice(0, MAX_NAME_LENGTH) };
   });
 }
@@ -59,32 +71,46 @@ function requireHeaderWidth({ columnNames }: FileFormat, cells: string[]): void 
   }
 }
 
-/** Decodes, parses and validates an upload without reading the database. */
-export async function parseImportFile(
-  bytes: Buffer,
+async function* generateBatches(
+  table: Table,
+  format: FileFormat,
+  { kind }: ImportOptions,
+): AsyncGenerator<RecordBatch> {
+  let batch: RecordBatch = { records: [], errors: [] };
+  let characterCount = 0;
+  for await (const { rowNumber, cells } of table.iterateRows()) {
+    try {
+      requireHeaderWidth(format, cells);
+      const records = [IMPORTERS[kind].readRow(new RowReader(format, cells))].flat();
+      batch.records.push(...records.map(values => ({ rowNumber, values })));
+    } catch (error) {
+      batch.errors.push(convertRowError(error, rowNumber));
+    }
+    characterCount += cells.reduce((count, cell) => count + cell.length, 0);
+    const recordCount = batch.records.length + batch.errors.length;
+    if (recordCount >= MAX_BATCH_RECORD_COUNT || characterCount >= MAX_BATCH_CHARACTER_COUNT) {
+      yield batch;
+      batch = { records: [], errors: [] };
+      characterCount = 0;
+    }
+  }
+  yield batch;
+}
+
+/** Determines an upload's encoding, columns and formats without reading the database. */
+export async function inspectImportFile(
+  filePath: string,
   options: ImportOptions,
   workspace: WorkspaceContext,
 ): Promise<ImportFile> {
-  const table = await readTable(bytes, options);
+  const table = await openTable(filePath, options);
   const mapping = resolveMapping(options.kind, table.columnNames, options.mapping);
+  const format = await inferFileFormat(table, mapping, options, workspace);
   const errors = listUnmappedFields(table, mapping, options);
-  const file: ImportFile = { columns: describeColumns(table), mapping, records: [], errors };
-  if (errors.length > 0) {
-    return file;
-  }
-
-  const format = inferFileFormat(table, mapping, options, workspace);
-  for (const [index, { rowNumber, cells }] of table.rows.entries()) {
-    try {
-      requireHeaderWidth(format, cells);
-      const records = [IMPORTERS[options.kind].readRow(new RowReader(format, cells))].flat();
-      file.records.push(...records.map(values => ({ rowNumber, values })));
-    } catch (error) {
-      errors.push(convertRowError(error, rowNumber));
-    }
-    if (index % ROWS_PER_EVENT_LOOP_TURN === 0) {
-      await setImmediate();
-    }
-  }
-  return file;
+  return {
+    columns: await describeColumns(table),
+    mapping,
+    batches:
+      errors.length > 0 ? [{ records: [], errors }] : generateBatches(table, format, options),
+  };
 }

@@ -3,14 +3,21 @@ import { DELIMITERS, type Delimiter, type ImportKind } from '../../../domain/imp
 import { MAX_IMPORT_ROW_COUNT, MAX_NAME_LENGTH } from '../../../domain/limits.ts';
 import { ApiError, InvalidFieldError } from '../../../errors.ts';
 import type { ImportOptions } from '../schemas.ts';
-import { createRowLimitError, decodeFile, readCsvRows, type CsvRow } from './csvRows.ts';
+import {
+  createRowLimitError,
+  detectEncoding,
+  readCsvRows,
+  type CsvRow,
+  type CsvSource,
+} from './csvRows.ts';
 import { suggestMapping } from './mapping.ts';
 
 export interface Table {
   headerRowNumber: number;
   /** Unique and not empty. */
   columnNames: string[];
-  rows: CsvRow[];
+  /** Reads the data rows from the file again on each call. */
+  iterateRows(): AsyncGenerator<CsvRow>;
 }
 
 interface HeaderCandidate extends CsvRow {
@@ -25,10 +32,10 @@ const SAMPLE_ROW_COUNT = 20;
 const SAMPLE_BYTES = 64 * 1024;
 const MAX_COLUMN_COUNT = 1000;
 
-async function readSampleRows(content: Buffer, delimiter: Delimiter): Promise<CsvRow[]> {
+async function readSampleRows(source: CsvSource, delimiter: Delimiter): Promise<CsvRow[]> {
   const rows: CsvRow[] = [];
   try {
-    for await (const row of readCsvRows(content.subarray(0, SAMPLE_BYTES), delimiter)) {
+    for await (const row of readCsvRows({ ...source, maxBytes: SAMPLE_BYTES }, delimiter)) {
       if (rows.push(row) === SAMPLE_ROW_COUNT) {
         break;
       }
@@ -71,10 +78,10 @@ function rateCandidate(
 }
 
 /** The header is the row, under any delimiter, in which the most column names are known. */
-async function findHeader(content: Buffer, options: ImportOptions): Promise<HeaderCandidate> {
+async function findHeader(source: CsvSource, options: ImportOptions): Promise<HeaderCandidate> {
   const candidates: HeaderCandidate[] = [];
   for (const delimiter of options.delimiter ? [options.delimiter] : DELIMITERS) {
-    const sample = await readSampleRows(content, delimiter);
+    const sample = await readSampleRows(source, delimiter);
     candidates.push(
       ...sample.map(row => ({ ...rateCandidate(row, sample, options.kind), delimiter })),
     );
@@ -99,31 +106,34 @@ function createColumnNames(headerCells: string[]): string[] {
   });
 }
 
-async function readDataRows(content: Buffer, header: HeaderCandidate): Promise<CsvRow[]> {
-  const rows: CsvRow[] = [];
-  for await (const row of readCsvRows(content, header.delimiter)) {
-    const isHeaderRepeated = header.cells.every((cell, index) => cell === row.cells[index]);
-    if (row.rowNumber > header.rowNumber && !isHeaderRepeated) {
-      rows.push(row);
-    }
-    if (rows.length > MAX_IMPORT_ROW_COUNT) {
-      throw createRowLimitError();
-    }
-  }
-  return rows;
-}
-
-export async function readTable(bytes: Buffer, options: ImportOptions): Promise<Table> {
-  const content = decodeFile(bytes, options.encoding);
-  const header = await findHeader(content, options);
+async function* iterateDataRows(
+  source: CsvSource,
+  header: HeaderCandidate,
+): AsyncGenerator<CsvRow> {
+  let rowCount = 0;
   try {
-    const rows = await readDataRows(content, header);
-    return {
-      headerRowNumber: header.rowNumber,
-      columnNames: createColumnNames(header.cells),
-      rows,
-    };
+    for await (const row of readCsvRows(source, header.delimiter)) {
+      const isHeaderRepeated = header.cells.every((cell, index) => cell === row.cells[index]);
+      if (row.rowNumber <= header.rowNumber || isHeaderRepeated) {
+        continue;
+      }
+      rowCount += 1;
+      if (rowCount > MAX_IMPORT_ROW_COUNT) {
+        throw createRowLimitError();
+      }
+      yield row;
+    }
   } catch (error) {
     throw error instanceof CsvError ? new InvalidFieldError('file', error.message) : error;
   }
+}
+
+export async function openTable(filePath: string, options: ImportOptions): Promise<Table> {
+  const source = { filePath, encoding: options.encoding ?? (await detectEncoding(filePath)) };
+  const header = await findHeader(source, options);
+  return {
+    headerRowNumber: header.rowNumber,
+    columnNames: createColumnNames(header.cells),
+    iterateRows: () => iterateDataRows(source, header),
+  };
 }

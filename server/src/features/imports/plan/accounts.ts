@@ -4,7 +4,6 @@ import type { ImportPlan } from './plan.ts';
 
 export interface AccountReference {
   id: string;
-  name: string;
   currency: string;
   paymentTermDays?: number | null;
 }
@@ -17,18 +16,23 @@ export interface AccountResolver {
 
 export async function loadAccountResolver(plan: ImportPlan): Promise<AccountResolver> {
   const { transaction } = plan;
-  const accounts = indexRows(
-    await transaction.queryRows<AccountReference>(sql`
+  const accounts: Map<string, AccountReference> = indexRows(
+    await transaction.queryRows<AccountReference & { name: string }>(sql`
       SELECT id, name, currency, payment_term_days FROM accounts ORDER BY archived, created_at, id`),
     account => normalizeName(account.name),
   );
+
+  function planAccount(name: string, details?: { currency?: string }): AccountReference {
+    const defaults = { name, currency: transaction.baseCurrency, createdAt: transaction.now };
+    const { id, currency } = plan.addRow('accounts', { ...defaults, ...details });
+    return { id, currency };
+  }
 
   return {
     findAccount: name => accounts.get(normalizeName(name)),
     resolveAccount(name, details) {
       const key = normalizeName(name);
-      const defaults = { name, currency: transaction.baseCurrency, createdAt: transaction.now };
-      const account = accounts.get(key) ?? plan.addRow('accounts', { ...defaults, ...details });
+      const account = accounts.get(key) ?? planAccount(name, details);
       accounts.set(key, account);
       return account;
     },

@@ -25,7 +25,7 @@ export type PlannedTable = (typeof PLANNED_TABLES)[number];
 /** Column values by camel-case column name. All rows of one table have the same keys. */
 export type PlannedRow = Record<string, unknown>;
 
-/** Everything that an import would store. Building it writes nothing. */
+/** What an import would store for the current batch of records. Building it writes nothing. */
 export class ImportPlan {
   readonly people: ImportPreview['people'] = [];
   /** Set when imported invoice numbers would collide with the counter's later numbers. */
@@ -41,6 +41,10 @@ export class ImportPlan {
 
   getRows(table: PlannedTable): PlannedRow[] {
     return this.rowsByTable.get(table) ?? [];
+  }
+
+  clearRows(): void {
+    PLANNED_TABLES.forEach(table => this.rowsByTable.set(table, []));
   }
 
   /** Adds a row with a new id. */

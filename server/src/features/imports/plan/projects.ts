@@ -61,7 +61,7 @@ export async function loadProjectResolver(plan: ImportPlan): Promise<ProjectReso
         isFinished: status !== 'active',
       });
       const billingType: BillingType = account ? (input.billingType ?? 'hourly') : 'internal';
-      const project = plan.addRow('projects', {
+      const { id } = plan.addRow('projects', {
         ...otherColumns,
         name,
         accountId: account ? resolveAccount(account).id : null,
@@ -73,6 +73,7 @@ export async function loadProjectResolver(plan: ImportPlan): Promise<ProjectReso
         rateToBase,
         createdAt: now,
       });
+      const project = { id, billingType, currency, rateToBase };
       projects.set(createKey(name, account), project);
       return project;
     },

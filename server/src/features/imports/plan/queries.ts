@@ -5,8 +5,6 @@ import { insertDefaultBoardColumns } from '../../projects/boardColumnQueries.ts'
 import { normalizeName } from '../names.ts';
 import { PLANNED_TABLES, type ImportPlan, type PlannedRow, type PlannedTable } from './plan.ts';
 
-const BATCH_ROW_COUNT = 10_000;
-
 function convertToSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
@@ -23,15 +21,13 @@ async function insertRows(
   const keys = Object.keys(rows[0] ?? {});
   const columnsByKey = keys.map(key => [key, convertToSnakeCase(key)] as const);
   const columnList = raw(keys.map(convertToSnakeCase).join(', '));
-  for (let offset = 0; offset < rows.length; offset += BATCH_ROW_COUNT) {
-    const batch = rows
-      .slice(offset, offset + BATCH_ROW_COUNT)
-      .map(row => Object.fromEntries(columnsByKey.map(([key, column]) => [column, row[key]])));
-    await transaction.execute(sql`
-      INSERT INTO ${raw(table)} (${columnList})
-      SELECT ${columnList}
-      FROM json_populate_recordset(NULL::${raw(table)}, ${JSON.stringify(batch)})`);
-  }
+  const records = rows.map(row =>
+    Object.fromEntries(columnsByKey.map(([key, column]) => [column, row[key]])),
+  );
+  await transaction.execute(sql`
+    INSERT INTO ${raw(table)} (${columnList})
+    SELECT ${columnList}
+    FROM json_populate_recordset(NULL::${raw(table)}, ${JSON.stringify(records)})`);
 }
 
 /** Creates the default columns for the first project and copies them to the others. */
@@ -63,8 +59,9 @@ async function insertTasks(
         WHERE project_id = input."projectId"
         ORDER BY marks_done DESC, position DESC
         LIMIT 1),
-      -row_number() OVER (), title, true, ${transaction.now}
-    FROM json_to_recordset(${JSON.stringify(rows)}) AS input (id uuid, "projectId" uuid, title text)`);
+      input.position, title, true, ${transaction.now}
+    FROM json_to_recordset(${JSON.stringify(rows)})
+      AS input (id uuid, "projectId" uuid, position integer, title text)`);
 }
 
 /** Freezes both parties' details, as sending does. */
@@ -103,13 +100,25 @@ async function replaceMemberAliases({ transaction, options, people }: ImportPlan
     WHERE member_id IS NOT NULL`);
 }
 
-export async function storePlan(plan: ImportPlan): Promise<void> {
-  const { transaction, raisedCounter } = plan;
+export async function beginImport(transaction: Transaction): Promise<void> {
+  await transaction.execute(sql`SAVEPOINT import_start`);
   // The triggers that publish integration events skip imported history.
   await transaction.execute(sql`SELECT set_config('app.is_importing', 'on', true)`);
+}
+
+export async function insertPlannedRows(plan: ImportPlan): Promise<void> {
   for (const table of PLANNED_TABLES.filter(name => plan.getRows(name).length > 0)) {
-    await (SPECIAL_INSERTS[table] ?? insertRows)(transaction, table, plan.getRows(table));
+    await (SPECIAL_INSERTS[table] ?? insertRows)(plan.transaction, table, plan.getRows(table));
   }
+}
+
+/** Removes the rows of all batches since `beginImport`. */
+export async function rollBackImport(transaction: Transaction): Promise<void> {
+  await transaction.execute(sql`ROLLBACK TO SAVEPOINT import_start`);
+}
+
+export async function finishImport(plan: ImportPlan): Promise<void> {
+  const { transaction, raisedCounter } = plan;
   await replaceMemberAliases(plan);
   if (raisedCounter) {
     await transaction.execute(
