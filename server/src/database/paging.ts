@@ -31,15 +31,24 @@ export function decodeCursor(encodedCursor: string): PageCursor {
 }
 
 /** Builds a page from `rows`, which were selected with `LIMIT limit + 1`. */
-export function createPage<Row extends Sortable<{ id: string }>>(
+export function createPageBy<Row extends { id: string }>(
   rows: Row[],
   limit: number,
+  getSortKey: (row: Row) => string | number,
 ): Page<Row> {
   const items = rows.slice(0, limit);
   const lastRow = items.at(-1);
   if (rows.length <= limit || !lastRow) {
     return { items, nextCursor: null };
   }
-  const nextCursor = Buffer.from(`${lastRow.id}:${lastRow.sortKey}`).toString('base64url');
+  const nextCursor = Buffer.from(`${lastRow.id}:${getSortKey(lastRow)}`).toString('base64url');
   return { items, nextCursor };
+}
+
+/** `createPageBy` for rows that were selected with their `sort_key`. */
+export function createPage<Row extends Sortable<{ id: string }>>(
+  rows: Row[],
+  limit: number,
+): Page<Row> {
+  return createPageBy(rows, limit, row => row.sortKey);
 }

@@ -33,8 +33,10 @@ export function convertToCamelCase(name: string): string {
 
 function buildRows<Row>(result: pg.QueryArrayResult): Row[] {
   const keys = result.fields.map(field => convertToCamelCase(field.name));
+  // V8 stores an object that gains many keys one by one as a hash table, which is larger and slower.
+  const emptyRow = Object.fromEntries(keys.map(key => [key, null]));
   return result.rows.map(values => {
-    const row: Record<string, unknown> = {};
+    const row: Record<string, unknown> = { ...emptyRow };
     keys.forEach((key, index) => {
       row[key] = values[index];
     });

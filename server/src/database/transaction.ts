@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { getDateInTimeZone } from '../clock.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { hasPermission, type Permission, type Role } from '../domain/permissions.ts';
@@ -35,6 +35,8 @@ export type Transaction<TransactionActor extends Actor = Actor> = TransactionAct
     now: string;
     /** `YYYY-MM-DD` in the workspace's time zone. */
     today: string;
+    /** Sends `statement` together with the commit. Its failure rolls the transaction back. */
+    executeOnCommit(statement: Sql): void;
   };
 
 export type MemberTransaction = Transaction<MemberActor>;
@@ -55,6 +57,7 @@ async function runTransaction<TransactionActor extends Actor, Result>(
   callback: TransactionCallback<TransactionActor, Result>,
 ): Promise<Result> {
   const client = await pool.connect();
+  const finalStatements: Sql[] = [];
   let isOpen = true;
   const queryRunner = createQueryRunner({
     // When one branch of a Promise.all fails, the others must not reach the released connection.
@@ -69,10 +72,14 @@ async function runTransaction<TransactionActor extends Actor, Result>(
       ...queryRunner,
       now: now.toISOString(),
       today: getDateInTimeZone(now, actor.timeZone),
+      executeOnCommit: statement => finalStatements.push(statement),
     }).finally(() => {
       isOpen = false;
     });
-    await client.query('COMMIT');
+    await Promise.all([
+      ...finalStatements.map(createQueryRunner(client).execute),
+      client.query('COMMIT'),
+    ]);
     client.release();
     return result;
   } catch (error) {

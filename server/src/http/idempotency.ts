@@ -45,7 +45,7 @@ export async function runIdempotently<Body>(
   }
 
   const body = await applyWrite();
-  await transaction.execute(sql`
+  transaction.executeOnCommit(sql`
     INSERT INTO idempotency_keys (member_id, key, request_target, response, created_at)
     VALUES (${transaction.memberId}, ${key}, ${requestTarget}, ${JSON.stringify(body)},
       ${transaction.now})`);

@@ -1,6 +1,10 @@
 import sql from 'sql-template-tag';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { getSystemActor, runReadTransaction } from '../../src/database/transaction.ts';
+import {
+  getSystemActor,
+  runReadTransaction,
+  runWriteTransaction,
+} from '../../src/database/transaction.ts';
 import { addMember, createWorkspace, getBody } from '../support/clients.ts';
 import { dependencies } from '../support/testServer.ts';
 
@@ -74,4 +78,17 @@ test('a statement after the end of its transaction is refused', async () => {
   const lateRead = transaction.queryRows(sql`SELECT id FROM workspaces`);
 
   await expect(lateRead).rejects.toThrow('The transaction has ended.');
+});
+
+test('a failing statement that is sent with the commit rolls the transaction back', async () => {
+  const manager = await createWorkspace();
+  const actor = await getSystemActor(dependencies, manager.workspace.id);
+
+  const write = runWriteTransaction(dependencies, actor, async transaction => {
+    await transaction.execute(sql`UPDATE workspaces SET name = 'Renamed'`);
+    transaction.executeOnCommit(sql`UPDATE workspaces SET name = NULL`);
+  });
+
+  await expect(write).rejects.toThrow('not-null');
+  expect((await getBody(manager.get('/workspace'))).name).toBe(manager.workspace.name);
 });

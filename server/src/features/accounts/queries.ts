@@ -20,16 +20,21 @@ export async function listAccounts(
   transaction: Transaction,
   { search, archived, cursor, limit }: AccountListQuery,
 ): Promise<Page<Account>> {
+  // The subquery reads only the index, so a search fetches no row that does not match.
   const rows = await transaction.queryRows<Sortable<Account>>(sql`
     SELECT ${ACCOUNT_COLUMNS}, sort_name AS sort_key
     FROM accounts
-    WHERE ${combineConditions([
-      sql`archived = ${archived}`,
-      search && sql`sort_name LIKE (SELECT lower(${createSearchPattern(search)}))`,
-      cursor && sql`(sort_name, id) > (${cursor.sortKey}, ${cursor.id})`,
-    ])}
-    ORDER BY sort_name, id
-    LIMIT ${limit + 1}`);
+    WHERE id = ANY(ARRAY(
+      SELECT id
+      FROM accounts
+      WHERE ${combineConditions([
+        sql`archived = ${archived}`,
+        search && sql`sort_name LIKE (SELECT lower(${createSearchPattern(search)}))`,
+        cursor && sql`(sort_name, id) > (${cursor.sortKey}, ${cursor.id})`,
+      ])}
+      ORDER BY sort_name, id
+      LIMIT ${limit + 1}))
+    ORDER BY sort_name, id`);
   return createPage(rows, limit);
 }
 

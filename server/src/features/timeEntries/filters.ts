@@ -3,11 +3,12 @@ import { combineConditions, createSearchPattern } from '../../database/fragments
 import type { TimeEntryFilter } from './schemas.ts';
 
 function buildSearchCondition(searchText: string): Sql {
-  const pattern = createSearchPattern(searchText);
+  // ILIKE would convert the pattern to lower case again for each row.
+  const pattern = sql`(SELECT lower(${createSearchPattern(searchText)}))`;
   return sql`
-    entries.note ILIKE ${pattern}
-    OR entries.project_id IN (SELECT id FROM projects WHERE name ILIKE ${pattern})
-    OR entries.task_id IN (SELECT id FROM tasks WHERE title ILIKE ${pattern})`;
+    lower(entries.note) LIKE ${pattern}
+    OR entries.project_id IN (SELECT id FROM projects WHERE sort_name LIKE ${pattern})
+    OR entries.task_id IN (SELECT id FROM tasks WHERE lower(title) LIKE ${pattern})`;
 }
 
 /** The condition that `filter` puts on `time_entries AS entries`. */

@@ -1,7 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { getDateInTimeZone } from '../../clock.ts';
 import { combineConditions, selectIfPermitted } from '../../database/fragments.ts';
-import { createPage, type Page } from '../../database/paging.ts';
+import { createPageBy, type Page } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { calculateMinutes } from '../../domain/duration.ts';
 import { requireRow } from '../../errors.ts';
@@ -54,10 +54,7 @@ export async function listTimeEntries(
   const entries = await transaction.queryRows<TimeEntry>(sql`
     ${selectTimeEntries(transaction, pageRows)}
     ORDER BY entries.started_at DESC, entries.id DESC`);
-  return createPage(
-    entries.map(entry => Object.assign(entry, { sortKey: entry.start })),
-    limit,
-  );
+  return createPageBy(entries, limit, entry => entry.start);
 }
 
 export function listTimeEntriesByIds(

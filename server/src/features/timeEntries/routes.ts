@@ -13,7 +13,7 @@ import {
   timesheetQuerySchema,
   timesheetSchema,
 } from './schemas.ts';
-import { createTimeEntry, editTimeEntry, removeTimeEntry, repriceTime } from './service.ts';
+import { changeTimeEntry, createTimeEntry, removeTimeEntry, repriceTime } from './service.ts';
 import { getTimeSummary } from './summaryQueries.ts';
 import { listTimesheets } from './timesheetQueries.ts';
 
@@ -80,7 +80,7 @@ export const timeEntryRoutes = [
     params: idParamsSchema,
     body: timeEntryChangesSchema,
     response: timeEntrySchema,
-    handler: ({ transaction, params, body }) => editTimeEntry(transaction, params.id, body),
+    handler: ({ transaction, params, body }) => changeTimeEntry(transaction, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteTimeEntry',

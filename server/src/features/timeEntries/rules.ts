@@ -1,6 +1,6 @@
 import { requirePermission, type MemberTransaction } from '../../database/transaction.ts';
 import { calculateMinutes, isLongEntry, LONG_ENTRY_MINUTES } from '../../domain/duration.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { ApiError, createFieldError, InvalidFieldError } from '../../errors.ts';
 import { findTimeEntry, findTimeTarget, type TimeTarget } from './queries.ts';
 import type { TimeEntry } from './schemas.ts';
 
@@ -26,10 +26,6 @@ export function requireValidPeriod(start: string, end: string, confirmLongEntry 
   }
 }
 
-function createMissingRecordError(field: string, message: string): ApiError {
-  return new ApiError('not_found', `Invalid ${field}: ${message}`, [{ field, message }]);
-}
-
 /** Returns the project's properties, or throws unless time can be tracked on it and on the task. */
 export async function requireTimeTarget(
   transaction: MemberTransaction,
@@ -38,10 +34,10 @@ export async function requireTimeTarget(
 ): Promise<TimeTarget> {
   const target = await findTimeTarget(transaction, projectId, taskId);
   if (!target) {
-    throw createMissingRecordError('projectId', 'No project has this id.');
+    throw createFieldError('not_found', 'projectId', 'No project has this id.');
   }
   if (taskId && !target.containsTask) {
-    throw createMissingRecordError('taskId', `Project ${projectId} has no task with this id.`);
+    throw createFieldError('not_found', 'taskId', `Project ${projectId} has no task with this id.`);
   }
   if (target.isArchived) {
     throw new ApiError('invalid_status', `Project ${projectId} is archived and takes no new time.`);

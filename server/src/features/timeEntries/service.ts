@@ -50,7 +50,7 @@ export async function createTimeEntry(
 }
 
 /** Moving to another project clears the task and resets `billable`, unless `changes` has them. */
-export async function editTimeEntry(
+export async function changeTimeEntry(
   transaction: MemberTransaction,
   entryId: string,
   changes: TimeEntryChanges,
