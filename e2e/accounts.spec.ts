@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { addMember, createWorkspace } from './support/api';
-import { fillField, getButton, getVisibleText, openApp, tapButton } from './support/app';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getVisibleText,
+  openApp,
+  tapButton,
+} from './support/app';
 import { PHONE } from './support/environment';
 
 test('a manager adds an account with a contact on a phone', async ({ page }) => {
@@ -59,4 +66,18 @@ test('an account added offline is pending until the device reconnects', async ({
 
   await expect(getVisibleText(page, 'Pending')).toBeHidden();
   expect((await manager.get('/accounts')).items).toHaveLength(1);
+});
+
+test('a contact is added from the contact list', async ({ page }) => {
+  const manager = await createWorkspace();
+  await manager.post('/accounts', { name: 'Halden Foods' });
+  await openApp(page, manager, '/accounts');
+
+  await page.getByRole('radio', { name: 'Contacts' }).tap();
+  await tapButton(page, 'New contact');
+  await fillField(page, 'Name', 'Ingrid Moen');
+  await chooseOption(page, 'Account', 'Halden Foods');
+  await tapButton(page, 'Save');
+
+  await expect(getButton(page, 'Ingrid Moen, Halden Foods')).toBeVisible();
 });

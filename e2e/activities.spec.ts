@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createWorkspace } from './support/api';
 import { fillField, getButton, getVisibleText, openApp, tapButton } from './support/app';
+import { createDeals, getDealCard } from './support/deals';
 import { PHONE } from './support/environment';
 
 test('finishing an overdue call offline plans the next step, and both sync', async ({ page }) => {
@@ -28,18 +29,16 @@ test('finishing an overdue call offline plans the next step, and both sync', asy
     ]);
 });
 
-test('a call is logged from its deal with two taps', async ({ page }) => {
+test('a call is logged on a deal in three taps from the board', async ({ page }) => {
   const manager = await createWorkspace();
-  const account = await manager.post('/accounts', { name: 'Halden Foods' });
-  const [pipeline] = (await manager.get('/pipelines?kind=sales')).items;
-  const stageId = pipeline.stages[0].id;
-  const deal = await manager.post('/deals', { title: 'Webshop', accountId: account.id, stageId });
-  await openApp(page, manager, `/deals/${deal.id}`);
+  const [deal] = await createDeals(manager, ['Webshop']);
+  await openApp(page, manager, '/pipelines');
 
+  await getDealCard(page, 'Webshop').tap();
   await tapButton(page, 'Log call');
   await tapButton(page, 'Save');
 
-  await expect(getVisibleText(page, 'Next step with Halden Foods?')).toBeVisible();
+  await expect(getVisibleText(page, 'Next step with Kivi Lifts?')).toBeVisible();
   const { items } = await manager.get(`/activities?dealId=${deal.id}`);
   expect(items).toMatchObject([{ type: 'call', done: true }]);
 });

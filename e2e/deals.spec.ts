@@ -8,7 +8,8 @@ import {
   openApp,
   tapButton,
 } from './support/app';
-import { createDeals, getColumn, getDealCard } from './support/deals';
+import { createDeals, getDealCard } from './support/deals';
+import { PHONE } from './support/environment';
 
 async function addDeal(page, { title, value, stageName }) {
   await tapButton(page, 'New deal');
@@ -61,7 +62,7 @@ test('a deal for an account that was created offline syncs after reconnecting', 
 }) => {
   const manager = await createWorkspace();
   await openApp(page, manager, '/pipelines');
-  await expect(getVisibleText(getColumn(page, 'Contacted'), 'No deals here')).toBeVisible();
+  await expect(getVisibleText(page, 'No open deals')).toBeVisible();
   await context.setOffline(true);
 
   await tapButton(page, 'New deal');
@@ -145,4 +146,18 @@ test('a finance user reads a deal without controls that change it', async ({ pag
 
   await expect(getVisibleText(page, '€1,000.00')).toBeVisible();
   await expect(getButton(page, /^(Edit|Mark won|Mark lost)$/)).toHaveCount(0);
+});
+
+test('rotating a phone keeps the reason typed for a lost deal', async ({ page }) => {
+  const manager = await createWorkspace();
+  const [deal] = await createDeals(manager, ['Webshop']);
+  await page.setViewportSize(PHONE);
+  await openApp(page, manager, `/deals/${deal.id}`);
+  await tapButton(page, 'Mark lost');
+  await fillField(page, 'Reason', 'No budget');
+
+  await page.setViewportSize({ width: PHONE.height, height: PHONE.width });
+
+  await expect(getButton(page, 'Cancel')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveValue('No budget');
 });

@@ -69,3 +69,19 @@ test('deleting the workspace returns to sign-in', async ({ page }) => {
   await expect(getVisibleText(page, 'The workspace was deleted')).toBeVisible();
   await expect(getVisibleText(page, 'Welcome back.')).toBeVisible();
 });
+
+test('a member who deletes their sign-in returns to sign-in and is deactivated', async ({
+  page,
+}) => {
+  const manager = await createWorkspace();
+  const colleague = await addMember(manager, 'member');
+  await openApp(page, colleague, '/settings/security');
+
+  await tapButton(page, /^Delete my sign-in/);
+  await fillField(page, 'Your password', colleague.password);
+  await tapButton(page, 'Delete permanently');
+
+  await expect(getVisibleText(page, 'Welcome back.')).toBeVisible();
+  const { items } = await manager.get('/members');
+  expect(items.find(({ id }) => id === colleague.member.id)).toMatchObject({ active: false });
+});

@@ -46,6 +46,7 @@ defineScene('account-as-member', '/accounts', ['Halden Foods'], 'elias');
 defineScene('account-form-invalid', '/accounts', ['New account', 'Save']);
 defineScene('account-actions', '/accounts', ['Halden Foods', 'Account actions']);
 defineScene('account-archive-question', '/accounts', ['Halden Foods', 'Account actions', 'Delete']);
+defineScene('contact-as-member', '/accounts', ['Halden Foods', 'Ingrid Moen'], 'elias');
 defineScene('contact-form', '/accounts', ['Halden Foods', 'Add contact']);
 defineScene('account-picker', '/accounts', ['Halden Foods', 'Add contact', 'Account:']);
 

@@ -2,10 +2,10 @@ import { useFormik, yupToFormErrors, type FormikContextType, type FormikValues }
 import { useState } from 'react';
 import type { Schema } from 'yup';
 import { describeError } from '../api/errorMessages';
-import { RequestError } from '../api/errors';
+import { hasErrorCode, RequestError } from '../api/errors';
 import { useFeedback } from '../context/feedback';
 
-/** `status` holds the message of a failed submit. */
+/** `status` holds the message of a failed submit, unless a field shows it. */
 export type Form<Values> = FormikContextType<Values>;
 
 interface FormOptions<Values, Parsed> {
@@ -49,12 +49,12 @@ export function useForm<Values extends FormikValues, Parsed extends object>(
         await onSubmit(parsed, getChangedFields(parsedInitial, parsed));
       } catch (error) {
         const message = describeError(error);
-        setStatus(message);
-        if (error instanceof RequestError) {
-          const fieldMessage =
-            error.failure.code === 'invalid_input' ? 'Check this value.' : message;
-          error.failure.fieldErrors.forEach(({ field }) => setFieldError(field, fieldMessage));
-        }
+        const fieldErrors = error instanceof RequestError ? error.failure.fieldErrors : [];
+        const fieldMessage = hasErrorCode(error, 'invalid_input') ? 'Check this value.' : message;
+        fieldErrors.forEach(({ field }) => setFieldError(field, fieldMessage));
+        const isShownByField =
+          fieldMessage === message && fieldErrors.some(({ field }) => field in values);
+        setStatus(isShownByField ? undefined : message);
       }
     },
   });

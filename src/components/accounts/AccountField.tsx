@@ -5,7 +5,7 @@ import { RecordField, type RecordFieldProps } from '../forms/RecordField';
 import type { RecordSource } from '../forms/RecordPicker';
 import { AccountFormDialog } from './AccountFormDialog';
 
-export const ACCOUNT_SOURCE: RecordSource<Account> = {
+const ACCOUNT_SOURCE: RecordSource<Account> = {
   subject: 'accounts',
   getQuery: search => getAccountListQuery({ search }),
   getLabel: account => account.name,

@@ -8,6 +8,7 @@ import { useTheme } from '../../context/theme';
 import { useDiscardConfirmation, type Form } from '../../hooks/useForm';
 import { useLayout } from '../../hooks/useLayout';
 import { useNavigator } from '../../hooks/useNavigator';
+import { BottomFade } from '../layout/BottomFade';
 import { Screen } from '../layout/Screen';
 import type { OptionalActions } from '../ui/ActionMenu';
 import { Button } from '../ui/Button';
@@ -107,6 +108,7 @@ export function FormScreen<Values extends FormikValues>(
               </ScrollView>
             </View>
           ) : null}
+          {sidePanel ? <BottomFade /> : null}
         </View>
       </Screen>
     </FormikProvider>

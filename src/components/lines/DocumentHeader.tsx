@@ -24,7 +24,7 @@ export function DocumentHeader(props: DocumentHeaderProps): ReactElement {
   const { actions, menuTitle, menuLabel, children } = props;
   const { mainAction, quickAction, menuActions } = actions;
   const { tw } = useTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
   const isStacked = isCompact && Boolean(mainAction);
   return (
     <View style={tw.style('gap-3', !isStacked && 'flex-row items-start')}>
@@ -35,7 +35,7 @@ export function DocumentHeader(props: DocumentHeaderProps): ReactElement {
         {mainAction && (
           <Button
             {...mainAction}
-            variant={isCompact && !mainAction.disabledReason ? 'primary' : 'secondary'}
+            variant={!isWide && !mainAction.disabledReason ? 'primary' : 'secondary'}
             style={tw.style(isCompact && 'flex-1')}
           />
         )}

@@ -23,7 +23,7 @@ const COLUMN_CLASSES = {
   qty: 'w-28',
   unitPrice: 'w-22',
   vatPct: 'w-13',
-  net: 'w-22',
+  net: 'min-w-22',
   menu: 'w-11',
 };
 
@@ -86,12 +86,7 @@ export function LineEditorRow({ currency, ...editableLine }: LineRowProps): Reac
         <View style={tw.style(COLUMN_CLASSES.vatPct)}>
           <LineNumberInput editableLine={editableLine} field="vatPct" />
         </View>
-        <Text
-          variant="strong"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={tw.style(COLUMN_CLASSES.net, 'text-right')}
-        >
+        <Text variant="strong" style={tw.style(COLUMN_CLASSES.net, 'text-right')}>
           {formatLineNet(line, currency)}
         </Text>
         <LineMenu {...editableLine} />
@@ -146,7 +141,7 @@ export function LineEditorCard({ currency, ...editableLine }: LineRowProps): Rea
               <LineQuantityInput {...editableLine} />
             </FieldFrame>
           </View>
-          <View style={tw`flex-3`}>
+          <View style={tw`flex-4`}>
             <FieldFrame label={LINE_FIELD_LABELS.unitPrice} error={errors?.unitPrice}>
               <LineNumberInput editableLine={editableLine} field="unitPrice" />
             </FieldFrame>

@@ -10,7 +10,9 @@ import { Text } from '../ui/Text';
 import { EXEMPTION_LABELS, formatVatPct } from './lineLabels';
 import { useIsNarrow } from './useIsNarrow';
 
-const MIN_TABLE_WIDTH = 500;
+const MIN_TABLE_WIDTH = 560;
+// Characters that fit the price and net columns.
+const MAX_AMOUNT_LENGTH = 11;
 
 interface LineTableProps<Item extends Line> {
   lines: readonly Item[];
@@ -54,11 +56,13 @@ function StackedLine({ line, isFirst }: { line: LineText; isFirst: boolean }): R
   return (
     <View style={tw.style('gap-1 border-border px-3.5 py-3', !isFirst && 'border-t')}>
       <LineDescription line={line} />
-      <View style={tw`flex-row items-baseline justify-between gap-3`}>
+      <View style={tw`flex-row flex-wrap items-baseline gap-x-3`}>
         <Text color="secondary" style={tw`shrink`}>
           {`${line.qty} × ${line.price} · VAT\u00A0${line.vat}`}
         </Text>
-        <Text variant="strong">{line.net}</Text>
+        <Text variant="strong" style={tw`ml-auto`}>
+          {line.net}
+        </Text>
       </View>
     </View>
   );
@@ -81,12 +85,15 @@ export function LineTable<Item extends Line>(props: LineTableProps<Item>): React
     vat: formatVatPct(line.vatPct),
     net: formatMoney(line.net, currency),
   }));
+  const isStacked =
+    isNarrow ||
+    lineTexts.some(({ price, net }) => Math.max(price.length, net.length) > MAX_AMOUNT_LENGTH);
 
   return (
     <View onLayout={onLayout} style={tw`overflow-hidden rounded-control border border-border`}>
-      {!isNarrow && <TableHeader columns={COLUMNS} />}
+      {!isStacked && <TableHeader columns={COLUMNS} />}
       {lineTexts.map((line, index) =>
-        isNarrow ? (
+        isStacked ? (
           <StackedLine key={line.id} line={line} isFirst={index === 0} />
         ) : (
           <TableRow key={line.id} columns={COLUMNS} item={line} label={line.description} />

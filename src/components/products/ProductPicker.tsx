@@ -1,7 +1,6 @@
-import Big from 'big.js';
 import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactElement } from 'react';
-import { roundAmount } from '../../../server/src/domain/money.ts';
+import { convertListPrice } from '../../../server/src/domain/quotes.ts';
 import { getProductListQuery, type Product } from '../../api/products';
 import { useSession } from '../../context/session';
 import { formatAmountInput } from '../../utils/amountInput';
@@ -39,8 +38,7 @@ export function ProductPicker({ currency, rateToBase, onAdd }: ProductPickerProp
 
   function addProduct(product: Product): void {
     const { id, name, sku, unit, price } = product;
-    const unitPrice =
-      currency === baseCurrency ? price : roundAmount(new Big(price).div(rateToBase), currency);
+    const unitPrice = convertListPrice(price, { currency, rateToBase });
     onAdd({
       productId: id,
       description: name,

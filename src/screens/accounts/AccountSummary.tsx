@@ -1,16 +1,15 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Account } from '../../api/accounts';
 import { VAT_EXEMPTION_LABELS } from '../../components/accounts/accountForm';
 import { AccountFormDialog } from '../../components/accounts/AccountFormDialog';
+import { RecordHeader } from '../../components/records/RecordHeader';
 import { ActionMenu } from '../../components/ui/ActionMenu';
 import { Avatar } from '../../components/ui/Avatar';
 import { Badge, PendingBadge } from '../../components/ui/Badge';
 import { IconButton } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Facts, type Fact } from '../../components/ui/Facts';
-import { Text } from '../../components/ui/Text';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import type { LocalRow, Schemas } from '../../types/api';
@@ -57,22 +56,24 @@ export function AccountSummary({
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Card style={tw`gap-4 p-4`}>
-      <View style={tw`flex-row items-center gap-2.5`}>
-        <Avatar name={account.name} size={44} />
-        <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2.5`}>
-          <Text variant="title" role="heading" style={tw`shrink`}>
-            {account.name}
-          </Text>
-          {account.archived && <Badge label="Archived" />}
-          {account.isPending && <PendingBadge />}
-        </View>
-        {can('accounts:edit') && (
+      <RecordHeader
+        name={account.name}
+        leading={<Avatar name={account.name} size={44} />}
+        badges={
           <>
-            <IconButton icon={Pencil} label="Edit account" onPress={() => setIsEditing(true)} />
-            <ActionMenu title={account.name} label="Account actions" actions={actions} />
+            {account.archived && <Badge label="Archived" />}
+            {account.isPending && <PendingBadge />}
           </>
-        )}
-      </View>
+        }
+        controls={
+          can('accounts:edit') && (
+            <>
+              <IconButton icon={Pencil} label="Edit account" onPress={() => setIsEditing(true)} />
+              <ActionMenu title={account.name} label="Account actions" actions={actions} />
+            </>
+          )
+        }
+      />
       <Facts facts={getAccountFacts(account, workspace)} />
       {isEditing && <AccountFormDialog row={account} onClose={() => setIsEditing(false)} />}
     </Card>

@@ -18,6 +18,7 @@ import { useSearch } from '../../hooks/useSearch';
 import type { ScreenProps } from '../../types/navigation';
 import { AccountDetail } from './AccountDetail';
 import { AccountList } from './AccountList';
+import { ContactFormDialog } from './ContactFormDialog';
 import { ContactList } from './ContactList';
 
 const VIEWS = [
@@ -41,7 +42,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
   const accountExport = useListExportAction('accounts', filter);
   const contactExport = useListExportAction('contacts', { search });
   const createAction = can('accounts:edit') && {
-    label: 'New account',
+    label: view === 'contacts' ? 'New contact' : 'New account',
     icon: Plus,
     onPress: () => setIsCreating(true),
   };
@@ -63,7 +64,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
         />
       </View>
       {view === 'contacts' ? (
-        <ContactList search={search} onOpenAccount={openAccount} />
+        <ContactList createAction={createAction} search={search} onOpenAccount={openAccount} />
       ) : (
         <AccountList
           query={accounts}
@@ -95,7 +96,10 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
         <ChipGroup label="View" options={VIEWS} value={view} onChange={setView} />
         <SplitView list={list} detail={detail} />
       </FixedPage>
-      {isCreating && (
+      {isCreating && view === 'contacts' && (
+        <ContactFormDialog onClose={() => setIsCreating(false)} />
+      )}
+      {isCreating && view !== 'contacts' && (
         <AccountFormDialog
           onCreated={account => openAccount(account.id)}
           onClose={() => setIsCreating(false)}

@@ -25,7 +25,7 @@ const contactFormSchema = object({
 });
 
 interface ContactFormDialogProps {
-  /** The contact to edit; without it the form adds one to `account`. */
+  /** The contact to edit; without it the form adds one, starting from `account`. */
   row?: Contact;
   account?: Reference;
   onClose(): void;

@@ -4,14 +4,20 @@ import { getContactListQuery } from '../../api/contacts';
 import { ImportButton } from '../../components/imports/ImportButton';
 import { PagedList } from '../../components/states/PagedList';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import type { Action } from '../../types/action';
 import { ContactRow } from './ContactRow';
 
 interface ContactListProps {
   search: string;
+  createAction: Action | false;
   onOpenAccount(accountId: string): void;
 }
 
-export function ContactList({ search, onOpenAccount }: ContactListProps): ReactElement {
+export function ContactList({
+  search,
+  createAction,
+  onOpenAccount,
+}: ContactListProps): ReactElement {
   const contacts = usePagedQuery(getContactListQuery({ search }), { keepsPreviousData: true });
   return (
     <PagedList
@@ -21,7 +27,8 @@ export function ContactList({ search, onOpenAccount }: ContactListProps): ReactE
       empty={{
         icon: Users,
         title: 'No contacts yet',
-        message: 'Open an account to add the people you talk to there.',
+        message: 'Contacts are the people you talk to at each account.',
+        action: createAction && { ...createAction, label: 'Add first contact' },
         children: <ImportButton kind="contacts" />,
       }}
       renderItem={contact => (

@@ -5,30 +5,35 @@ import { SectionCard } from '../../components/states/SectionCard';
 import { useSession } from '../../context/session';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { joinParts } from '../../utils/text';
+import { ContactDetailsDialog } from './ContactDetailsDialog';
 import { ContactFormDialog } from './ContactFormDialog';
 import { ContactRow } from './ContactRow';
 
 export function ContactsSection({ account }: { account: Account }): ReactElement {
   const canEdit = useSession().can('accounts:edit');
   const contacts = usePagedQuery(getContactListQuery({ accountId: account.id }));
-  const [openForm, setOpenForm] = useState<{ row?: Contact } | null>(null);
+  const [openDialog, setOpenDialog] = useState<{ row?: Contact } | null>(null);
+  const closeDialog = (): void => setOpenDialog(null);
   return (
     <>
       <SectionCard
         title="Contacts"
         query={contacts}
         emptyMessage="No contacts yet."
-        addAction={canEdit && { label: 'Add contact', onPress: () => setOpenForm({}) }}
+        addAction={canEdit && { label: 'Add contact', onPress: () => setOpenDialog({}) }}
         renderItem={contact => (
           <ContactRow
             contact={contact}
             subtitle={joinParts([contact.jobTitle, contact.email, contact.phone])}
-            onPress={canEdit ? () => setOpenForm({ row: contact }) : undefined}
+            onPress={() => setOpenDialog({ row: contact })}
           />
         )}
       />
-      {openForm && (
-        <ContactFormDialog row={openForm.row} account={account} onClose={() => setOpenForm(null)} />
+      {openDialog?.row && !canEdit && (
+        <ContactDetailsDialog row={openDialog.row} onClose={closeDialog} />
+      )}
+      {openDialog && canEdit && (
+        <ContactFormDialog row={openDialog.row} account={account} onClose={closeDialog} />
       )}
     </>
   );

@@ -5,8 +5,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FormError } from '../../components/forms/FormError';
 import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useTheme } from '../../context/theme';
 import type { Form } from '../../hooks/useForm';
@@ -63,7 +63,7 @@ export function AuthForm<Values extends FormikValues>(props: AuthFormProps<Value
               <Text color="secondary">{subtitle}</Text>
             </View>
             {children}
-            <FormError />
+            {form.status ? <Notice title={form.status} /> : null}
             <Button
               label={submitLabel}
               variant="primary"

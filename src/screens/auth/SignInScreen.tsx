@@ -1,8 +1,7 @@
 import { useRef, type ReactElement } from 'react';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 import { object, string } from 'yup';
 import { signIn } from '../../api/auth';
-import { FieldRow } from '../../components/forms/Field';
 import { EmailField, PasswordField } from '../../components/forms/TextField';
 import { Button } from '../../components/ui/Button';
 import { useTheme } from '../../context/theme';
@@ -30,13 +29,18 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
 
   const footer = (
     <>
-      <FieldRow minWidth={165}>
-        <Button label="Create a workspace" onPress={() => navigation.navigate('CreateWorkspace')} />
+      <View style={tw`flex-row flex-wrap gap-3`}>
+        <Button
+          label="Create a workspace"
+          onPress={() => navigation.navigate('CreateWorkspace')}
+          style={tw`grow`}
+        />
         <Button
           label="I have an invitation"
           onPress={() => navigation.navigate('AcceptInvitation')}
+          style={tw`grow`}
         />
-      </FieldRow>
+      </View>
       <ServerButton />
     </>
   );

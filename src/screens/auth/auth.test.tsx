@@ -53,6 +53,15 @@ test('an invitation link names its host and sends nothing before confirmation', 
   expect(server.requests).toEqual([]);
 });
 
+test('a wrong invitation code shows its message once', async () => {
+  const refusal = createRefusal(400, 'invalid_code', [{ field: 'code', message: 'Unknown code.' }]);
+  await openInvitationLink('CCCC-CCCC-CCCC', { 'POST /auth/invitations/lookup': refusal });
+
+  await pressButton('Continue');
+
+  expect(await screen.findAllByText('This code is wrong, used or expired.')).toHaveLength(1);
+});
+
 test('accepting a linked invitation stores a session of the linked server', async () => {
   const { device } = await openInvitationLink('BBBB-BBBB-BBBB', {
     'POST /auth/invitations/lookup': INVITATION,

@@ -22,6 +22,9 @@ import { DealActions, type DealDialog } from './DealActions';
 import { LoseDealDialog } from './LoseDealDialog';
 import { StageBar } from './StageBar';
 
+// The top bar truncates a longer title on a phone.
+const MAX_TOP_BAR_TITLE_LENGTH = 24;
+
 interface DealSummaryProps {
   deal: LocalRow<Deal>;
   onEdit(): void;
@@ -48,6 +51,7 @@ export function DealSummary({ deal, onEdit }: DealSummaryProps): ReactElement {
   }
 
   const facts = [
+    { label: 'Title', value: deal.title.length > MAX_TOP_BAR_TITLE_LENGTH && deal.title },
     { label: 'Owner', value: deal.ownerName },
     { label: 'Pipeline', value: pipeline?.name },
     {

@@ -11,19 +11,22 @@ import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import type { PagedState } from '../../hooks/usePagedQuery';
 import { useToday } from '../../hooks/useToday';
+import type { Action } from '../../types/action';
 import { formatMonth, shiftMonth } from './months';
 
 interface GoalListCardProps extends PropsWithChildren {
   month: string;
   query: PagedState<Goal>;
   selectedId?: string;
+  /** Offered when the month has no goals. */
+  createAction?: Action | false;
   onChangeMonth(month: string): void;
   onOpen(goal: Goal): void;
 }
 
 /** One month's goals. `children` form the card's footer. */
 export function GoalListCard(props: GoalListCardProps): ReactElement {
-  const { month, query, selectedId, onChangeMonth, onOpen, children } = props;
+  const { month, query, selectedId, createAction, onChangeMonth, onOpen, children } = props;
   const { tw } = useTheme();
   const { can } = useSession();
   const currentMonth = getMonth(useToday());
@@ -57,6 +60,7 @@ export function GoalListCard(props: GoalListCardProps): ReactElement {
           message: can('settings:edit')
             ? 'Give each salesperson a target in won value or in deals won.'
             : 'A manager sets goals in Settings.',
+          action: createAction,
         }}
       />
       {children}

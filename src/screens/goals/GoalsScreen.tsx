@@ -59,6 +59,7 @@ export function GoalsScreen({ navigation, route }: ScreenProps<'Goals'>): ReactE
       month={month}
       query={goals}
       selectedId={selectedGoal?.id}
+      createAction={canEdit && { ...createAction, label: 'Set a goal' }}
       onChangeMonth={newMonth => navigation.setParams({ month: newMonth, goalId: undefined })}
       onOpen={isWide ? selectGoal : pushGoal}
     />

@@ -10,7 +10,7 @@ export function OrderTitle({ order }: { order: OrderHeader }): ReactElement {
   const { tw } = useTheme();
   return (
     <View>
-      <View style={tw`flex-row flex-wrap items-center gap-x-2.5`}>
+      <View style={tw`flex-row flex-wrap items-center gap-x-2.5 gap-y-1 pb-0.5`}>
         <Text variant="title" role="heading">
           {order.number}
         </Text>

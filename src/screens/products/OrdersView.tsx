@@ -47,7 +47,7 @@ export function OrdersView({ viewControl }: { viewControl: ReactNode }): ReactEl
         state={listState}
         query={orders}
         filterOptions={ORDER_FILTER_OPTIONS}
-        searchPlaceholder="Search by number, account or deal"
+        searchPlaceholder="Search orders"
         empty={{ icon: ShoppingCart, ...EMPTY_ORDER_TEXTS[filterKey], action: firstAction }}
         renderRow={(order, rowProps) => <OrderRow order={order} {...rowProps} />}
         renderDetail={id => (

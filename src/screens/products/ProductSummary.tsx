@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Product } from '../../api/products';
 import { formatProductPrice } from '../../components/products/productLabels';
+import { RecordHeader } from '../../components/records/RecordHeader';
 import { ActionMenu } from '../../components/ui/ActionMenu';
 import { Badge } from '../../components/ui/Badge';
 import { Button, IconButton } from '../../components/ui/Button';
@@ -36,26 +37,20 @@ export function ProductSummary(props: ProductSummaryProps): ReactElement {
 
   return (
     <Card style={tw`gap-4 p-4`}>
-      <View style={tw`flex-row items-center gap-2.5`}>
-        <ProductIcon type={type} size={44} />
-        <View style={tw`flex-1`}>
-          <View style={tw`flex-row flex-wrap items-center gap-x-2.5`}>
-            <Text variant="title" role="heading" style={tw`shrink`}>
-              {name}
-            </Text>
-            {product.archived && <Badge label="Archived" />}
-          </View>
-          <Text variant="caption" selectable>
-            {joinParts([type === 'goods' ? 'Goods' : 'Service', sku])}
-          </Text>
-        </View>
-        {canEdit && (
-          <>
-            <IconButton icon={Pencil} label="Edit product" onPress={() => onOpenDialog('form')} />
-            <ActionMenu title={name} label="Product actions" actions={actions} />
-          </>
-        )}
-      </View>
+      <RecordHeader
+        name={name}
+        caption={joinParts([type === 'goods' ? 'Goods' : 'Service', sku])}
+        leading={<ProductIcon type={type} size={44} />}
+        badges={product.archived && <Badge label="Archived" />}
+        controls={
+          canEdit && (
+            <>
+              <IconButton icon={Pencil} label="Edit product" onPress={() => onOpenDialog('form')} />
+              <ActionMenu title={name} label="Product actions" actions={actions} />
+            </>
+          )
+        }
+      />
       <View style={tw`flex-row flex-wrap items-center gap-x-10 gap-y-3`}>
         <View accessible>
           <Text variant="caption">Price before VAT</Text>

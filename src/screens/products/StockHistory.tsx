@@ -21,8 +21,12 @@ function MovementRow({ movement }: { movement: StockMovement }): ReactElement {
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
-      title={joinParts([label, movement.orderNumber, movement.note])}
-      subtitle={joinParts([formatInstant(movement.createdAt), movement.memberName])}
+      title={joinParts([label, movement.note])}
+      subtitle={joinParts([
+        movement.orderNumber,
+        formatInstant(movement.createdAt),
+        movement.memberName,
+      ])}
       trailing={
         <View style={tw`items-end`}>
           <Text variant="strong" color={qty > 0 ? 'success' : 'primary'}>

@@ -18,7 +18,7 @@ export function QuoteHeader(props: QuoteActionOptions): ReactElement {
 
   return (
     <DocumentHeader actions={actions} menuTitle={title} menuLabel="Quote actions">
-      <View style={tw`flex-row flex-wrap items-center gap-x-2.5`}>
+      <View style={tw`flex-row flex-wrap items-center gap-x-2.5 gap-y-1 pb-0.5`}>
         <Text variant="title" role="heading" style={tw`shrink`}>
           {title}
         </Text>

@@ -60,7 +60,7 @@ export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): Reac
   const list = (
     <Card style={tw`flex-1`}>
       <View style={tw`p-3`}>
-        <SearchInput placeholder="Search by number, deal or account" {...inputProps} />
+        <SearchInput placeholder="Search quotes" {...inputProps} />
       </View>
       <PagedList
         key={view}

@@ -89,7 +89,7 @@ export function TemplateForm({ template }: { template?: QuoteTemplate }): ReactE
       ]}
     >
       <Card style={tw`gap-3.5 p-4`}>
-        <FieldRow>
+        <FieldRow minWidth={200}>
           <TextField name="name" label="Name" placeholder="Fixed-scope project" />
           <TextField name="validityDays" label="Days valid" keyboardType="number-pad" />
         </FieldRow>

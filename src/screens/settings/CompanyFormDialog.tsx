@@ -51,12 +51,7 @@ export function CompanyFormDialog({ onClose }: { onClose(): void }): ReactElemen
       </FieldRow>
       <FieldRow>
         <SelectField name="country" label="Country" options={COUNTRY_OPTIONS} noneLabel="Not set" />
-        <TextField
-          name="vatId"
-          label="VAT number"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <TextField name="vatId" label="VAT ID" autoCapitalize="characters" autoCorrect={false} />
       </FieldRow>
       <EmailField
         name="billingEmail"

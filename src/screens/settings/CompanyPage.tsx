@@ -24,7 +24,7 @@ export function CompanyPage(): ReactElement {
         facts={[
           { label: 'Workspace name', value: workspace.name },
           { label: 'Legal name', value: workspace.legalName },
-          { label: 'VAT number', value: workspace.vatId },
+          { label: 'VAT ID', value: workspace.vatId },
           { label: 'Address', value: joinParts([workspace.street, locality], '\n') },
           { label: 'Country', value: workspace.country && getCountryName(workspace.country) },
           { label: 'Billing e-mail', value: workspace.billingEmail },

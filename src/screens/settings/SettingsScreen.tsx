@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { FixedPage } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
 import { NotAllowedMessage } from '../../components/states/QueryView';
+import { Button } from '../../components/ui/Button';
 import { useSession } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useContributions } from '../../hooks/useContributions';
@@ -17,7 +18,7 @@ export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>): 
   const items = useContributions('settingsItems');
   const selectedKey = route.params?.page ?? (isWide ? items[0]?.key : undefined);
   const selectedItem = items.find(item => item.key === selectedKey);
-  const SelectedPage = selectedItem?.component ?? NotAllowedMessage;
+  const SelectedPage = selectedItem?.component;
   const showsList = isWide || selectedKey === undefined;
 
   function openPage(page: string): void {
@@ -43,7 +44,16 @@ export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>): 
           )}
           {selectedKey !== undefined && (
             <View style={{ flex: 3 }}>
-              <SelectedPage />
+              {SelectedPage ? (
+                <SelectedPage />
+              ) : (
+                <NotAllowedMessage>
+                  <Button
+                    label="Open your settings"
+                    onPress={() => navigation.setParams({ page: undefined })}
+                  />
+                </NotAllowedMessage>
+              )}
             </View>
           )}
         </View>
