@@ -37,6 +37,26 @@ test('a draft sent from a phone reaches the customer and shows as delivered', as
   await expect(getVisibleText(page, 'Delivered to')).toBeVisible();
 });
 
+test('while SMTP refuses, a sent invoice shows its mail as waiting until SMTP accepts', async ({
+  page,
+}) => {
+  const { manager, billingEmail, path } = await createDraft();
+  const deferralPath = `/dev/deferred-recipients/${billingEmail}`;
+  await manager.post(deferralPath);
+  await openApp(page, manager, path);
+
+  await tapButton(page, 'Send');
+  await tapButton(page, 'Send invoice');
+  await expect
+    .poll(async () => (await manager.get(deferralPath)).refusalCount, { timeout: 45_000 })
+    .toBeGreaterThan(0);
+  await expect(getVisibleText(page, 'The e-mail is waiting to go out')).toBeVisible();
+  await manager.delete(deferralPath);
+
+  expect((await waitForMail(billingEmail)).subject).toContain('INV-0001');
+  await expect(getVisibleText(page, 'Delivered to')).toBeVisible();
+});
+
 test('a partial payment leaves the rest due', async ({ page }) => {
   await openSentInvoice(page);
 

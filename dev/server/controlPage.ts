@@ -64,6 +64,17 @@ export function createControlRouter(faultSwitch: FaultSwitch, mailbox: Mailbox):
     faultSwitch.fault = isFault(fault) ? fault : 'none';
     response.redirect('/dev');
   });
+  router.post('/deferred-recipients/:address', (request, response) => {
+    mailbox.deferredRecipients.set(request.params.address, 0);
+    response.status(204).end();
+  });
+  router.get('/deferred-recipients/:address', (request, response) => {
+    response.json({ refusalCount: mailbox.deferredRecipients.get(request.params.address) ?? 0 });
+  });
+  router.delete('/deferred-recipients/:address', (request, response) => {
+    mailbox.deferredRecipients.delete(request.params.address);
+    response.status(204).end();
+  });
   router.get('/mails', (_request, response) => {
     response.json(
       mailbox.mails.map(mail => ({
