@@ -102,6 +102,24 @@ test('an expense with a receipt made offline survives a reload and syncs', async
     .toMatchObject([{ supplier: 'City Taxi', amount: '45.00', receiptName: 'taxi.pdf' }]);
 });
 
+test('an expense with its receipt is captured in four taps', async ({ page, context }) => {
+  const manager = await createWorkspace();
+  await context.grantPermissions(['camera']);
+  await openApp(page, manager, '/bills');
+
+  await tapButton(page, 'New expense');
+  await expect(page.getByRole('textbox', { name: 'Amount with VAT' })).toBeFocused();
+  await page.keyboard.type('45');
+  await page.getByRole('textbox', { name: 'Supplier', exact: true }).tap();
+  await page.keyboard.type('City Taxi');
+  await attachReceipt(page, 'Take photo');
+  await tapButton(page, 'Save');
+
+  await expect
+    .poll(async () => (await manager.get('/bills')).items)
+    .toMatchObject([{ supplier: 'City Taxi', amount: '45.00', receiptName: 'taxi.pdf' }]);
+});
+
 test('a denied camera offers the file picker', async ({ page, context }) => {
   await context.grantPermissions([]);
   await openApp(page, await createWorkspace(), '/bills');

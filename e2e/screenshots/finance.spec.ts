@@ -1,4 +1,5 @@
 import { defineScene } from './scene';
+import { failRequests, fillField, lengthenNames, scrollToText } from './steps';
 
 const DRAFT_PATH = '/invoices?status=draft';
 const OVERDUE_PATH = '/invoices?status=overdue';
@@ -12,14 +13,9 @@ function openFirstInvoice(page) {
     .tap();
 }
 
-function scrollToText(text) {
-  return page =>
-    page
-      .getByText(text, { exact: true })
-      .filter({ visible: true })
-      .first()
-      .evaluate(element => element.scrollIntoView());
-}
+const OPEN_INVOICE_MENU = [openFirstInvoice, 'Invoice actions'];
+const OPEN_SPLIT_BILL = [fillField('Search suppliers', 'Testbench'), 'Testbench Labs'];
+const EDIT_SPLIT = [...OPEN_SPLIT_BILL, 'Edit split'];
 
 defineScene('dashboard', '/');
 defineScene('dashboard-attention', '/', [scrollToText('Needs your attention')]);
@@ -29,29 +25,74 @@ defineScene('dashboard-empty', '/', [], 'newManager');
 
 defineScene('invoices', '/invoices', [], 'helmi');
 defineScene('invoices-empty', '/invoices', [], 'newManager');
+defineScene('invoices-failed', '/invoices', [failRequests('/invoices')]);
+defineScene('invoices-long-names', '/invoices', [lengthenNames]);
+defineScene('invoice-long-names', OVERDUE_PATH, [lengthenNames, openFirstInvoice]);
+defineScene('invoice-read-only', OVERDUE_PATH, [openFirstInvoice], 'jonas');
+defineScene('invoice-scheduled', '/invoices?status=scheduled', [openFirstInvoice]);
+defineScene('invoice-void', '/invoices?status=void', [openFirstInvoice]);
 defineScene('invoice-recurring', '/invoices?status=recurring', [openFirstInvoice]);
+defineScene('invoice-history', '/invoices?status=paid', ['Pellava Home', scrollToText('Payments')]);
+defineScene('invoice-actions', OVERDUE_PATH, OPEN_INVOICE_MENU);
 defineScene('invoice-send', DRAFT_PATH, [openFirstInvoice, 'Send$']);
+defineScene('invoice-schedule', DRAFT_PATH, [...OPEN_INVOICE_MENU, 'Schedule']);
+defineScene('invoice-repeat', DRAFT_PATH, [...OPEN_INVOICE_MENU, 'Repeat']);
 defineScene('invoice-editor', DRAFT_PATH, [openFirstInvoice, 'Edit draft']);
 defineScene('invoice-payment', OVERDUE_PATH, [openFirstInvoice, 'Record payment']);
-defineScene('invoice-reminder', OVERDUE_PATH, [
-  openFirstInvoice,
-  'Invoice actions',
-  'Send reminder',
-]);
-defineScene('invoice-credit', OVERDUE_PATH, [openFirstInvoice, 'Invoice actions', 'Issue credit']);
+defineScene('invoice-reminder', OVERDUE_PATH, [...OPEN_INVOICE_MENU, 'Send reminder']);
+defineScene('invoice-credit', OVERDUE_PATH, [...OPEN_INVOICE_MENU, 'Issue credit']);
+defineScene('invoice-write-off', OVERDUE_PATH, [...OPEN_INVOICE_MENU, 'Write off']);
 defineScene('ready-to-invoice', '/ready-to-invoice');
+defineScene('ready-to-invoice-empty', '/ready-to-invoice', [], 'newManager');
+defineScene('invoice-creator-blank', '/new-invoice');
 defineScene('invoice-creator', '/ready-to-invoice', ['Halden Foods']);
+defineScene('invoice-creator-instalment', '/projects', ['Booking portal,', 'Invoice']);
+defineScene('invoice-creator-long-names', '/ready-to-invoice', [
+  lengthenNames,
+  'Pellava Home',
+  scrollToText('Uninvoiced time'),
+]);
 
 defineScene('bills', '/bills', [], 'helmi');
 defineScene('bills-empty', '/bills', [], 'newManager');
+defineScene('bills-failed', '/bills', [failRequests('/bills')]);
+defineScene('bill', '/bills', OPEN_SPLIT_BILL, 'helmi');
+defineScene('bill-long-names', '/bills', [lengthenNames, ...OPEN_SPLIT_BILL], 'helmi');
+defineScene('bill-form-invalid', '/bills', ['New bill', 'Save'], 'helmi');
+defineScene('bill-form-date', '/bills', ['New bill', 'Date:'], 'helmi');
+defineScene(
+  'bill-form-foreign',
+  '/bills',
+  [fillField('Search suppliers', 'Pixelbank'), 'Pixelbank', 'Edit bill'],
+  'helmi',
+);
+defineScene('bill-split', '/bills', [...EDIT_SPLIT, 'Percentages'], 'helmi');
+defineScene(
+  'bill-split-refused',
+  '/bills',
+  [...EDIT_SPLIT, fillField('Share of Booking portal', '500'), 'Save'],
+  'helmi',
+);
+defineScene('expense', '/bills', ['City Taxi'], 'elias');
 defineScene('expense-form', '/bills', ['New expense'], 'elias');
+defineScene('exchange-rate-form', '/exchange-rates', ['(New|Add) rate'], 'helmi');
+defineScene('currency-settings', '/settings/currency');
+
 defineScene('project-finances', '/projects', ['Webshop relaunch', 'Finances']);
+defineScene('project-finances-member', '/projects', ['Webshop relaunch', 'Finances'], 'elias');
 
 defineScene('reports', '/reports');
+defineScene('reports-not-allowed', '/reports', [], 'jonas');
 defineScene('report-forecast', '/reports/forecast');
 defineScene('report-cash-flow', '/reports/cash-flow');
 defineScene('report-receivables', '/reports/receivables');
+defineScene('report-income-by-month', '/reports/income-by-month');
 defineScene('report-income-by-account', '/reports/income-by-account');
 defineScene('report-profitability', '/reports/profitability');
+defineScene('report-utilization', '/reports/utilization');
+defineScene('report-payroll', '/reports/payroll');
+defineScene('report-period', '/reports/payroll', ['Custom']);
 defineScene('report-empty', '/reports/forecast', [], 'newManager');
+defineScene('report-failed', '/reports/forecast', [failRequests('/reports')]);
 defineScene('cash-plan', '/cash-plan', [], 'helmi');
+defineScene('fixed-cost-form', '/cash-plan', ['Salaries'], 'helmi');
