@@ -137,6 +137,21 @@ test('a manual entry is saved with its duration, note and billable flag', async 
   expect(items).toMatchObject([{ minutes: 90, note: 'Store visit', billable: false }]);
 });
 
+test('a manual entry starts with the project of the last entry', async ({ page }) => {
+  const { manager, project } = await createProjectWithTasks();
+  await manager.post('/time-entries', {
+    projectId: project.id,
+    start: '2025-03-03T09:00:00Z',
+    end: '2025-03-03T10:00:00Z',
+  });
+  await openApp(page, manager, '/time');
+  await expect(getVisibleText(page, 'Loyalty pilot')).toBeVisible();
+
+  await tapButton(page, 'Add time');
+
+  await expect(getButton(page, 'Project: Loyalty pilot')).toBeVisible();
+});
+
 test('a refused edit stays visible while the changes around it sync', async ({ page, context }) => {
   const { manager, project } = await createProjectWithTasks();
   await manager.patch(`/projects/${project.id}`, { billRate: '80' });

@@ -14,7 +14,7 @@ const BADGES_BY_STATUS: Record<InvoiceListItem['status'], BadgeProps> = {
   void: { label: 'Void', tone: 'neutral' },
 };
 
-export function isPartlySettled({ status, balance, total }: InvoiceListItem): boolean {
+function isPartlySettled({ status, balance, total }: InvoiceListItem): boolean {
   return status === 'sent' && new Big(balance).lt(total);
 }
 
@@ -23,7 +23,7 @@ export function hasCreditNotes({ creditedTotal }: InvoiceListItem): boolean {
 }
 
 /** Payments less refunds. */
-export function getReceivedAmount({ total, creditedTotal, balance }: InvoiceListItem): Big {
+function getReceivedAmount({ total, creditedTotal, balance }: InvoiceListItem): Big {
   return new Big(total).minus(creditedTotal).minus(balance);
 }
 

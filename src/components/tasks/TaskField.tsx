@@ -4,7 +4,7 @@ import { RecordField, type RecordFieldProps } from '../forms/RecordField';
 import type { RecordSource } from '../forms/RecordPicker';
 
 /** Offers the open tasks of one project. */
-export function createTaskSource(projectId: string): RecordSource<Task> {
+function createTaskSource(projectId: string): RecordSource<Task> {
   return {
     subject: 'tasks',
     getQuery: search => getTaskListQuery({ search, projectId, done: 'false' }),

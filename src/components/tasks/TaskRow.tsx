@@ -49,13 +49,16 @@ export function TaskRow({
     showToast(isDone ? 'Task done' : 'Task reopened');
   }
 
-  const details = joinParts([context, end && `Due ${formatShortDate(end, today)}`]);
-  const compactHours = isCompact && hasHours && formatUsedHours(trackedMinutes, plannedHours);
+  const dueText = end && `Due ${formatShortDate(end, today)}`;
+  const hoursText = hasHours && formatUsedHours(trackedMinutes, plannedHours);
+  const subtitle = isCompact
+    ? joinParts([context, joinParts([dueText, !isOverdue && hoursText])], '\n')
+    : joinParts([context, dueText]);
   return (
     <ListRow
       isFirst={isFirst}
       title={title}
-      subtitle={joinParts([details, compactHours], '\n')}
+      subtitle={subtitle}
       onPress={onPress}
       leadingControl={<Checkbox label={`Done: ${title}`} isChecked={done} onChange={setDone} />}
       trailing={

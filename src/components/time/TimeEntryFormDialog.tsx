@@ -6,6 +6,7 @@ import { useFeedback } from '../../context/feedback';
 import { useSession } from '../../context/session';
 import { useForm } from '../../hooks/useForm';
 import { useSaveChange } from '../../hooks/useSaveChange';
+import { useTimer } from '../../hooks/useTimer';
 import { useToday } from '../../hooks/useToday';
 import { FieldRow } from '../forms/Field';
 import { FormDialog } from '../forms/FormDialog';
@@ -24,19 +25,24 @@ interface TimeEntryFormDialogProps {
   row?: TimeEntry;
   project?: Project;
   date?: string;
-  /** An earlier entry whose project, task and billing the new one starts with. */
+  /**
+   * An earlier entry whose project, task and billing the new one starts with. Without it and
+   * `project`, the member's last entry is used.
+   */
   template?: TimeEntry;
   onClose(): void;
 }
 
 export function TimeEntryFormDialog(props: TimeEntryFormDialogProps): ReactElement {
-  const { row, project, date, template, onClose } = props;
+  const { row, project, date, onClose } = props;
   const { member, workspace, can } = useSession();
   const { askConfirmation } = useFeedback();
   const today = useToday();
   const saveChange = useSaveChange();
   const submitEntry = useTimeEntrySubmit(row);
-  const [isInternal, setIsInternal] = useState(project?.billingType === 'internal');
+  const { lastEntry } = useTimer();
+  const template = props.template ?? (project ? undefined : lastEntry);
+  const [isInternal, setIsInternal] = useState((row ?? project ?? template)?.accountId === null);
   const editTitle = row?.end === null ? 'Running timer' : 'Edit time';
 
   const form = useForm({

@@ -60,7 +60,7 @@ export function BillSummaryCard({ bill, onEdit, onDeleted }: BillSummaryCardProp
       <View style={tw`flex-row items-center gap-2`}>
         <BillIcon kind={bill.kind} size={44} />
         <View style={tw`flex-1 pl-1`}>
-          <Text variant={isCompact ? 'heading' : 'title'} role="heading">
+          <Text variant={isCompact ? 'heading' : 'title'} role="heading" numberOfLines={3}>
             {bill.supplier}
           </Text>
           <Text variant="caption">{`${label} · ${formatDate(bill.date)}`}</Text>

@@ -15,7 +15,7 @@ export function InvoiceTitle({ invoice }: { invoice: InvoiceListItem }): ReactEl
         <Text variant="title" role="heading" style={tw`shrink`}>
           {getInvoiceTitle(invoice)}
         </Text>
-        <Badge {...getInvoiceBadge(invoice)} />
+        {invoice.number !== null && <Badge {...getInvoiceBadge(invoice)} />}
       </View>
       <Text variant="caption">{joinParts([invoice.accountName, invoice.projectName])}</Text>
     </View>

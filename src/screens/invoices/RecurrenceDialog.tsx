@@ -64,6 +64,7 @@ export function RecurrenceDialog({
     },
   });
   const { recurrence, nextRun } = form.values;
+  const repeatedLineCount = listRepeatedLines(invoice).length;
 
   function changePeriod(period: Period): void {
     const isDefaultRun = nextRun === getDefaultRun(recurrence);
@@ -86,11 +87,15 @@ export function RecurrenceDialog({
         <DateField name="nextRun" label="Next draft" minDate={today} />
         <DateField name="recurrenceEndDate" label="Until" noneLabel="No end" minDate={nextRun} />
       </FieldRow>
-      {listRepeatedLines(invoice).length < invoice.lines.length && (
+      {repeatedLineCount < invoice.lines.length && (
         <Notice
           tone="warning"
           title="Time, costs and instalments don’t repeat"
-          message="Each new draft has only the lines that you wrote yourself."
+          message={
+            repeatedLineCount > 0
+              ? 'Each new draft has only the lines that you wrote yourself.'
+              : 'This invoice has nothing else, so each new draft starts empty.'
+          }
         />
       )}
       <Text variant="caption">

@@ -15,11 +15,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { Invoice } from '../../api/invoices';
 import { getInvoiceTitle, hasCreditNotes } from '../../components/invoices/invoiceLabels';
-import type { OptionalActions } from '../../components/ui/ActionMenu';
+import type { HeaderActions } from '../../components/lines/DocumentHeader';
 import { useSession } from '../../context/session';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { useNavigator } from '../../hooks/useNavigator';
-import type { Action } from '../../types/action';
 import type { InvoiceDialog } from './InvoiceDialogs';
 import { useInvoiceRemoval } from './useInvoiceRemoval';
 import { useRecurrenceActions } from './useRecurrenceActions';
@@ -31,13 +30,6 @@ export interface InvoiceActionOptions {
   onDeleted(): void;
 }
 
-interface InvoiceActions {
-  /** The next step in the invoice's life. */
-  mainAction: Action | false;
-  quickAction: Action | false;
-  menuActions: OptionalActions;
-}
-
 function describeVoidObstacle(invoice: Invoice, hasPayments: boolean): string | undefined {
   if (hasPayments) {
     return 'An invoice with payments can’t be voided.';
@@ -45,7 +37,7 @@ function describeVoidObstacle(invoice: Invoice, hasPayments: boolean): string | 
   return hasCreditNotes(invoice) ? 'An invoice with a credit note can’t be voided.' : undefined;
 }
 
-export function useInvoiceActions(options: InvoiceActionOptions): InvoiceActions {
+export function useInvoiceActions(options: InvoiceActionOptions): HeaderActions {
   const { invoice, hasPayments, onOpenDialog, onDeleted } = options;
   const { can } = useSession();
   const navigator = useNavigator();

@@ -7,6 +7,7 @@ import { joinParts } from '../../utils/text';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const MIN_ROUNDED_DAY_COUNT = 10;
 
 /** Calendar time in its largest unit: `45 min`, `3.5 h`, `2 days`. */
 export function formatElapsedTime(minutes: number): string {
@@ -16,7 +17,8 @@ export function formatElapsedTime(minutes: number): string {
   if (minutes < MINUTES_PER_DAY) {
     return `${formatNumber(minutes / MINUTES_PER_HOUR, 1)} h`;
   }
-  const dayText = formatNumber(minutes / MINUTES_PER_DAY, 1);
+  const dayCount = minutes / MINUTES_PER_DAY;
+  const dayText = formatNumber(dayCount, dayCount < MIN_ROUNDED_DAY_COUNT ? 1 : 0);
   return dayText === '1' ? '1 day' : `${dayText} days`;
 }
 

@@ -13,6 +13,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
 import { useSession } from '../../context/session';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useLayout } from '../../hooks/useLayout';
 import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
@@ -21,6 +22,7 @@ import { OpeningBalanceFormDialog } from './OpeningBalanceFormDialog';
 
 export function CashPlanScreen(): ReactElement {
   const { baseCurrency } = useSession().workspace;
+  const { isCompact } = useLayout();
   const query = useApiQuery(getCashPlanQuery());
   const [costForm, setCostForm] = useState<{ row?: FixedCost }>();
   const [isBalanceFormOpen, setIsBalanceFormOpen] = useState(false);
@@ -30,13 +32,13 @@ export function CashPlanScreen(): ReactElement {
   }
 
   function renderCost(row: FixedCost): ReactElement {
-    const startText = `Monthly from ${formatDate(row.start)}`;
+    const startText = `From ${formatDate(row.start)}`;
     return (
       <ListRow
         key={row.id}
         title={row.name}
         subtitle={joinParts([startText, row.end && `until ${formatDate(row.end)}`], ' ')}
-        leading={<IconTile icon={Repeat} tone="neutral" />}
+        leading={!isCompact && <IconTile icon={Repeat} tone="neutral" />}
         trailing={renderAmount(row.amount)}
         hasChevron
         onPress={() => setCostForm({ row })}
@@ -62,7 +64,7 @@ export function CashPlanScreen(): ReactElement {
                       ? `At the start of ${formatDate(openingBalance.date)}`
                       : 'Not entered yet'
                   }
-                  leading={<IconTile icon={Landmark} />}
+                  leading={!isCompact && <IconTile icon={Landmark} />}
                   trailing={openingBalance && renderAmount(openingBalance.amount)}
                   isFirst
                   hasChevron

@@ -18,7 +18,7 @@ export function RowName({ name, description, hasAvatar, onAllocate }: RowNamePro
   const { tw } = useTheme();
   const { isCompact } = useLayout();
   const canAllocate = useSession().can('allocations:edit');
-  const style = tw`flex-1 flex-row items-center gap-2.5 py-2 pl-3 pr-2`;
+  const style = tw`flex-1 flex-row items-start gap-2.5 py-2.5 pl-3 pr-2`;
   const content = (
     <>
       {hasAvatar && !isCompact && <Avatar name={name} />}

@@ -7,6 +7,7 @@ import { FixedPage } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
 import { TimeOffFormDialog } from '../../components/time/TimeOffFormDialog';
 import { formatPeriod } from '../../components/time/timeOffText';
+import { Notice } from '../../components/ui/Notice';
 import { useSession } from '../../context/session';
 import { useNavigator } from '../../hooks/useNavigator';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -17,12 +18,6 @@ import { GanttChart } from './GanttChart';
 import { getWindowPeriod } from './geometry';
 import { ScheduleToolbar, type ScheduleView } from './ScheduleToolbar';
 import { createScheduleWindow } from './scheduleWindow';
-
-const EMPTY_STATE = {
-  icon: ChartGantt,
-  title: 'No active projects',
-  message: 'Add a project under Projects, then allocate people to it here.',
-};
 
 export function ScheduleScreen(): ReactElement {
   const { can } = useSession();
@@ -38,6 +33,20 @@ export function ScheduleScreen(): ReactElement {
   const firstWeek = getWindowPeriod({ ...window, weekCount: 1 });
   const members = usePagedQuery(getMemberScheduleQuery(window), { enabled: view === 'members' });
   const projects = usePagedQuery(getProjectScheduleQuery(window), { enabled: view === 'projects' });
+  const query = view === 'members' ? members : projects;
+  const isUnplanned = Boolean(
+    query.data?.length && query.data.every(row => row.bookings.length === 0),
+  );
+  const emptyState = {
+    icon: ChartGantt,
+    title: 'No active projects',
+    message: 'Once there is a project, you can plan who works on it here.',
+    action: can('projects:edit') && {
+      label: 'Add a project',
+      icon: Plus,
+      onPress: () => navigator.navigate('ProjectForm'),
+    },
+  };
   const allocateAction = {
     label: 'Allocate',
     icon: Plus,
@@ -80,11 +89,23 @@ export function ScheduleScreen(): ReactElement {
           onChangeView={setView}
           onToggleTasks={() => setShowsAllTasks(!showsAllTasks)}
         />
+        {isUnplanned && (
+          <Notice
+            tone="info"
+            icon={ChartGantt}
+            title="Nothing is planned in these weeks"
+            message={
+              can('allocations:edit')
+                ? 'Tap a name to allocate work, or give a task dates and an assignee.'
+                : 'Allocations and assigned tasks with dates show here.'
+            }
+          />
+        )}
         <GanttChart
           key={view}
           window={window}
-          query={view === 'members' ? members : projects}
-          empty={EMPTY_STATE}
+          query={query}
+          empty={emptyState}
           showsAllTasks={showsAllTasks}
           onOpenBooking={openBooking}
           onAllocate={startAllocation}

@@ -13,7 +13,7 @@ import { useTheme } from '../../context/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useLayout } from '../../hooks/useLayout';
 import { shiftDate } from '../../utils/dates';
-import { formatCount } from '../../utils/numbers';
+import { formatCount, formatNumber } from '../../utils/numbers';
 
 const VIEW_OPTIONS = [
   { value: 'members', label: 'People' },
@@ -39,8 +39,8 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
   const summary = useApiQuery(getScheduleSummaryQuery(window)).data;
   const overAllocatedCount = summary?.overAllocatedMemberCount ?? 0;
 
-  return (
-    <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
+  const weekButtons = (
+    <View style={tw`flex-row gap-2`}>
       <IconButton
         icon={ChevronLeft}
         label="Previous week"
@@ -52,22 +52,49 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
         label="Next week"
         onPress={() => onChangeFrom(shiftDate(window.from, 7))}
       />
-      <ChipGroup label="Rows" options={VIEW_OPTIONS} value={view} onChange={onChangeView} />
-      <View style={tw.style('grow flex-row items-center justify-between', isCompact && 'w-full')}>
-        <Button
-          label={showsAllTasks ? 'Fewer tasks' : 'All tasks'}
-          icon={showsAllTasks ? EyeOff : Eye}
-          variant="link"
-          onPress={onToggleTasks}
-        />
-        {overAllocatedCount > 0 && (
-          <Badge
-            tone="danger"
-            icon={TriangleAlert}
-            label={`${formatCount(overAllocatedCount, 'person', 'people')} over capacity`}
-          />
-        )}
+    </View>
+  );
+  const viewChips = (
+    <ChipGroup label="Rows" options={VIEW_OPTIONS} value={view} onChange={onChangeView} />
+  );
+  const tasksButton = (
+    <Button
+      label={showsAllTasks ? 'Fewer tasks' : 'All tasks'}
+      icon={showsAllTasks ? EyeOff : Eye}
+      variant="link"
+      onPress={onToggleTasks}
+    />
+  );
+  const countText = isCompact
+    ? formatNumber(overAllocatedCount)
+    : formatCount(overAllocatedCount, 'person', 'people');
+  const warning = overAllocatedCount > 0 && (
+    <Badge tone="danger" icon={TriangleAlert} label={`${countText} over capacity`} />
+  );
+  const rowStyle = tw`flex-row items-center justify-between gap-2`;
+
+  if (isCompact) {
+    return (
+      <View style={tw`gap-1`}>
+        <View style={rowStyle}>
+          {weekButtons}
+          {tasksButton}
+        </View>
+        <View style={rowStyle}>
+          {viewChips}
+          {warning}
+        </View>
       </View>
+    );
+  }
+  return (
+    <View style={[rowStyle, tw`flex-wrap`]}>
+      <View style={rowStyle}>
+        {weekButtons}
+        {viewChips}
+        {tasksButton}
+      </View>
+      {warning}
     </View>
   );
 }

@@ -69,14 +69,16 @@ export function TaskSummary({ task, canShare }: TaskSummaryProps): ReactElement 
           isChecked={task.done}
           onChange={done => queue.enqueueChange(updateTask(task, { done }))}
         />
-        <Text variant="title" role="heading" selectable style={tw`flex-1`}>
-          {title}
-        </Text>
-        {task.isPending ? (
-          <PendingBadge />
-        ) : (
-          isTaskOverdue(task, today) && <Badge label="Overdue" tone="danger" />
-        )}
+        <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1`}>
+          <Text variant="title" role="heading" selectable style={tw`shrink`}>
+            {title}
+          </Text>
+          {task.isPending ? (
+            <PendingBadge />
+          ) : (
+            isTaskOverdue(task, today) && <Badge label="Overdue" tone="danger" />
+          )}
+        </View>
       </View>
       <View style={tw`gap-3 px-4 pb-4 pt-1`}>
         <Text selectable color={description ? 'primary' : 'secondary'}>
