@@ -91,6 +91,26 @@ test('a full credit note is mailed and marks the invoice as credited', async ({ 
   expect((await waitForMail(account.billingEmail)).subject).toContain('Credit note INV-0002');
 });
 
+test('a credit of one line leaves the other line to pay', async ({ page }) => {
+  const { manager, account } = await createCustomer();
+  const lines = [
+    { description: 'Workshop', qty: '1', unitPrice: '100', vatPct: '24' },
+    { description: 'Handbook', qty: '1', unitPrice: '50', vatPct: '10' },
+  ];
+  const invoice = await manager.post('/invoices', { accountId: account.id, lines });
+  await manager.post(`/invoices/${invoice.id}/send`, { recipientEmails: [] });
+  await openApp(page, manager, `/invoices/${invoice.id}`);
+
+  await chooseInvoiceAction(page, 'Issue credit note');
+  await page.getByRole('radio', { name: 'Chosen lines' }).tap();
+  await page.getByRole('checkbox', { name: 'Credit Handbook' }).tap();
+  await expect(getVisibleText(page, 'Credits €55.00. Leaves €124.00 to pay.')).toBeVisible();
+  await tapButton(page, 'Issue credit note');
+
+  await expect(getVisibleText(page, 'Credit note INV-0002 issued')).toBeVisible();
+  expect((await manager.get('/credit-notes')).items).toMatchObject([{ net: '50.00', vat: '5.00' }]);
+});
+
 test('a share of a fixed price becomes an instalment', async ({ page }) => {
   const { manager, account } = await createCustomer();
   await manager.post('/projects', {

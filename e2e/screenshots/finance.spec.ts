@@ -41,6 +41,12 @@ defineScene('invoice-editor', DRAFT_PATH, [openFirstInvoice, 'Edit draft']);
 defineScene('invoice-payment', OVERDUE_PATH, [openFirstInvoice, 'Record payment']);
 defineScene('invoice-reminder', OVERDUE_PATH, [...OPEN_INVOICE_MENU, 'Send reminder']);
 defineScene('invoice-credit', OVERDUE_PATH, [...OPEN_INVOICE_MENU, 'Issue credit']);
+defineScene('invoice-credit-lines', OVERDUE_PATH, [
+  ...OPEN_INVOICE_MENU,
+  'Issue credit',
+  'Chosen lines',
+  'Credit Fleet',
+]);
 defineScene('invoice-write-off', OVERDUE_PATH, [...OPEN_INVOICE_MENU, 'Write off']);
 defineScene('ready-to-invoice', '/ready-to-invoice');
 defineScene('ready-to-invoice-empty', '/ready-to-invoice', [], 'newManager');

@@ -1,51 +1,31 @@
-import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { getFractionDigits } from '../../../server/src/domain/money.ts';
 import { createCreditNote } from '../../api/creditNotes';
 import type { Invoice } from '../../api/invoices';
+import { ChipField } from '../../components/forms/ChipField';
 import { FormDialog } from '../../components/forms/FormDialog';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { DecimalField, TextField } from '../../components/forms/TextField';
-import { describeLockedWork } from '../../components/invoices/invoiceLabels';
+import { hasCreditNotes } from '../../components/invoices/invoiceLabels';
 import { RecipientsField } from '../../components/invoices/RecipientsField';
-import {
-  createMailValues,
-  getRecipientEmails,
-  sendFormSchema,
-} from '../../components/invoices/sendForm';
+import { createMailValues, getRecipientEmails } from '../../components/invoices/sendForm';
 import { Text } from '../../components/ui/Text';
 import { useFeedback } from '../../context/feedback';
 import { useForm } from '../../hooks/useForm';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { formatAmountInput } from '../../utils/amountInput';
-import { formatMoney, parseDecimal } from '../../utils/numbers';
-import { joinParts } from '../../utils/text';
-import { createDecimalRule, createNoteRule } from '../../utils/validation';
+import { parseDecimal } from '../../utils/numbers';
+import {
+  calculateLineTotal,
+  createCreditSchema,
+  describeOutcome,
+  getUncreditedTotal,
+} from './creditForm';
+import { CreditLinesField } from './CreditLinesField';
 
-/** What the typed amount would do, or undefined while it is not a creditable amount. */
-function describeOutcome(
-  invoice: Invoice,
-  amountText: string,
-  uncreditedTotal: Big,
-): string | undefined {
-  const amount = parseDecimal(amountText);
-  if (!amount || uncreditedTotal.lt(amount)) {
-    return undefined;
-  }
-  const balance = new Big(invoice.balance).minus(amount);
-  const difference = formatMoney(balance.abs().toFixed(), invoice.currency);
-  const isFull = uncreditedTotal.eq(amount);
-  const lockedWork = isFull && describeLockedWork(invoice.lines);
-  return joinParts(
-    [
-      isFull && 'Credits the whole invoice; enter less to credit a part.',
-      lockedWork && `Its ${lockedWork} can be invoiced again.`,
-      balance.gt(0) && `Leaves ${difference} to pay.`,
-      balance.lt(0) && `Leaves ${difference} to refund.`,
-    ],
-    ' ',
-  );
-}
+const BASIS_OPTIONS = [
+  { value: 'amount', label: 'An amount' },
+  { value: 'lines', label: 'Chosen lines' },
+] as const;
 
 export function CreditNoteDialog({
   invoice,
@@ -54,30 +34,26 @@ export function CreditNoteDialog({
   invoice: Invoice;
   onClose(): void;
 }): ReactElement {
-  const { currency } = invoice;
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();
-  const uncreditedTotal = new Big(invoice.total).minus(invoice.creditedTotal);
+  const uncreditedTotal = getUncreditedTotal(invoice);
+  const canChooseLines = invoice.lines.length > 1 && !hasCreditNotes(invoice);
 
   const form = useForm({
     initialValues: {
       ...createMailValues(invoice),
+      basis: 'amount',
       amount: formatAmountInput(uncreditedTotal.toFixed()),
+      lineIds: [],
       reason: '',
     },
-    schema: sendFormSchema.shape({
-      amount: createDecimalRule({
-        fractionDigits: getFractionDigits(currency),
-        max: uncreditedTotal.toNumber(),
-      })
-        .required('Enter the amount.')
-        .notOneOf(['0'], 'Enter an amount above zero.'),
-      reason: createNoteRule(),
-    }),
-    async onSubmit({ amount, reason, ...mailValues }) {
+    schema: createCreditSchema(invoice),
+    async onSubmit({ basis, amount, lineIds, reason, ...mailValues }) {
+      const isPartialAmount = basis === 'amount' && amount && !uncreditedTotal.eq(amount);
       const { number } = await sendRequest(
         createCreditNote(invoice.id, {
-          amount: uncreditedTotal.eq(amount) ? undefined : amount,
+          amount: isPartialAmount ? amount : undefined,
+          lineIds: basis === 'lines' ? lineIds : undefined,
           reason,
           recipientEmails: getRecipientEmails(mailValues),
         }),
@@ -86,6 +62,7 @@ export function CreditNoteDialog({
       onClose();
     },
   });
+  const { basis, amount, lineIds, sendsMail } = form.values;
 
   return (
     <FormDialog
@@ -95,14 +72,24 @@ export function CreditNoteDialog({
       submitLabel="Issue credit note"
       onClose={onClose}
     >
-      <DecimalField
-        name="amount"
-        label={`Amount with VAT (${currency})`}
-        hint={describeOutcome(invoice, form.values.amount, uncreditedTotal)}
-      />
+      {canChooseLines && <ChipField name="basis" label="What to credit" options={BASIS_OPTIONS} />}
+      {basis === 'lines' ? (
+        <CreditLinesField
+          name="lineIds"
+          label="Lines, with VAT"
+          hint={describeOutcome(invoice, calculateLineTotal(invoice, lineIds))}
+          invoice={invoice}
+        />
+      ) : (
+        <DecimalField
+          name="amount"
+          label={`Amount with VAT (${invoice.currency})`}
+          hint={describeOutcome(invoice, parseDecimal(amount))}
+        />
+      )}
       <TextField name="reason" label="Reason" placeholder="Printed on the credit note" />
       <SwitchField name="sendsMail" label="Send by e-mail" hint="The customer gets a PDF." />
-      {form.values.sendsMail && <RecipientsField name="recipients" accountId={invoice.accountId} />}
+      {sendsMail && <RecipientsField name="recipients" accountId={invoice.accountId} />}
       <Text variant="caption">
         The credit note gets the next invoice number and can’t be changed afterwards.
       </Text>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_LINE_COUNT } from '../../domain/limits.ts';
 import { amountField, dateField, idField, noteField } from '../../http/fields.ts';
 import {
   invoiceListQuerySchema,
@@ -32,9 +33,15 @@ export const newCreditNoteSchema = z.strictObject({
   kind: kindSchema
     .optional()
     .describe(
-      '"full" credits what earlier credit notes have not, "partial" the amount, "write_off" the balance. Defaults to "partial" with an amount, else "full".',
+      '"full" credits what earlier credit notes have not, "partial" the amount or the lines, "write_off" the balance. Defaults to "partial" with amount or lineIds, else "full".',
     ),
   amount: amountField.optional().describe("With VAT, in the invoice's currency."),
+  lineIds: z
+    .array(idField)
+    .min(1)
+    .max(MAX_LINE_COUNT)
+    .optional()
+    .describe("Instead of amount: the invoice's lines to credit. Only for its first credit note."),
   date: dateField.optional(),
   reason: noteField.optional(),
   recipientEmails: recipientEmailsField.optional().describe('Without it no mail is sent.'),

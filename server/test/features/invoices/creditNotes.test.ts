@@ -54,6 +54,53 @@ test('a partial credit is shared between the VAT rates in proportion', async () 
   expect(creditNote).toMatchObject({ net: '200.00', vat: '34.00', total: '234.00' });
 });
 
+test('a credit of chosen lines keeps their own VAT', async () => {
+  const lines = [buildLine(), buildLine({ vatPct: '10' })];
+  const { manager, invoice } = await createWorkspaceWithInvoice({ lines });
+
+  const creditNote = await createCreditNote(manager, invoice, { lineIds: [invoice.lines[1].id] });
+
+  expect(creditNote).toMatchObject({ kind: 'partial', net: '200.00', vat: '20.00' });
+  expect(await getInvoice(manager, invoice)).toMatchObject({
+    balance: '248.00',
+    isCredited: false,
+  });
+});
+
+test('a credit of every line marks the invoice as credited', async () => {
+  const { manager, invoice } = await createWorkspaceWithInvoice();
+
+  await createCreditNote(manager, invoice, { lineIds: invoice.lines.map(line => line.id) });
+
+  expect(await getInvoice(manager, invoice)).toMatchObject({ balance: '0.00', isCredited: true });
+});
+
+test('a line cannot be credited twice', async () => {
+  const { manager, invoice } = await createWorkspaceWithInvoice({
+    lines: [buildLine(), buildLine()],
+  });
+  const lineIds = [invoice.lines[0].id];
+  await createCreditNote(manager, invoice, { lineIds });
+
+  const response = await manager.post(`/invoices/${invoice.id}/credit-notes`, { lineIds });
+
+  expect(getErrorFields(response)).toEqual(['lineIds']);
+});
+
+test.each([
+  ['an id that is not a line', invoice => ({ lineIds: [invoice.id] })],
+  ['a discount alone', invoice => ({ lineIds: [invoice.lines[1].id] })],
+  ['a total above the invoice', invoice => ({ lineIds: [invoice.lines[0].id] })],
+  ['an amount', invoice => ({ lineIds: invoice.lines.map(line => line.id), amount: '1' })],
+])('a credit of lines with %s is refused', async (_case, buildBody) => {
+  const lines = [buildLine(), buildLine({ unitPrice: '-10' })];
+  const { manager, invoice } = await createWorkspaceWithInvoice({ lines });
+
+  const response = await manager.post(`/invoices/${invoice.id}/credit-notes`, buildBody(invoice));
+
+  expect(getErrorFields(response)).toEqual(['lineIds']);
+});
+
 test('a write-off clears a remainder that no rounded net amount gives', async () => {
   const { manager, invoice } = await createWorkspaceWithInvoice();
   await createPayment(manager, invoice, { amount: '247.97' });
