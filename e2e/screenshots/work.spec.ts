@@ -3,6 +3,14 @@ import { failRequests, lengthenNames, scrollToText } from './steps';
 
 const OPEN_PROJECT = 'Webshop relaunch,';
 
+/** A wide layout shows the breakdown without a button. */
+async function showBreakdown(page) {
+  const button = page.getByRole('button', { name: 'Show breakdown' });
+  if (await button.isVisible()) {
+    await button.tap();
+  }
+}
+
 defineScene('projects', '/projects');
 defineScene('projects-empty', '/projects', [], 'newManager');
 defineScene('projects-failed', '/projects', [failRequests('/projects')]);
@@ -42,6 +50,7 @@ defineScene('time-empty', '/time', [], 'newManager');
 defineScene('time-failed', '/time', [failRequests('/time-entries')], 'elias');
 defineScene('time-long-names', '/time', [lengthenNames, 'Previous week'], 'elias');
 defineScene('time-grid', '/time', ['Previous week', 'Show grid'], 'elias');
+defineScene('time-breakdown', '/time', ['Everyone', 'Previous week', showBreakdown]);
 defineScene('time-team', '/time', ['Everyone', 'Previous week']);
 defineScene('time-entry-form', '/time', ['Add time'], 'elias');
 defineScene('time-off', '/time', ['Time off']);

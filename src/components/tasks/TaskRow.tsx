@@ -65,7 +65,11 @@ export function TaskRow({
         <>
           {task.isPending && <PendingBadge />}
           {isOverdue && !task.isPending && <Badge label="Overdue" tone="danger" />}
-          {!isCompact && task.columnName !== '' && <Badge label={task.columnName} />}
+          {!isCompact && task.columnName !== '' && (
+            <View style={tw`max-w-36`}>
+              <Badge label={task.columnName} />
+            </View>
+          )}
           {!isCompact && (
             <View style={tw`ml-2 w-36`}>{hasHours && <HoursProgress {...task} />}</View>
           )}

@@ -29,7 +29,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'radio' ? isSelected : undefined}
       onPress={onPress}
-      style={tw`min-h-11 justify-center`}
+      style={tw`min-h-11 max-w-full justify-center`}
     >
       <View
         style={tw.style(
@@ -38,7 +38,7 @@ export function Chip({
         )}
       >
         {icon && <Icon icon={icon} color={color} size={15} />}
-        <Text variant="strong" color={color} numberOfLines={1}>
+        <Text variant="strong" color={color} numberOfLines={1} style={tw`shrink`}>
           {label}
         </Text>
       </View>

@@ -57,7 +57,11 @@ export function BillFilterBar({ params, summary, onChange }: BillFilterBarProps)
   ] as const;
 
   return (
-    <View style={tw.style(isWide && 'flex-row flex-wrap justify-between gap-x-2')}>
+    <View
+      style={tw.style(
+        (isWide || !can('bills:edit')) && 'flex-row flex-wrap justify-between gap-x-2',
+      )}
+    >
       <ChipGroup<BillView | 'all'>
         label="View"
         options={[

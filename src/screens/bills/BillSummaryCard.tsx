@@ -49,7 +49,7 @@ interface BillSummaryCardProps {
 export function BillSummaryCard({ bill, onEdit, onDeleted }: BillSummaryCardProps): ReactElement {
   const { tw } = useTheme();
   const { workspace } = useSession();
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
   const today = useToday();
   const editRestriction = useEditRestriction(bill);
   const { payAction, menuActions } = useBillActions(bill, onDeleted);
@@ -79,7 +79,7 @@ export function BillSummaryCard({ bill, onEdit, onDeleted }: BillSummaryCardProp
           <Badge {...getBillBadge(bill, today)} />
           {bill.isPending && <PendingBadge />}
         </View>
-        {payAction && <Button {...payAction} variant={isCompact ? 'primary' : 'secondary'} />}
+        {payAction && <Button {...payAction} variant={isWide ? 'secondary' : 'primary'} />}
       </View>
       {bill.description ? <Text selectable>{bill.description}</Text> : null}
       <View style={tw`border-t border-border pt-4`}>

@@ -15,7 +15,6 @@ import { FixedPage } from '../../components/layout/Page';
 import { SplitView } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/states/PagedList';
-import { StateMessage } from '../../components/states/StateMessage';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { SearchInput } from '../../components/ui/Input';
@@ -119,16 +118,7 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>): ReactE
       onEditorOpened={() => selectBill(selectedId)}
       onDeleted={() => selectBill(undefined)}
     />
-  ) : (
-    <Card style={tw`flex-1`}>
-      <StateMessage
-        icon={Wallet}
-        tone="neutral"
-        title="Nothing selected"
-        message="A cost’s details, projects and receipt show here."
-      />
-    </Card>
-  );
+  ) : null;
 
   return (
     <Screen

@@ -7,7 +7,6 @@ import { FixedPage } from '../../components/layout/Page';
 import { SplitView } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/states/PagedList';
-import { StateMessage } from '../../components/states/StateMessage';
 import { Card } from '../../components/ui/Card';
 import { SearchInput } from '../../components/ui/Input';
 import { useTheme } from '../../context/theme';
@@ -76,16 +75,7 @@ export function ChannelBrowser({ initialChannelId }: { initialChannelId?: string
         <ChannelHeader channel={channel} onDeleted={() => setChosenId(undefined)} />
       )}
     />
-  ) : (
-    <Card style={tw`flex-1`}>
-      <StateMessage
-        icon={MessageSquare}
-        tone="neutral"
-        title="No channel selected"
-        message="A channel’s messages show here."
-      />
-    </Card>
-  );
+  ) : null;
 
   return (
     <Screen title="Chat" subtitle="Company news, projects and topics" primaryAction={createAction}>

@@ -5,7 +5,6 @@ import { object } from 'yup';
 import { MAX_PAGE_SIZE } from '../../../server/src/domain/limits.ts';
 import { sumAmounts } from '../../../server/src/domain/money.ts';
 import type { TimeGrouping } from '../../../server/src/domain/timeLines.ts';
-import { UserFacingError } from '../../api/errors';
 import { createInvoiceBatch, getReadyAccountsQuery, type ReadyAccount } from '../../api/invoices';
 import { DateField } from '../../components/forms/DateField';
 import { FieldRow } from '../../components/forms/Field';
@@ -67,10 +66,11 @@ export function ReadyToInvoiceScreen({
     account => !excludedKeys.includes(getRowKey(account)),
   );
 
+  const emptyReason = query.data?.items.length
+    ? 'Select at least one account.'
+    : 'There is nothing to invoice.';
+
   async function createDrafts(until: string, groupBy: TimeGrouping): Promise<void> {
-    if (includedAccounts.length === 0) {
-      throw new UserFacingError('Select at least one account.');
-    }
     const targets = includedAccounts.map(({ accountId, currency }) => ({ accountId, currency }));
     let draftCount = 0;
     for (let offset = 0; offset < targets.length; offset += MAX_PAGE_SIZE) {
@@ -130,6 +130,7 @@ export function ReadyToInvoiceScreen({
       form={form}
       title="Ready to invoice"
       subtitle="Uninvoiced time, bills and expenses"
+      submitDisabledReason={includedAccounts.length === 0 ? emptyReason : undefined}
       submitLabel={
         includedAccounts.length > 0
           ? `Create ${formatCount(includedAccounts.length, 'draft')}`

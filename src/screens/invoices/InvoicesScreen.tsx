@@ -1,13 +1,11 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getInvoiceListQuery, getInvoiceSummaryQuery } from '../../api/invoices';
 import { FixedPage } from '../../components/layout/Page';
 import { SplitView } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
-import { StateMessage } from '../../components/states/StateMessage';
 import { Card } from '../../components/ui/Card';
 import { SearchInput } from '../../components/ui/Input';
 import { useSession } from '../../context/session';
@@ -73,16 +71,7 @@ export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): 
       onDialogOpened={() => openInvoice(selectedId)}
       onDeleted={() => navigation.setParams({ invoiceId: undefined })}
     />
-  ) : (
-    <Card style={tw`flex-1`}>
-      <StateMessage
-        icon={ReceiptText}
-        tone="neutral"
-        title="No invoice selected"
-        message="An invoice’s lines, payments and history show here."
-      />
-    </Card>
-  );
+  ) : null;
 
   return (
     <Screen

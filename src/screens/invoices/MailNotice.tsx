@@ -1,11 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import type { Invoice } from '../../api/invoices';
-import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useSession } from '../../context/session';
-import { useTheme } from '../../context/theme';
 
 interface MailNoticeProps {
   invoice: Invoice;
@@ -14,7 +11,6 @@ interface MailNoticeProps {
 
 /** Shown while the invoice's latest mail has not been delivered. */
 export function MailNotice({ invoice, onMailAgain }: MailNoticeProps): ReactElement | null {
-  const { tw } = useTheme();
   const { can } = useSession();
   const { latestMail, status } = invoice;
 
@@ -28,10 +24,7 @@ export function MailNotice({ invoice, onMailAgain }: MailNoticeProps): ReactElem
     <Notice
       title="The e-mail wasn’t delivered"
       message="Check the address and send it again, or share the PDF yourself."
-    >
-      {can('invoices:send') && (
-        <Button label="E-mail again" icon={Mail} onPress={onMailAgain} style={tw`self-start`} />
-      )}
-    </Notice>
+      actions={can('invoices:send') && [{ label: 'E-mail again', onPress: onMailAgain }]}
+    />
   );
 }

@@ -3,13 +3,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { unscheduleInvoice, type Invoice } from '../../api/invoices';
-import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useFeedback } from '../../context/feedback';
 import { useSession } from '../../context/session';
-import { useTheme } from '../../context/theme';
 import { useNavigator } from '../../hooks/useNavigator';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { formatDate } from '../../utils/dates';
@@ -21,25 +18,10 @@ interface StatusNoticeProps {
   onOpenDialog(dialog: InvoiceDialog): void;
 }
 
-function NoticeButtons({
-  actions,
-}: {
-  actions: { label: string; onPress(): unknown }[];
-}): ReactElement | null {
-  const { tw } = useTheme();
-  const { can } = useSession();
-  return can('invoices:send') ? (
-    <View style={tw`flex-row flex-wrap gap-2`}>
-      {actions.map(action => (
-        <Button key={action.label} {...action} />
-      ))}
-    </View>
-  ) : null;
-}
-
 /** What is about to happen to the invoice, or what it needs from the user. */
 export function StatusNotice({ invoice, onOpenDialog }: StatusNoticeProps): ReactElement | null {
   const { id: invoiceId, status, issueDate, balance, currency, recurrenceSourceId } = invoice;
+  const canSend = useSession().can('invoices:send');
   const { showToast } = useFeedback();
   const navigator = useNavigator();
   const sendRequest = useSendRequest();
@@ -58,14 +40,13 @@ export function StatusNotice({ invoice, onOpenDialog }: StatusNoticeProps): Reac
         icon={CalendarClock}
         title={`Sends on ${formatDate(issueDate)}`}
         message={recipients ? `To ${recipients}` : 'Issued without an e-mail'}
-      >
-        <NoticeButtons
-          actions={[
+        actions={
+          canSend && [
             { label: 'Reschedule', onPress: () => onOpenDialog({ type: 'schedule' }) },
             { label: 'Back to draft', onPress: cancelSchedule },
-          ]}
-        />
-      </Notice>
+          ]
+        }
+      />
     );
   }
   if (invoice.isRateRequired) {
@@ -74,16 +55,15 @@ export function StatusNotice({ invoice, onOpenDialog }: StatusNoticeProps): Reac
         tone="warning"
         title={`This draft needs a current ${currency} rate`}
         message="Your rate table had none when it was created."
-      >
-        <NoticeButtons
-          actions={[
+        actions={
+          canSend && [
             {
               label: 'Enter rate',
               onPress: () => navigator.navigate('InvoiceEditor', { invoiceId }),
             },
-          ]}
-        />
-      </Notice>
+          ]
+        }
+      />
     );
   }
   if (status === 'draft' && recurrenceSourceId) {
@@ -98,25 +78,30 @@ export function StatusNotice({ invoice, onOpenDialog }: StatusNoticeProps): Reac
   }
   if (invoice.overdueDayCount > 0) {
     return (
-      <Notice icon={BellRing} title={`${amount} is overdue`}>
-        <NoticeButtons
-          actions={[{ label: 'Send reminder', onPress: () => onOpenDialog({ type: 'reminder' }) }]}
-        />
-      </Notice>
+      <Notice
+        icon={BellRing}
+        title={`${amount} is overdue`}
+        actions={
+          canSend && [{ label: 'Send reminder', onPress: () => onOpenDialog({ type: 'reminder' }) }]
+        }
+      />
     );
   }
   if (status === 'paid' && balance.startsWith('-')) {
     return (
-      <Notice tone="warning" icon={Undo} title={`You owe the customer ${amount}`}>
-        <NoticeButtons
-          actions={[
+      <Notice
+        tone="warning"
+        icon={Undo}
+        title={`You owe the customer ${amount}`}
+        actions={
+          canSend && [
             {
               label: 'Record refund',
               onPress: () => onOpenDialog({ type: 'payment', isRefund: true }),
             },
-          ]}
-        />
-      </Notice>
+          ]
+        }
+      />
     );
   }
   return null;

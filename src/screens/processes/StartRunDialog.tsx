@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { getProcessTemplateListQuery, startProcessRun } from '../../api/processes';
-import { PagedList } from '../../components/states/PagedList';
+import { QueryView } from '../../components/states/QueryView';
+import { StateMessage } from '../../components/states/StateMessage';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import { useSession } from '../../context/session';
-import { useTheme } from '../../context/theme';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { TemplateFormDialog } from './TemplateFormDialog';
@@ -19,11 +19,13 @@ interface StartRunDialogProps {
 }
 
 export function StartRunDialog({ projectId, onClose }: StartRunDialogProps): ReactElement {
-  const { tw } = useTheme();
   const canEditTemplates = useSession().can('settings:edit');
   const sendRequest = useSendRequest();
   const templates = usePagedQuery(getProcessTemplateListQuery());
   const [isCreating, setIsCreating] = useState(false);
+  const emptyMessage = canEditTemplates
+    ? 'Add a template with the steps to follow.'
+    : 'Ask a manager to add a process template in Settings.';
 
   async function startRun(templateId: string): Promise<void> {
     await sendRequest(startProcessRun(projectId, templateId));
@@ -42,22 +44,28 @@ export function StartRunDialog({ projectId, onClose }: StartRunDialogProps): Rea
         )
       }
     >
-      <View style={tw`h-80 shrink`}>
-        <PagedList
-          query={templates}
-          subject="templates"
-          empty={{
-            icon: Workflow,
-            title: 'No templates yet',
-            message: canEditTemplates
-              ? 'Add a template with the steps to follow.'
-              : 'Ask a manager to add a process template in Settings.',
-          }}
-          renderItem={template => (
-            <TemplateRow template={template} onPress={() => startRun(template.id)} />
-          )}
-        />
-      </View>
+      <ScrollView>
+        <QueryView query={templates} subject="templates" skeletonRowCount={2}>
+          {rows =>
+            rows.length > 0 ? (
+              <>
+                {rows.map(template => (
+                  <TemplateRow
+                    key={template.id}
+                    template={template}
+                    onPress={() => startRun(template.id)}
+                  />
+                ))}
+                {templates.hasMore && (
+                  <Button label="Show more" variant="link" onPress={templates.loadMore} />
+                )}
+              </>
+            ) : (
+              <StateMessage icon={Workflow} title="No templates yet" message={emptyMessage} />
+            )
+          }
+        </QueryView>
+      </ScrollView>
       {isCreating && <TemplateFormDialog onClose={() => setIsCreating(false)} />}
     </Dialog>
   );

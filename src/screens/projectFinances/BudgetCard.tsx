@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Badge, type BadgeProps } from '../../components/ui/Badge';
 import { Card, CardHeader } from '../../components/ui/Card';
 import { ChipGroup } from '../../components/ui/Chip';
@@ -18,9 +18,10 @@ const STATUS_BADGES: Record<BudgetStatus, BadgeProps> = {
 interface BudgetCardProps {
   projectId: string;
   measures: Measure[];
+  style?: StyleProp<ViewStyle>;
 }
 
-export function BudgetCard({ projectId, measures }: BudgetCardProps): ReactElement | null {
+export function BudgetCard({ projectId, measures, style }: BudgetCardProps): ReactElement | null {
   const { tw } = useTheme();
   const [selectedKey, setSelectedKey] = useState<Measure['key']>('hours');
   const measure = measures.find(({ key }) => key === selectedKey);
@@ -28,7 +29,7 @@ export function BudgetCard({ projectId, measures }: BudgetCardProps): ReactEleme
     return null;
   }
   return (
-    <Card style={tw`grow`}>
+    <Card style={style}>
       <CardHeader
         title={`${measure.label} ${measure.budget ? 'against budget' : 'over time'}`}
         trailing={measure.status && <Badge {...STATUS_BADGES[measure.status]} />}

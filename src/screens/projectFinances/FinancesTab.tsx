@@ -4,6 +4,7 @@ import type { Project } from '../../api/projects';
 import { ScrollPage } from '../../components/layout/Page';
 import { Columns } from '../../components/layout/Panes';
 import { QueryView } from '../../components/states/QueryView';
+import { useTheme } from '../../context/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useToday } from '../../hooks/useToday';
 import { BudgetCard } from './BudgetCard';
@@ -14,22 +15,22 @@ import { listMeasures } from './measures';
 import { ProjectBillsCard } from './ProjectBillsCard';
 
 export function FinancesTab({ project }: { project: Project }): ReactElement {
+  const { tw } = useTheme();
   const query = useApiQuery(getProjectFinancesQuery(project.id));
   const today = useToday();
   return (
     <QueryView query={query} subject="this project’s finances">
       {finances => {
         const measures = listMeasures(project, finances, today);
-        const budgetCard = <BudgetCard projectId={project.id} measures={measures} />;
         return (
           <ScrollPage isPane>
             <BudgetWarning measures={measures} />
             <FinanceMetrics project={project} finances={finances} measures={measures} />
             {finances.cost === undefined ? (
-              budgetCard
+              <BudgetCard projectId={project.id} measures={measures} />
             ) : (
               <Columns
-                main={budgetCard}
+                main={<BudgetCard projectId={project.id} measures={measures} style={tw`grow`} />}
                 side={<CostBreakdownCard project={project} finances={finances} />}
               />
             )}

@@ -26,6 +26,7 @@ export function TeamField({ name }: { name: string }): ReactElement {
     <Card>
       <CardHeader
         title="Team"
+        subtitle={team.length === 0 ? 'Nobody yet' : undefined}
         trailing={
           <Button
             label="Add person"

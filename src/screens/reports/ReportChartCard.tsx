@@ -31,6 +31,7 @@ export function ReportChartCard(props: ReportChartCardProps): ReactElement {
       <CardHeader title={title} subtitle={basis} />
       {layout === 'ranking' ? (
         <BarList
+          maximum={format === 'percent' ? 100 : undefined}
           rows={bars.map(({ key, label, values, link }) => ({
             key,
             label,

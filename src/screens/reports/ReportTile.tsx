@@ -14,7 +14,7 @@ interface ReportTileProps extends Pick<ReportDescription, 'title' | 'summary' | 
 
 export function ReportTile({ title, summary, icon, tone, onPress }: ReportTileProps): ReactElement {
   const { tw } = useTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
   const iconTile = <IconTile icon={icon} tone={tone} size={44} />;
   if (isCompact) {
     return (
@@ -31,7 +31,11 @@ export function ReportTile({ title, summary, icon, tone, onPress }: ReportTilePr
     );
   }
   return (
-    <Touchable label={`${title}, ${summary}`} onPress={onPress} style={tw`flex-1`}>
+    <Touchable
+      label={`${title}, ${summary}`}
+      onPress={onPress}
+      style={isWide ? tw`flex-1` : tw`grow basis-72`}
+    >
       <Card style={tw`grow gap-1 p-5`}>
         {iconTile}
         <Text variant="heading" style={tw`mt-2`}>

@@ -31,7 +31,7 @@ export function ReportsScreen(): ReactElement {
             <Text variant="overline" role="heading">
               {group}
             </Text>
-            <View style={[!isCompact && tw`flex-row`, { gap: isCompact ? 8 : gap }]}>
+            <View style={[!isCompact && tw`flex-row flex-wrap`, { gap: isCompact ? 8 : gap }]}>
               {REPORT_NAMES.filter(name => REPORT_CATALOG[name].group === group).map(renderTile)}
               {group === 'Projects and people' && can('settings:edit') && (
                 <ReportTile

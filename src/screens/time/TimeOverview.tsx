@@ -1,13 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/ui/Button';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { TimeEntryList, type TimeEntryListProps } from './TimeEntryList';
+import { useTimeTotals } from './useTimeTotals';
 
 interface TimeOverviewProps extends Omit<TimeEntryListProps, 'header'> {
   /** Beside the entries when the layout is wide; otherwise above them. */
   summary: ReactNode;
-  /** Below the summary, only when the layout is wide. */
+  /** Below the summary, and collapsed at first unless the layout is wide. */
   breakdowns: ReactNode;
 }
 
@@ -15,11 +19,28 @@ export function TimeOverview(props: TimeOverviewProps): ReactElement {
   const { summary, breakdowns, ...listProps } = props;
   const { tw } = useTheme();
   const { isWide, gap } = useLayout();
-  const header = isWide ? undefined : <View style={{ marginBottom: gap }}>{summary}</View>;
+  const [showsBreakdowns, setShowsBreakdowns] = useState(false);
+  const hasTime = Boolean(useTimeTotals(listProps.filter, 'day').data?.groups.length);
+
+  const header = (
+    <View style={!hasTime && { marginBottom: gap }}>
+      {summary}
+      {hasTime && (
+        <Button
+          label={showsBreakdowns ? 'Hide breakdown' : 'Show breakdown'}
+          icon={showsBreakdowns ? ChevronUp : ChevronDown}
+          variant="link"
+          onPress={() => setShowsBreakdowns(!showsBreakdowns)}
+          style={tw`self-end`}
+        />
+      )}
+      {showsBreakdowns && <View style={{ gap, marginBottom: gap }}>{breakdowns}</View>}
+    </View>
+  );
   return (
     <View style={[tw`flex-1 flex-row`, { gap }]}>
       <View style={tw`flex-1`}>
-        <TimeEntryList {...listProps} header={header} />
+        <TimeEntryList {...listProps} header={isWide ? undefined : header} />
       </View>
       {isWide && (
         <View style={tw`w-92`}>

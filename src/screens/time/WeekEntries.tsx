@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { ImportButton } from '../../components/imports/ImportButton';
@@ -10,7 +11,7 @@ import { WeekCard, type WeekCardProps } from './WeekCard';
 import { getWeek, includePreviousWeek } from './weeks';
 
 /** The entries of a week, or of its selected day, with their totals. */
-export function WeekEntries(props: WeekCardProps): ReactElement {
+export function WeekEntries({ onAdd, ...props }: WeekCardProps & { onAdd(): void }): ReactElement {
   const { week, selectedDate } = props;
   const { member } = useSession();
   const today = useToday();
@@ -26,6 +27,7 @@ export function WeekEntries(props: WeekCardProps): ReactElement {
         icon: Timer,
         title: selectedDate ? 'No time on this day' : 'No time in this week',
         message: 'Start the timer below, or add time that you have already worked.',
+        action: { label: 'Add an entry', icon: Plus, onPress: onAdd },
         children: !selectedDate && <ImportButton kind="timeEntries" />,
       }}
       summary={<WeekCard {...props} />}

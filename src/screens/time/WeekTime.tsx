@@ -75,6 +75,7 @@ export function WeekTime(): ReactElement {
           selectedDate={selectedDate}
           onChangeWeek={changeWeek}
           onSelectDate={setSelectedDate}
+          onAdd={() => setIsAdding(true)}
         />
       );
     }
