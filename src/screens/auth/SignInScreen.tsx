@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { object, string } from 'yup';
 import { signIn } from '../../api/auth';
 import { EmailField, PasswordField } from '../../components/forms/TextField';
