@@ -8,7 +8,7 @@ import {
   openApp,
   tapButton,
 } from './support/app';
-import { createDeals } from './support/deals';
+import { createDeals, getDealCard } from './support/deals';
 import { PHONE } from './support/environment';
 import {
   restoreConnection,
@@ -166,6 +166,29 @@ test('a queued account survives a restart and syncs once', async ({ page }) => {
   expect((await manager.get('/accounts')).items).toHaveLength(1);
 });
 
+test('a queued deal and its logged call survive a restart and sync once', async ({ page }) => {
+  const manager = await createWorkspace();
+  await manager.post('/accounts', { name: 'Halden Foods' });
+  await openApp(page, manager, '/pipelines');
+  await waitForCachedUrls(page, ['/accounts', '/pipelines', '/deals', '/activities', '/members']);
+  await restartOffline(page, '/pipelines');
+  await tapButton(page, 'New deal');
+  await fillField(page, 'Title', 'Webshop');
+  await chooseOption(page, 'Account', 'Halden Foods');
+  await tapButton(page, 'Save');
+  await getDealCard(page, 'Webshop').tap();
+  await tapButton(page, 'Log call');
+  await tapButton(page, 'Save');
+  await expect(getVisibleText(page, 'Next step with Halden Foods?')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('Pending').filter({ visible: true })).toHaveCount(2);
+  await restoreConnection(page);
+
+  await expect(getVisibleText(page, 'Pending')).toBeHidden();
+  expect((await manager.get('/activities')).items).toMatchObject([{ dealTitle: 'Webshop' }]);
+});
+
 test('a refused change is edited and then saved', async ({ page }) => {
   const manager = await createWorkspace();
   const { id, name } = await openRefusedEdit(page, manager);
@@ -251,6 +274,24 @@ test('approving a quote offline says that it needs a connection', async ({ page 
   await tapButton(page, /^Approve/);
 
   await expect(page.getByText(/^This needs a connection/)).toBeVisible();
+});
+
+test('sending an invoice offline says that it needs a connection and keeps the address', async ({
+  page,
+}) => {
+  const manager = await createWorkspace();
+  const { invoice } = await createRecordOfEachKind(manager);
+  await openApp(page, manager);
+  await waitForStoredDocument(page, 'Hosting');
+  await restartOffline(page, `/invoices/${invoice.id}`);
+  await tapButton(page, /^Send/);
+  const addressField = page.getByRole('dialog').getByRole('textbox').first();
+  await addressField.fill('billing@kivi.example');
+
+  await tapButton(page, /^Send/);
+
+  await expect(page.getByText(/^This needs a connection/)).toBeVisible();
+  await expect(addressField).toHaveValue('billing@kivi.example');
 });
 
 test("the dashboard follows another member's payment", async ({ page }) => {

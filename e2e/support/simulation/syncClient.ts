@@ -19,6 +19,8 @@ export async function openSyncClient(user, { lists, network, random }) {
   let killProcess = () => undefined;
   let engine;
 
+  const getQueuedChanges = () => engine.store.getState().queue.changes;
+
   function createDevice() {
     let isAlive = true;
     killProcess = () => void (isAlive = false);
@@ -27,7 +29,9 @@ export async function openSyncClient(user, { lists, network, random }) {
       if (!isAlive || !isOnline) {
         throw new AxiosError('The device is offline, or the process was killed.');
       }
-      return network.sendRequest(config);
+      const clientId = config.headers.get('Idempotency-Key');
+      const change = getQueuedChanges().find(queued => queued.clientId === clientId);
+      return network.sendRequest({ ...config, change });
     }
 
     async function uploadFile({ url, headers, file }) {
@@ -93,7 +97,7 @@ export async function openSyncClient(user, { lists, network, random }) {
     setOnline,
     getVisibleRows,
     getQueue: () => engine.queue,
-    getQueuedChanges: () => engine.store.getState().queue.changes,
+    getQueuedChanges,
     exchangeChanges: () => engine.exchangeChanges(),
   };
 }
