@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Transaction } from '../database/transaction.ts';
 import { requireRow } from '../errors.ts';
-import type { Buyer, Seller } from '../features/invoices/schemas.ts';
+import type { Buyer, Seller } from './partySchemas.ts';
 
 /** Needs `workspaces` in the FROM list. */
 export const CURRENT_SELLER = sql`jsonb_build_object(

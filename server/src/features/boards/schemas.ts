@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { linkParamsSchema } from '../../documents/linkSchemas.ts';
 import { MAX_BOARD_COLUMN_COUNT } from '../../domain/boards.ts';
 import { idField, nameField, noteField } from '../../http/fields.ts';
+import { mailStatusSchema } from '../../mail/schemas.ts';
 
 export const newColumnSchema = z.strictObject({
   id: idField.optional(),
@@ -29,7 +30,7 @@ export const boardLinkSchema = z
     contactId: z.string(),
     contactName: z.string(),
     contactEmail: z.string().nullable(),
-    mailStatus: z.enum(['waiting', 'delivered', 'failed']).nullable(),
+    mailStatus: mailStatusSchema.nullable(),
     createdAt: z.string(),
   })
   .meta({ id: 'BoardLink' });

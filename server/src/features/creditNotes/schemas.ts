@@ -1,11 +1,8 @@
 import { z } from 'zod';
 import { MAX_LINE_COUNT } from '../../domain/limits.ts';
 import { amountField, dateField, idField, noteField } from '../../http/fields.ts';
-import {
-  invoiceListQuerySchema,
-  mailStatusSchema,
-  recipientEmailsField,
-} from '../invoices/schemas.ts';
+import { mailStatusSchema, recipientEmailsField } from '../../mail/schemas.ts';
+import { invoiceListQuerySchema } from '../invoices/schemas.ts';
 
 const kindSchema = z.enum(['full', 'partial', 'write_off']);
 

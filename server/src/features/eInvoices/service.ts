@@ -1,11 +1,11 @@
 import { runReadTransaction, type Actor, type Transaction } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadCurrentParties } from '../../documents/parties.ts';
+import type { Buyer, Seller } from '../../documents/partySchemas.ts';
 import { createFileName } from '../../domain/fileNames.ts';
 import { ApiError } from '../../errors.ts';
 import { getCreditNote, listCreditNoteLines } from '../creditNotes/queries.ts';
 import { getInvoice } from '../invoices/queries.ts';
-import type { Buyer, Seller } from '../invoices/schemas.ts';
 import { findCountryCode, findPrefixedVatId } from './countryCodes.ts';
 import { checkEInvoice } from './rules.ts';
 import type { EInvoice } from './schemas.ts';

@@ -1,7 +1,7 @@
 import Big from 'big.js';
+import type { Buyer, Seller } from '../../documents/partySchemas.ts';
 import type { DocumentLine } from '../../documents/salesDocument.ts';
 import { calculateLineAmounts, type LineUnit } from '../../domain/totals.ts';
-import type { Buyer, Seller } from '../invoices/schemas.ts';
 import { findCountryCode, findPrefixedVatId } from './countryCodes.ts';
 import { getVatCategory, type VatBreakdown } from './vatBreakdown.ts';
 import type { XmlElement } from './xml.ts';

@@ -3,7 +3,7 @@ import type { Transaction } from '../../database/transaction.ts';
 import type { VatExemptionReason } from '../../domain/totals.ts';
 import { InvalidFieldError, requireRow } from '../../errors.ts';
 import { findRateToBase, resolveRateToBase } from '../rates/queries.ts';
-import type { InvoiceChanges } from './schemas.ts';
+import type { InvoiceChanges } from './draftSchemas.ts';
 
 export interface BillingTarget {
   accountId: string;

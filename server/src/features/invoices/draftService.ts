@@ -4,6 +4,7 @@ import { NO_RECURRENCE } from '../../domain/recurrence.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
 import { requireStatus } from '../../rules.ts';
 import { getBillingDefaults, resolveInvoiceRate } from './defaultsQueries.ts';
+import type { InvoiceChanges, NewInvoice } from './draftSchemas.ts';
 import { insertInvoiceEvent } from './eventQueries.ts';
 import { buildInstalmentLines } from './instalmentService.ts';
 import { deleteInvoiceLines, insertInvoiceLines } from './lineQueries.ts';
@@ -17,7 +18,7 @@ import {
 } from './queries.ts';
 import { applyRecurrenceChanges } from './recurrenceService.ts';
 import { completeLine, requireMatchingWork, validateDates, validateLineCount } from './rules.ts';
-import type { Invoice, InvoiceChanges, NewInvoice } from './schemas.ts';
+import type { Invoice } from './schemas.ts';
 import { applySourceDocument } from './sourceDocuments.ts';
 import { buildWorkLines, linkWork, releaseWork } from './workService.ts';
 

@@ -4,9 +4,9 @@ import { describeInstalment } from '../../domain/workLines.ts';
 import { InvalidFieldError } from '../../errors.ts';
 import { listOpenFixedPrices } from '../uninvoicedWork/fixedPriceQueries.ts';
 import { getProjectAccountId, type BillingDefaults } from './defaultsQueries.ts';
+import type { DraftRequest } from './draftSchemas.ts';
 import type { StoredLine } from './lineQueries.ts';
 import { completeLine } from './rules.ts';
-import type { DraftRequest } from './schemas.ts';
 
 /** One line for each of the request's shares of a fixed price. */
 export async function buildInstalmentLines(

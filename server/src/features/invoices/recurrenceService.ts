@@ -2,10 +2,11 @@ import type { Transaction } from '../../database/transaction.ts';
 import { findFirstRun, NO_RECURRENCE, type RecurrenceState } from '../../domain/recurrence.ts';
 import { ApiError, InvalidFieldError } from '../../errors.ts';
 import { requireDateOrder } from '../../rules.ts';
+import type { InvoiceChanges } from './draftSchemas.ts';
 import { insertInvoiceEvent } from './eventQueries.ts';
 import { getInvoice, getInvoiceHeader } from './queries.ts';
 import { reassignRecurrenceSource, updateRecurrence } from './recurrenceQueries.ts';
-import type { Invoice, InvoiceChanges } from './schemas.ts';
+import type { Invoice } from './schemas.ts';
 
 type RecurrenceChanges = Pick<InvoiceChanges, 'recurrence' | 'nextRun' | 'recurrenceEndDate'>;
 type RecurrenceSource = RecurrenceState & Pick<Invoice, 'id' | 'issueDate'>;

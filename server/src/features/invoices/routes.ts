@@ -1,19 +1,18 @@
 import { z } from 'zod';
 import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
+import { invoiceChangesSchema, newInvoiceSchema } from './draftSchemas.ts';
 import { createInvoice, removeInvoice, changeInvoice } from './draftService.ts';
 import { listInvoiceEvents } from './eventQueries.ts';
 import { getInvoiceSummary, listInvoices } from './listQueries.ts';
 import { getInvoice, getInvoiceHeader } from './queries.ts';
 import {
-  invoiceChangesSchema,
   invoiceEventSchema,
   invoiceFiltersSchema,
   invoiceListItemSchema,
   invoiceListQuerySchema,
   invoiceSchema,
   invoiceSummarySchema,
-  newInvoiceSchema,
 } from './schemas.ts';
 
 export const invoiceRoutes = [

@@ -3,9 +3,10 @@ import { ApiError, createFieldError, InvalidFieldError } from '../../errors.ts';
 import { requireDateOrder } from '../../rules.ts';
 import { buildLineRecord, type VatDefaults } from '../lines/rules.ts';
 import type { LineInput } from '../lines/schemas.ts';
+import type { DraftRequest } from './draftSchemas.ts';
 import type { StoredLine } from './lineQueries.ts';
 import type { DraftFields } from './queries.ts';
-import type { DraftRequest, Invoice } from './schemas.ts';
+import type { Invoice } from './schemas.ts';
 
 export function validateDates(draft: DraftFields): void {
   requireDateOrder(draft, 'issueDate', 'dueDate');

@@ -1,48 +1,13 @@
 import { z } from 'zod';
+import { buyerSchema, sellerSchema } from '../../documents/partySchemas.ts';
 import { versionSchema } from '../../documents/version.ts';
-import {
-  INVOICE_STATUS_FILTERS,
-  INVOICE_STATUSES,
-  MAX_RECIPIENT_COUNT,
-} from '../../domain/invoices.ts';
-import { MAX_LINE_COUNT } from '../../domain/limits.ts';
+import { INVOICE_STATUS_FILTERS, INVOICE_STATUSES } from '../../domain/invoices.ts';
 import { RECURRENCES } from '../../domain/recurrence.ts';
-import { TIME_GROUPINGS } from '../../domain/timeLines.ts';
-import {
-  amountField,
-  currencyField,
-  dateField,
-  emailField,
-  exchangeRateField,
-  idField,
-  listQuerySchema,
-  noteField,
-} from '../../http/fields.ts';
-import { linesField, productLineSchema } from '../lines/schemas.ts';
+import { dateField, idField, listQuerySchema } from '../../http/fields.ts';
+import { mailStatusSchema, recipientEmailsField } from '../../mail/schemas.ts';
+import { productLineSchema } from '../lines/schemas.ts';
 
-const partySchema = z.object({
-  name: z.string(),
-  street: z.string().nullable(),
-  postalCode: z.string().nullable(),
-  city: z.string().nullable(),
-  country: z.string().nullable(),
-  vatId: z.string().nullable(),
-  billingEmail: z.string().nullable(),
-});
-
-export const sellerSchema = partySchema
-  .extend({
-    iban: z.string().nullable(),
-    bic: z.string().nullable(),
-    logoFileId: z.string().nullable(),
-  })
-  .meta({ id: 'Seller' });
-
-export const buyerSchema = partySchema
-  .extend({ buyerReference: z.string().nullable() })
-  .meta({ id: 'Buyer' });
-
-export const invoiceLineSchema = productLineSchema
+const invoiceLineSchema = productLineSchema
   .extend({
     kind: z.enum(['manual', 'time', 'split', 'instalment']),
     projectId: z.string().nullable(),
@@ -82,8 +47,6 @@ export const invoiceListItemSchema = z
     version: versionSchema,
   })
   .meta({ id: 'InvoiceListItem' });
-
-export const mailStatusSchema = z.enum(['waiting', 'delivered', 'failed']);
 
 const invoiceMailSchema = z
   .object({
@@ -164,48 +127,6 @@ export const invoiceEventSchema = z
   })
   .meta({ id: 'InvoiceEvent' });
 
-export const invoiceChangesSchema = z
-  .strictObject({
-    accountId: idField,
-    projectId: idField.nullable(),
-    issueDate: dateField.nullable(),
-    dueDate: dateField.nullable(),
-    periodStart: dateField.nullable(),
-    periodEnd: dateField.nullable(),
-    currency: currencyField,
-    rateToBase: exchangeRateField,
-    note: noteField,
-    recurrence: z.enum(RECURRENCES).describe('Like the next two, also changes after sending.'),
-    nextRun: dateField.describe('Defaults to one period after the issue date.'),
-    recurrenceEndDate: dateField.nullable(),
-    lines: linesField.describe(
-      'Replaces all lines. A line that keeps its id keeps its time entries.',
-    ),
-  })
-  .partial();
-
-const instalmentSchema = z.strictObject({
-  projectId: idField.describe('A fixed-price project of the account.'),
-  amount: amountField.optional().describe('Before VAT. Defaults to the rest of the fixed price.'),
-});
-
-export const newInvoiceSchema = invoiceChangesSchema.extend({
-  id: idField.optional(),
-  accountId: idField.optional().describe('Required without quoteId and orderId.'),
-  quoteId: idField
-    .optional()
-    .describe('An approved quote that supplies account, currency and lines.'),
-  orderId: idField.optional().describe('A confirmed order that supplies the same.'),
-  instalments: z.array(instalmentSchema).max(MAX_LINE_COUNT).optional(),
-  includeUninvoiced: z.boolean().optional(),
-  until: dateField.optional().describe('The last work or bill date that includeUninvoiced takes.'),
-  groupBy: z.enum(TIME_GROUPINGS).optional(),
-  excludedTimeEntryIds: z.array(idField).optional(),
-  excludedSplitIds: z.array(idField).optional(),
-});
-
-export const recipientEmailsField = z.array(emailField).max(MAX_RECIPIENT_COUNT);
-
 export const sendInvoiceSchema = z.strictObject({
   recipientEmails: recipientEmailsField
     .optional()
@@ -213,8 +134,6 @@ export const sendInvoiceSchema = z.strictObject({
 });
 
 export const scheduleInvoiceSchema = sendInvoiceSchema.extend({ issueDate: dateField });
-
-export const mailInvoiceSchema = z.strictObject({ recipientEmails: recipientEmailsField.min(1) });
 
 export const invoiceListQuerySchema = listQuerySchema.extend({
   status: z.enum(INVOICE_STATUS_FILTERS).optional(),
@@ -230,18 +149,12 @@ export const invoiceListQuerySchema = listQuerySchema.extend({
 
 export const invoiceFiltersSchema = invoiceListQuerySchema.omit({ limit: true, cursor: true });
 
-export type Seller = z.infer<typeof sellerSchema>;
-export type Buyer = z.infer<typeof buyerSchema>;
 export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
 export type InvoiceListItem = z.infer<typeof invoiceListItemSchema>;
 export type Invoice = z.infer<typeof invoiceSchema>;
 export type InvoiceSums = z.infer<typeof invoiceSumsSchema>;
 export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;
 export type InvoiceEvent = z.infer<typeof invoiceEventSchema>;
-export type InvoiceChanges = z.infer<typeof invoiceChangesSchema>;
-export type NewInvoice = z.infer<typeof newInvoiceSchema>;
-/** A `NewInvoice` whose account is known. */
-export type DraftRequest = NewInvoice & { accountId: string };
 export type InvoiceSchedule = z.infer<typeof scheduleInvoiceSchema>;
 export type InvoiceListQuery = z.infer<typeof invoiceListQuerySchema>;
 export type InvoiceFilters = z.infer<typeof invoiceFiltersSchema>;

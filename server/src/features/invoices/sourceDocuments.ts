@@ -9,7 +9,7 @@ import { requireApprovedQuote } from '../quotes/rules.ts';
 import type { Quote } from '../quotes/schemas.ts';
 import { findRateToBase } from '../rates/queries.ts';
 import { getProjectAccountId } from './defaultsQueries.ts';
-import type { DraftRequest, NewInvoice } from './schemas.ts';
+import type { DraftRequest, NewInvoice } from './draftSchemas.ts';
 
 async function findSourceDocument(
   transaction: Transaction,

@@ -8,10 +8,10 @@ import {
 } from '../uninvoicedWork/queries.ts';
 import { linkSplits, listUninvoicedSplits, unlinkSplits } from '../uninvoicedWork/splitQueries.ts';
 import type { BillingDefaults } from './defaultsQueries.ts';
+import type { DraftRequest } from './draftSchemas.ts';
 import { insertInvoiceEvent } from './eventQueries.ts';
 import type { StoredLine } from './lineQueries.ts';
 import { completeLine } from './rules.ts';
-import type { DraftRequest } from './schemas.ts';
 
 /** A line together with the records that it bills. */
 export interface WorkLine extends StoredLine {

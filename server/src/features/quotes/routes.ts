@@ -1,5 +1,6 @@
 import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
+import { mailRequestSchema } from '../../mail/schemas.ts';
 import { reviewQuote, submitQuote } from './approvalService.ts';
 import { copyQuote, createQuote, removeQuote, changeQuote } from './draftService.ts';
 import { getQuoteSummary, listQuotes } from './listQueries.ts';
@@ -7,7 +8,6 @@ import { getQuote } from './queries.ts';
 import { recordResponse } from './responseService.ts';
 import {
   approvalSchema,
-  mailQuoteSchema,
   newQuoteSchema,
   quoteChangesSchema,
   quoteListItemSchema,
@@ -127,7 +127,7 @@ export const quoteRoutes = [
     summary: 'Mail a sent quote again',
     path: '/quotes/{id}/mail',
     permission: 'sales:edit',
-    body: mailQuoteSchema,
+    body: mailRequestSchema,
     handler: ({ transaction, params, body }) =>
       mailQuote(transaction, params.id, body.recipientEmails),
   }),

@@ -1,19 +1,18 @@
 import { z } from 'zod';
+import { buyerSchema, sellerSchema } from '../../documents/partySchemas.ts';
 import { versionSchema } from '../../documents/version.ts';
-import { MAX_RECIPIENT_COUNT } from '../../domain/invoices.ts';
 import { CUSTOMER_RESPONSES, QUOTE_STATUSES } from '../../domain/quotes.ts';
 import {
   booleanParameter,
   currencyField,
   dateField,
-  emailField,
   exchangeRateField,
   idField,
   listQuerySchema,
   nameField,
   noteField,
 } from '../../http/fields.ts';
-import { buyerSchema, sellerSchema } from '../invoices/schemas.ts';
+import { mailStatusSchema, recipientEmailsField } from '../../mail/schemas.ts';
 import { linesField, productLineSchema } from '../lines/schemas.ts';
 
 export const quoteListItemSchema = z
@@ -52,7 +51,7 @@ export const quoteSchema = quoteListItemSchema
     comment: z.string().nullable().describe("The approver's. A rejection's stays until submit."),
     sentDate: z.string().nullable(),
     recipientEmails: z.array(z.string()),
-    mailStatus: z.enum(['waiting', 'delivered', 'failed']).nullable(),
+    mailStatus: mailStatusSchema.nullable(),
     responderName: z.string().nullable(),
     responseComment: z.string().nullable(),
     respondedAt: z.string().nullable(),
@@ -101,15 +100,11 @@ export const approvalSchema = z.strictObject({
 
 export const rejectionSchema = approvalSchema.extend({ comment: noteField.min(1) });
 
-const recipientEmailsField = z.array(emailField).max(MAX_RECIPIENT_COUNT);
-
 export const sendQuoteSchema = z.strictObject({
   recipientEmails: recipientEmailsField
     .optional()
     .describe("Empty marks the quote as sent without mail. Defaults to the account's address."),
 });
-
-export const mailQuoteSchema = z.strictObject({ recipientEmails: recipientEmailsField.min(1) });
 
 export const quoteResponseSchema = z.strictObject({
   response: z.enum(CUSTOMER_RESPONSES),
