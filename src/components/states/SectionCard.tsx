@@ -49,6 +49,11 @@ export function SectionCard<Item extends Row>(props: SectionCardProps<Item>): Re
                 {query.isPartial ? 'None saved on this device.' : emptyMessage}
               </Text>
             )}
+            {rows.length > 0 && query.isPartial && (
+              <Text variant="caption" style={tw`px-4 pb-3 pt-1`}>
+                Only those saved on this device are shown.
+              </Text>
+            )}
             {(rows.length > rowCount || query.hasMore) && (
               <Button
                 label="Show more"
