@@ -7,7 +7,6 @@ export const NOTIFICATION_KINDS = [
   'mention',
   'customerComment',
   'invoice',
-  'budget',
 ] as const;
 
 export const NOTIFICATION_TARGET_TYPES = [

@@ -3,7 +3,6 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import Gauge from 'lucide-react-native/icons/gauge';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -28,7 +27,6 @@ const STYLES_BY_KIND: Record<Notification['kind'], { icon: LucideIcon; tone: Ton
   mention: { icon: AtSign, tone: 'info' },
   customerComment: { icon: MessageSquare, tone: 'accent' },
   invoice: { icon: ReceiptText, tone: 'accent' },
-  budget: { icon: Gauge, tone: 'warning' },
 };
 
 interface NotificationRowProps {
