@@ -1,23 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { fillField } from '../support/app';
+import { createWorkspace, generateEmail } from '../support/api';
+import { openApp } from '../support/app';
 import { defineScene, goOffline } from './scene';
+import { fillField } from './steps';
 
 const LONG_NAME = 'Nordic Association of Independent Bakeries and Confectioners, Helsinki branch';
 
-function searchForUnlistedApp(page) {
-  return fillField(page, 'Search apps', 'Abacus 9000');
-}
-
-function fillInvitationCode(page) {
-  return fillField(page, 'Invitation code', 'ABCD-EFGH-JKMN');
-}
-
-function fillResetEmail(page) {
-  return fillField(page, 'E-mail', `${randomUUID().slice(0, 8)}@fjord.example`);
-}
-
-function fillAccountName(page) {
-  return fillField(page, 'Name', LONG_NAME);
+async function openPendingInvitation(page) {
+  const manager = await createWorkspace();
+  await manager.post('/invitations', { email: generateEmail(), role: 'sales' });
+  await openApp(page, manager, '/settings/members');
 }
 
 async function openPendingChanges(page) {
@@ -28,8 +19,18 @@ async function openPendingChanges(page) {
 }
 
 defineScene('server-address', '/', ['Server:'], 'signedOut');
-defineScene('invitation-wrong-code', '/invitations', [fillInvitationCode, 'Continue'], 'signedOut');
-defineScene('password-reset', '/reset-password', [fillResetEmail, 'Send code'], 'signedOut');
+defineScene(
+  'invitation-wrong-code',
+  '/invitations',
+  [fillField('Invitation code', 'ABCD-EFGH-JKMN'), 'Continue'],
+  'signedOut',
+);
+defineScene(
+  'password-reset',
+  '/reset-password',
+  [fillField('E-mail', generateEmail()), 'Send code'],
+  'signedOut',
+);
 
 defineScene('settings', '/settings');
 defineScene('settings-as-member', '/settings', [], 'elias');
@@ -48,14 +49,27 @@ defineScene('settings-workspace-deletion', '/settings/company', ['Delete workspa
 
 defineScene('settings-members', '/settings/members');
 defineScene('settings-invitation-form', '/settings/members', ['Invite', 'Send invitation']);
+defineScene('settings-invited', '/', [openPendingInvitation], 'signedOut');
+defineScene('settings-repricing', '/settings/members', [
+  'Actions for Elias',
+  'Edit role',
+  fillField('Bill rate', '120'),
+]);
 defineScene('settings-member-form', '/settings/members', ['Actions for Elias', 'Edit role']);
 defineScene('settings-deactivation', '/settings/members', ['Actions for Jonas', 'Deactivate']);
 
 defineScene('settings-integrations', '/settings/integrations');
-defineScene('settings-integrations-no-match', '/settings/integrations', [searchForUnlistedApp]);
+defineScene('settings-integrations-no-match', '/settings/integrations', [
+  fillField('Search apps', 'Abacus 9000'),
+]);
 defineScene('settings-reminders', '/settings/reminders');
 defineScene('settings-not-allowed', '/settings/members', [], 'elias');
 defineScene('settings-export', '/settings/export');
 
-const ACCOUNT_CREATION_STEPS = ['New account', fillAccountName, 'Save', openPendingChanges];
+const ACCOUNT_CREATION_STEPS = [
+  'New account',
+  fillField('Name', LONG_NAME),
+  'Save',
+  openPendingChanges,
+];
 defineScene('pending-changes-waiting', '/accounts', [goOffline, ...ACCOUNT_CREATION_STEPS]);

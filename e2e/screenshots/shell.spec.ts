@@ -1,11 +1,7 @@
 import { createWorkspace, generateEmail, waitForMail } from '../support/api';
 import { fillField, openApp, tapButton } from '../support/app';
-import { API_URL } from '../support/environment';
 import { defineScene, goOffline } from './scene';
-
-async function failAccountRequests(page) {
-  await page.route(`${API_URL}/accounts?*archived=true*`, route => route.abort());
-}
+import { failRequests } from './steps';
 
 async function enterInvitationCode(page) {
   const email = generateEmail();
@@ -38,7 +34,7 @@ defineScene('forgot-password', '/', ['Forgot password'], 'signedOut');
 
 defineScene('accounts', '/accounts');
 defineScene('accounts-empty', '/accounts', [], 'newManager');
-defineScene('accounts-failed', '/accounts', [failAccountRequests, 'Archived']);
+defineScene('accounts-failed', '/accounts', [failRequests('/accounts')]);
 defineScene('accounts-offline', '/accounts', [goOffline]);
 defineScene('contacts', '/accounts', ['Contacts']);
 defineScene('account', '/accounts', ['Halden Foods']);

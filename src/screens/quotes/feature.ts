@@ -8,6 +8,7 @@ import { QuoteDetailScreen } from './QuoteDetailScreen';
 import { QuoteEditorScreen } from './QuoteEditorScreen';
 import { QuotesScreen } from './QuotesScreen';
 import { QuotesSection } from './QuotesSection';
+import { QUOTE_VIEWS } from './quoteViews';
 import { TemplateEditorScreen } from './TemplateEditorScreen';
 import { TemplatesPage } from './TemplatesPage';
 import { usePendingQuoteCount } from './usePendingQuoteCount';
@@ -60,6 +61,11 @@ export const quotesFeature: AppFeature = {
   dealSections: [{ component: QuotesSection, order: 20, permission }],
   getPrefetchQueries: ({ member }) =>
     hasPermission(member.role, permission)
-      ? [getQuoteListQuery({}), getQuoteSummaryQuery(), getQuoteTemplateListQuery()]
+      ? [
+          getQuoteListQuery({}),
+          getQuoteListQuery(QUOTE_VIEWS.pending.filter),
+          getQuoteSummaryQuery(),
+          getQuoteTemplateListQuery(),
+        ]
       : [],
 };
