@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import { hashCode, InvalidCodeError } from '../../codes.ts';
 import { runWriteTransaction, type MemberActor } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -8,6 +7,7 @@ import {
   redeemInvitation,
   type ReceivedInvitation,
 } from '../invitations/queries.ts';
+import { hashPassword } from './passwordHashing.ts';
 import type { InvitationAcceptance, Session } from './schemas.ts';
 import { createSession, registerMember } from './service.ts';
 
@@ -27,7 +27,7 @@ export async function acceptInvitation(
   { code, name, password, deviceName }: InvitationAcceptance,
 ): Promise<Session> {
   const invitation = await getInvitationByCode(dependencies, code);
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   const actor: MemberActor = { ...invitation, memberId: randomUUID(), sessionId: randomUUID() };
   return runWriteTransaction(dependencies, actor, async transaction => {
     if (!(await redeemInvitation(transaction, hashCode(code)))) {

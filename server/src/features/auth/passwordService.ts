@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
 import { hashCode, InvalidCodeError } from '../../codes.ts';
 import { createQueryRunner } from '../../database/queryRunner.ts';
 import {
@@ -10,6 +9,7 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import { InvalidFieldError } from '../../errors.ts';
 import { mailPasswordResetJob } from './jobs.ts';
+import { hashPassword, verifyPassword } from './passwordHashing.ts';
 import {
   findCredentials,
   findEmailByResetCode,
@@ -35,7 +35,7 @@ export async function confirmPassword(
   const passwordHash = await runReadTransaction(dependencies, actor, transaction =>
     findPasswordHash(transaction, actor.memberId),
   );
-  if (!passwordHash || !(await verify(passwordHash, currentPassword))) {
+  if (!passwordHash || !(await verifyPassword(passwordHash, currentPassword))) {
     throw new InvalidFieldError('currentPassword', 'The password is incorrect.');
   }
 }
@@ -46,7 +46,7 @@ export async function changePassword(
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {
   await confirmPassword(dependencies, actor, currentPassword);
-  const passwordHash = await hash(newPassword);
+  const passwordHash = await hashPassword(newPassword);
   await runWriteTransaction(dependencies, actor, async transaction => {
     await updatePasswordHash(transaction, actor.memberId, passwordHash);
     await deleteOtherSessions(transaction);
@@ -74,7 +74,7 @@ export async function resetPassword(
   if (!credentials || !credentials.active) {
     throw new InvalidCodeError();
   }
-  const passwordHash = await hash(input.password);
+  const passwordHash = await hashPassword(input.password);
   await resetSignInAttempts(rateLimiter, email, clientAddress);
 
   const actor: MemberActor = { ...credentials, sessionId: randomUUID() };

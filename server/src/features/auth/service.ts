@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
 import { addDays } from 'date-fns';
 import {
   runWriteTransaction,
@@ -13,6 +12,7 @@ import { generateToken, hashToken } from '../../secrets.ts';
 import { getMember, insertMember } from '../members/queries.ts';
 import { encodeSyncCursor, getLatestPosition } from '../sync/queries.ts';
 import { getWorkspace, insertWorkspace } from '../workspace/queries.ts';
+import { hashPassword, verifyPassword } from './passwordHashing.ts';
 import { findCredentials, findPasswordHash, insertUser } from './queries.ts';
 import { consumeSignInAttempt, resetSignInAttempts } from './rateLimits.ts';
 import type { Session, SessionState, SignIn, SignUp } from './schemas.ts';
@@ -21,7 +21,7 @@ import { insertSession } from './sessionQueries.ts';
 const SESSION_LIFETIME_DAYS = 90;
 
 // Verified for an unknown address, so that the response time does not reveal whether it exists.
-const decoyPasswordHash = hash(generateToken());
+const decoyPasswordHash = hashPassword(generateToken());
 
 export async function getSessionState(transaction: MemberTransaction): Promise<SessionState> {
   return {
@@ -62,7 +62,7 @@ export async function signUp(
   if (!dependencies.configuration.ALLOW_SIGN_UP) {
     throw new ApiError('sign_up_closed', 'ALLOW_SIGN_UP is false.');
   }
-  const passwordHash = await hash(input.password);
+  const passwordHash = await hashPassword(input.password);
   const actor: MemberActor = {
     workspaceId: randomUUID(),
     memberId: randomUUID(),
@@ -90,7 +90,7 @@ export async function signIn(
   await consumeSignInAttempt(rateLimiter, input.email, clientAddress);
   const credentials = await findCredentials(pool, input.email);
   const passwordHash = credentials?.passwordHash ?? (await decoyPasswordHash);
-  const isPasswordValid = await verify(passwordHash, input.password);
+  const isPasswordValid = await verifyPassword(passwordHash, input.password);
   if (!credentials?.active || !isPasswordValid) {
     throw new ApiError('invalid_credentials', 'No active member has this email and password.');
   }

@@ -35,7 +35,9 @@ export async function fillMissingRates(
   const billRate = sql`
     coalesce(entries.bill_rate, CASE WHEN entries.invoice_id IS NULL THEN ${CURRENT_BILL_RATE} END)`;
   const hourlyCost = sql`coalesce(entries.hourly_cost, members.hourly_cost)`;
-  await updateRates(transaction, { billRate, hourlyCost }, buildFilterCondition(scope));
+  const condition = sql`
+    (entries.bill_rate IS NULL OR entries.hourly_cost IS NULL) AND ${buildFilterCondition(scope)}`;
+  await updateRates(transaction, { billRate, hourlyCost }, condition);
 }
 
 /** Applies the current bill rate to uninvoiced time and, for one member, their current cost. */
