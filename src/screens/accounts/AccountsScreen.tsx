@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getAccountListQuery } from '../../api/accounts';
+import { getContactListQuery } from '../../api/contacts';
 import { AccountFormDialog } from '../../components/accounts/AccountFormDialog';
 import { FixedPage } from '../../components/layout/Page';
 import { SplitView } from '../../components/layout/Panes';
@@ -36,9 +37,17 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
   const [chosenId, setChosenId] = useState<string>();
   const [isCreating, setIsCreating] = useState(false);
 
-  const filter = view === 'contacts' ? {} : { search, archived: String(view === 'archived') };
-  const accounts = usePagedQuery(getAccountListQuery(filter), { keepsPreviousData: true });
-  const selectedId = isWide ? (chosenId ?? accounts.data?.[0]?.id) : undefined;
+  const filter = { search, archived: String(view === 'archived') };
+  const accounts = usePagedQuery(getAccountListQuery(filter), {
+    enabled: view !== 'contacts',
+    keepsPreviousData: true,
+  });
+  const contacts = usePagedQuery(getContactListQuery({ search }), {
+    enabled: view === 'contacts',
+    keepsPreviousData: true,
+  });
+  const firstId = view === 'contacts' ? contacts.data?.[0]?.accountId : accounts.data?.[0]?.id;
+  const selectedId = isWide ? (chosenId ?? firstId) : undefined;
   const accountExport = useListExportAction('accounts', filter);
   const contactExport = useListExportAction('contacts', { search });
   const createAction = can('accounts:edit') && {
@@ -64,7 +73,13 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
         />
       </View>
       {view === 'contacts' ? (
-        <ContactList createAction={createAction} search={search} onOpenAccount={openAccount} />
+        <ContactList
+          query={contacts}
+          selectedAccountId={selectedId}
+          createAction={createAction}
+          search={search}
+          onOpenAccount={openAccount}
+        />
       ) : (
         <AccountList
           query={accounts}

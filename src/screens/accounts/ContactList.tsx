@@ -1,27 +1,26 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { getContactListQuery } from '../../api/contacts';
+import type { Contact } from '../../api/contacts';
 import { ImportButton } from '../../components/imports/ImportButton';
 import { PagedList } from '../../components/states/PagedList';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import type { PagedState } from '../../hooks/usePagedQuery';
 import type { Action } from '../../types/action';
 import { ContactRow } from './ContactRow';
 
 interface ContactListProps {
+  query: PagedState<Contact>;
   search: string;
+  /** The account shown beside the list, whose contacts are highlighted. */
+  selectedAccountId: string | undefined;
   createAction: Action | false;
   onOpenAccount(accountId: string): void;
 }
 
-export function ContactList({
-  search,
-  createAction,
-  onOpenAccount,
-}: ContactListProps): ReactElement {
-  const contacts = usePagedQuery(getContactListQuery({ search }), { keepsPreviousData: true });
+export function ContactList(props: ContactListProps): ReactElement {
+  const { query, search, selectedAccountId, createAction, onOpenAccount } = props;
   return (
     <PagedList
-      query={contacts}
+      query={query}
       subject="contacts"
       search={search}
       empty={{
@@ -35,6 +34,7 @@ export function ContactList({
         <ContactRow
           contact={contact}
           subtitle={contact.accountName}
+          isSelected={contact.accountId === selectedAccountId}
           onPress={() => onOpenAccount(contact.accountId)}
         />
       )}

@@ -13,10 +13,16 @@ import type { LocalRow } from '../../types/api';
 interface ContactRowProps {
   contact: LocalRow<Contact>;
   subtitle: string;
-  onPress?: () => void;
+  isSelected?: boolean;
+  onPress(): void;
 }
 
-export function ContactRow({ contact, subtitle, onPress }: ContactRowProps): ReactElement {
+export function ContactRow({
+  contact,
+  subtitle,
+  isSelected,
+  onPress,
+}: ContactRowProps): ReactElement {
   const { name, phone, email } = contact;
   const { sharing } = useDeviceServices();
 
@@ -37,6 +43,7 @@ export function ContactRow({ contact, subtitle, onPress }: ContactRowProps): Rea
       title={name}
       subtitle={subtitle}
       trailing={contact.isPending && <PendingBadge />}
+      isSelected={isSelected}
       onPress={onPress}
       trailingControl={
         <>
