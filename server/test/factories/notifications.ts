@@ -14,7 +14,7 @@ export async function notifyMember(client, fields = {}) {
   const actor = await getSystemActor(dependencies, client.workspace.id);
   await runWriteTransaction(dependencies, actor, transaction =>
     createNotification(transaction, client.member.id, {
-      kind: 'budget',
+      kind: 'assignment',
       title: 'Website has used 80% of its budget',
       targetType: 'project',
       targetId: randomUUID(),
