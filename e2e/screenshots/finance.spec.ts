@@ -1,6 +1,7 @@
 import { defineScene } from './scene';
 import { failRequests, fillField, lengthenNames, scrollToText } from './steps';
 
+const PAID_PATH = '/invoices?status=paid';
 const DRAFT_PATH = '/invoices?status=draft';
 const OVERDUE_PATH = '/invoices?status=overdue';
 
@@ -13,7 +14,12 @@ function openFirstInvoice(page) {
     .tap();
 }
 
+function denyPermissions(page) {
+  return page.context().grantPermissions([]);
+}
+
 const OPEN_INVOICE_MENU = [openFirstInvoice, 'Invoice actions'];
+const OPEN_CREDITED_INVOICE = ['Pellava Home', scrollToText('Payments')];
 const OPEN_SPLIT_BILL = [fillField('Search suppliers', 'Testbench'), 'Testbench Labs'];
 const EDIT_SPLIT = [...OPEN_SPLIT_BILL, 'Edit split'];
 
@@ -32,7 +38,14 @@ defineScene('invoice-read-only', OVERDUE_PATH, [openFirstInvoice], 'jonas');
 defineScene('invoice-scheduled', '/invoices?status=scheduled', [openFirstInvoice]);
 defineScene('invoice-void', '/invoices?status=void', [openFirstInvoice]);
 defineScene('invoice-recurring', '/invoices?status=recurring', [openFirstInvoice]);
-defineScene('invoice-history', '/invoices?status=paid', ['Pellava Home', scrollToText('Payments')]);
+defineScene('invoice-history', PAID_PATH, OPEN_CREDITED_INVOICE);
+defineScene('invoice-refund', PAID_PATH, [...OPEN_CREDITED_INVOICE, 'Refund,']);
+defineScene('credit-note-mail', PAID_PATH, [
+  ...OPEN_CREDITED_INVOICE,
+  'Actions for Credit note',
+  'Send by e-mail',
+]);
+defineScene('invoice-e-invoice', OVERDUE_PATH, [...OPEN_INVOICE_MENU, 'E-invoice']);
 defineScene('invoice-actions', OVERDUE_PATH, OPEN_INVOICE_MENU);
 defineScene('invoice-send', DRAFT_PATH, [openFirstInvoice, 'Send$']);
 defineScene('invoice-schedule', DRAFT_PATH, [...OPEN_INVOICE_MENU, 'Schedule']);
@@ -81,6 +94,12 @@ defineScene(
 );
 defineScene('expense', '/bills', ['City Taxi'], 'elias');
 defineScene('expense-form', '/bills', ['New expense'], 'elias');
+defineScene(
+  'expense-camera-denied',
+  '/bills',
+  ['New expense', denyPermissions, 'Take photo'],
+  'elias',
+);
 defineScene('exchange-rate-form', '/exchange-rates', ['(New|Add) rate'], 'helmi');
 defineScene('currency-settings', '/settings/currency');
 
@@ -101,4 +120,5 @@ defineScene('report-period', '/reports/payroll', ['Custom']);
 defineScene('report-empty', '/reports/forecast', [], 'newManager');
 defineScene('report-failed', '/reports/forecast', [failRequests('/reports')]);
 defineScene('cash-plan', '/cash-plan', [], 'helmi');
+defineScene('opening-balance-form', '/cash-plan', ['Opening balance'], 'helmi');
 defineScene('fixed-cost-form', '/cash-plan', ['Salaries'], 'helmi');

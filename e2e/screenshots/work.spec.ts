@@ -24,6 +24,7 @@ defineScene('project-time', '/projects', [OPEN_PROJECT, 'Time$']);
 defineScene('project-chat', '/projects', [OPEN_PROJECT, 'Chat$']);
 defineScene('project-tasks', '/projects', [OPEN_PROJECT, 'Tasks$'], 'elias');
 defineScene('project-board', '/projects', [OPEN_PROJECT, 'Board$']);
+defineScene('board-long-names', '/projects', [lengthenNames, 'Webshop relaunch', 'Board$']);
 defineScene('board-columns', '/projects', [OPEN_PROJECT, 'Board$', 'Edit columns']);
 defineScene('board-column-form', '/projects', [
   OPEN_PROJECT,
@@ -43,6 +44,7 @@ defineScene('my-tasks-empty', '/tasks', [], 'newManager');
 defineScene('task', '/tasks', ['Checkout flow'], 'elias');
 defineScene('task-comments', '/tasks', ['Checkout flow', scrollToText('Comments')], 'elias');
 defineScene('task-long-names', '/tasks', [lengthenNames, 'Checkout flow'], 'elias');
+defineScene('my-tasks-long-names', '/tasks', [lengthenNames], 'elias');
 defineScene('task-form', '/tasks', ['New task'], 'elias');
 
 defineScene('time', '/time', [], 'elias');
@@ -53,6 +55,14 @@ defineScene('time-grid', '/time', ['Previous week', 'Show grid'], 'elias');
 defineScene('time-breakdown', '/time', ['Everyone', 'Previous week', showBreakdown]);
 defineScene('time-team', '/time', ['Everyone', 'Previous week']);
 defineScene('time-entry-form', '/time', ['Add time'], 'elias');
+defineScene(
+  'time-entry-range',
+  '/time',
+  ['Previous week', 'Checkout flow', 'Start and end'],
+  'elias',
+);
+defineScene('time-filtered', '/reports/utilization', ['Elias Varga']);
+defineScene('time-team-grid', '/time', ['Everyone', 'Previous week', 'Show grid']);
 defineScene('time-off', '/time', ['Time off']);
 defineScene('time-off-form', '/time', ['Time off', 'Add time off']);
 defineScene('timer-picker', '/time', ['Choose what to track'], 'jonas');
@@ -69,5 +79,11 @@ defineScene('chat', '/chat', [], 'jonas');
 defineScene('chat-channel', '/chat', ['Webshop relaunch'], 'elias');
 defineScene('chat-empty', '/chat', ['Company news'], 'newManager');
 defineScene('chat-long-names', '/chat', [lengthenNames, 'Webshop relaunch'], 'elias');
+defineScene(
+  'message-form',
+  '/chat',
+  ['Webshop relaunch', 'I.d say two days', 'Edit message'],
+  'elias',
+);
 defineScene('channel-form', '/chat', ['New channel']);
 defineScene('chat-offline', '/chat', ['Company news', goOffline], 'helmi');

@@ -33,6 +33,11 @@ interface TimeEntryFormDialogProps {
   onClose(): void;
 }
 
+/** A pending entry can lack its `accountId`, so `billable` is checked too. */
+function isInternalEntry(entry: TimeEntry | undefined): boolean {
+  return entry?.accountId === null && !entry.billable;
+}
+
 export function TimeEntryFormDialog(props: TimeEntryFormDialogProps): ReactElement {
   const { row, project, date, onClose } = props;
   const { member, workspace, can } = useSession();
@@ -42,7 +47,9 @@ export function TimeEntryFormDialog(props: TimeEntryFormDialogProps): ReactEleme
   const submitEntry = useTimeEntrySubmit(row);
   const { lastEntry } = useTimer();
   const template = props.template ?? (project ? undefined : lastEntry);
-  const [isInternal, setIsInternal] = useState((row ?? project ?? template)?.accountId === null);
+  const [isInternal, setIsInternal] = useState(
+    project ? project.billingType === 'internal' : isInternalEntry(row ?? template),
+  );
   const editTitle = row?.end === null ? 'Running timer' : 'Edit time';
 
   const form = useForm({

@@ -40,6 +40,7 @@ const INVOICE = {
   latestMail: null,
   lines: [LINE],
 };
+const CONTACT = { id: 'contact-1', name: 'Ingrid Moen', email: 'ingrid@halden.example' };
 const DRAFT = { number: null, status: 'draft', issueDate: null, dueDate: null };
 const SEND_ROUTE = 'POST /invoices/invoice-1/send';
 const PAYMENT_ROUTE = 'POST /invoices/invoice-1/payments';
@@ -52,16 +53,22 @@ function renderInvoice(fields = {}, handlers = {}, role = 'manager') {
       'GET /invoices/invoice-1': { ...INVOICE, ...fields },
       'GET /invoices/invoice-1/events': { items: [] },
       'GET /invoices/invoice-1/payments': createPage([]),
-      'GET /contacts': createPage([]),
+      'GET /contacts': createPage([CONTACT]),
       ...handlers,
     },
   });
 }
 
+/** Presses the button `name` and waits until its dialog has loaded the account's contacts. */
+async function openMailDialog(name) {
+  await pressButton(name);
+  await screen.findByRole('button', { name: CONTACT.name });
+}
+
 test("sending a draft mails it to the account's billing address by default", async () => {
   const { server } = await renderInvoice(DRAFT, { [SEND_ROUTE]: INVOICE });
 
-  await pressButton('Send');
+  await openMailDialog('Send');
   await pressButton('Send invoice');
 
   await screen.findByText('Invoice INV-0001 sent');
@@ -73,7 +80,7 @@ test("sending a draft mails it to the account's billing address by default", asy
 test('an invalid recipient is named and nothing is sent', async () => {
   const { server } = await renderInvoice(DRAFT);
 
-  await pressButton('Send');
+  await openMailDialog('Send');
   fireEvent.changeText(screen.getByLabelText('To'), 'billing@halden.example, ingrid');
   await pressButton('Send invoice');
 
@@ -114,12 +121,23 @@ test('a credit for less than the total sends that amount', async () => {
   const { server } = await renderInvoice({}, { [route]: { number: 'INV-0002' } });
 
   await pressButton('Invoice actions');
-  await pressButton('Issue credit note');
-  fireEvent.changeText(await screen.findByLabelText('Amount with VAT (EUR)'), '62');
+  await openMailDialog('Issue credit note');
+  fireEvent.changeText(screen.getByLabelText('Amount with VAT (EUR)'), '62');
   await pressButton('Issue credit note');
 
   await screen.findByText('Credit note INV-0002 issued');
   expect(server.getRequests(route)[0].body.amount).toBe('62');
+});
+
+test('a credit of lines without a chosen line is refused in the form', async () => {
+  await renderInvoice({ total: '496.00', lines: [LINE, { ...LINE, id: 'line-2' }] });
+  await pressButton('Invoice actions');
+  await openMailDialog('Issue credit note');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Chosen lines' }));
+  await pressButton('Issue credit note');
+
+  expect(await screen.findByText(/^Choose lines that add up/)).toBeOnTheScreen();
 });
 
 test('a failed mail offers to mail the invoice again', async () => {
@@ -127,7 +145,7 @@ test('a failed mail offers to mail the invoice again', async () => {
     latestMail: { status: 'failed', recipientEmails: ['old@halden.example'] },
   });
 
-  await pressButton('E-mail again');
+  await openMailDialog('E-mail again');
 
   expect(screen.getByLabelText('To')).toHaveDisplayValue('old@halden.example');
 });

@@ -35,7 +35,7 @@ export function ScheduleScreen(): ReactElement {
   const projects = usePagedQuery(getProjectScheduleQuery(window), { enabled: view === 'projects' });
   const query = view === 'members' ? members : projects;
   const isUnplanned = Boolean(
-    query.data?.length && query.data.every(row => row.bookings.length === 0),
+    query.data?.length && !query.hasMore && query.data.every(row => row.bookings.length === 0),
   );
   const emptyState = {
     icon: ChartGantt,

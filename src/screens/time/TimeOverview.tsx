@@ -20,7 +20,10 @@ export function TimeOverview(props: TimeOverviewProps): ReactElement {
   const { tw } = useTheme();
   const { isWide, gap } = useLayout();
   const [showsBreakdowns, setShowsBreakdowns] = useState(false);
-  const hasTime = Boolean(useTimeTotals(listProps.filter, 'day').data?.groups.length);
+  const { filter, lastWeekEnd = '' } = listProps;
+  const days = useTimeTotals(filter, 'day').data?.groups ?? [];
+  // The breakdowns leave out the previous week, which the list can include.
+  const hasTime = days.some(({ key }) => key !== null && key > lastWeekEnd);
 
   const header = (
     <View style={!hasTime && { marginBottom: gap }}>

@@ -19,10 +19,11 @@ export const timeFeature: AppFeature = {
     { component: LongTimerPrompt, order: 41 },
   ],
   rowEditors: { timeEntries: TimeEntryFormDialog },
-  getPrefetchQueries: ({ member, workspace }) => [
-    getTimeEntryListQuery({
-      ...includePreviousWeek(getWeek(getDateInTimeZone(new Date(), workspace.timeZone))),
-      memberId: member.id,
-    }),
-  ],
+  getPrefetchQueries({ member, workspace }) {
+    const week = getWeek(getDateInTimeZone(new Date(), workspace.timeZone));
+    // The list includes the previous week; the week's card does not.
+    return [includePreviousWeek(week), week].map(period =>
+      getTimeEntryListQuery({ ...period, memberId: member.id }),
+    );
+  },
 };
