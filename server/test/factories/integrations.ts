@@ -31,7 +31,7 @@ export async function listDeliveries(manager, integration) {
   return (await getBody(manager.get(`/integrations/${integration.id}/deliveries`))).items;
 }
 
-function createApiKey(manager, fields = {}) {
+export function createApiKey(manager, fields = {}) {
   return getBody(manager.post('/api-keys', { name: 'Zapier', role: 'sales', ...fields }));
 }
 
