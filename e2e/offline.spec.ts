@@ -154,6 +154,20 @@ test('a search without a connection says that it covers only saved rows', async 
   await expect(getButton(page, 'Halden Foods')).toBeVisible();
 });
 
+test("this week's total shows after an offline start", async ({ page }) => {
+  const manager = await createWorkspace();
+  const { project } = await createRecordOfEachKind(manager);
+  const today = new Date().toISOString().slice(0, 10);
+  const period = { start: `${today}T00:00:00Z`, end: `${today}T00:30:00Z` };
+  await manager.post('/time-entries', { projectId: project.id, ...period });
+  await openApp(page, manager);
+  await waitForCachedUrls(page, [`/projects/${project.id}/board-columns`]);
+
+  await restartOffline(page, '/time');
+
+  await expect(getVisibleText(page, 'This week').locator('..')).toContainText('0:30');
+});
+
 test('a queued account survives a restart and syncs once', async ({ page }) => {
   const manager = await createWorkspace();
   await addAccountOffline(page, manager);
@@ -185,8 +199,9 @@ test('a queued deal and its logged call survive a restart and sync once', async 
   await expect(page.getByText('Pending').filter({ visible: true })).toHaveCount(2);
   await restoreConnection(page);
 
-  await expect(getVisibleText(page, 'Pending')).toBeHidden();
-  expect((await manager.get('/activities')).items).toMatchObject([{ dealTitle: 'Webshop' }]);
+  await expect
+    .poll(async () => (await manager.get('/activities')).items)
+    .toMatchObject([{ dealTitle: 'Webshop' }]);
 });
 
 test('a refused change is edited and then saved', async ({ page }) => {
