@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import type { DocumentLine } from '../../documents/salesDocument.ts';
-import { roundAmount, sumAmounts } from '../../domain/money.ts';
+import { roundAmount } from '../../domain/money.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
-import type { Invoice, InvoiceLine } from '../invoices/schemas.ts';
+import type { Invoice } from '../invoices/schemas.ts';
 
 export type CreditLine = DocumentLine & { projectId: string | null };
 
@@ -16,25 +16,30 @@ export function buildRemainderLines(invoice: Invoice, creditedLines: CreditLine[
   return [...invoice.lines, ...reversedLines];
 }
 
-function getGroupKey({ projectId, vatPct, vatExemptionReason }: InvoiceLine): string {
+function getGroupKey({ projectId, vatPct, vatExemptionReason }: CreditLine): string {
   return `${projectId}/${Number(vatPct)}/${vatExemptionReason}`;
 }
 
 /**
  * Lines whose total with VAT is exactly `amount`, shared between the invoice's projects and VAT
- * rates in proportion. A total that no rounded net amount gives gets a rounding line.
+ * rates in proportion to what `creditedLines` leave of each. A total that no rounded net amount
+ * gives gets a rounding line.
  */
 export function buildProportionalLines(
-  { lines, total, currency }: Invoice,
-  amount: string,
-  description: string,
+  invoice: Invoice,
+  creditedLines: CreditLine[],
+  { amount, description }: { amount: string; description: string },
 ): CreditLine[] {
+  const { lines, currency } = invoice;
+  const remainderLines = buildRemainderLines(invoice, creditedLines);
+  const { total } = calculateDocumentTotals(remainderLines, currency);
   const baseLine = { description, qty: '1', unit: 'piece' } as const;
   const linesByGroupKey = new Map(lines.map(line => [getGroupKey(line), line]));
   const shareLines = [...linesByGroupKey].map(
     ([key, { projectId, vatPct, vatExemptionReason }]) => {
-      const net = sumAmounts(lines.filter(line => getGroupKey(line) === key).map(line => line.net));
-      const unitPrice = roundAmount(net.times(amount).div(total), currency);
+      const groupLines = remainderLines.filter(line => getGroupKey(line) === key);
+      const { net } = calculateDocumentTotals(groupLines, currency);
+      const unitPrice = roundAmount(new Big(net).times(amount).div(total), currency);
       return { ...baseLine, projectId, vatPct, vatExemptionReason, unitPrice };
     },
   );

@@ -96,9 +96,10 @@ export async function createCreditNote(
     : resolveAmount(invoice, kind, request.amount);
   const coversRemainder = amount === getUncreditedTotal(invoice);
   const description = `${isWriteOff ? 'Write-off' : 'Credit'} on invoice ${invoice.number}`;
+  const creditedLines = await listCreditedLines(transaction, invoiceId);
   const lines = coversRemainder
-    ? buildRemainderLines(invoice, await listCreditedLines(transaction, invoiceId))
-    : (chosenLines ?? buildProportionalLines(invoice, amount, description));
+    ? buildRemainderLines(invoice, creditedLines)
+    : (chosenLines ?? buildProportionalLines(invoice, creditedLines, { amount, description }));
   // Written-off work was delivered and billed, so it is not offered for invoicing again.
   const isCredited = coversRemainder && !isWriteOff;
 

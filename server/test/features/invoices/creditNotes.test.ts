@@ -67,6 +67,16 @@ test('a credit of chosen lines keeps their own VAT', async () => {
   });
 });
 
+test('an amount credited after a line takes the VAT of the remaining lines', async () => {
+  const lines = [buildLine(), buildLine({ vatPct: '10' })];
+  const { manager, invoice } = await createWorkspaceWithInvoice({ lines });
+  await createCreditNote(manager, invoice, { lineIds: [invoice.lines[0].id] });
+
+  const creditNote = await createCreditNote(manager, invoice, { amount: '110' });
+
+  expect(creditNote).toMatchObject({ net: '100.00', vat: '10.00' });
+});
+
 test('a credit of every line marks the invoice as credited', async () => {
   const { manager, invoice } = await createWorkspaceWithInvoice();
 
