@@ -192,3 +192,21 @@ test('one tap in the top bar of a form continues the last entry', async ({ page 
 
   await expect.poll(async () => (await listEntries(manager))[0].minutes).toBeNull();
 });
+
+test('entries that are added in quick succession render without an error', async ({ page }) => {
+  const { manager, project } = await createProjectWithTasks();
+  const errorMessages = [];
+  page.on('pageerror', error => errorMessages.push(error.message));
+  // Tall enough that every row is mounted.
+  await page.setViewportSize({ ...PHONE, height: 2000 });
+  await openApp(page, manager, `/projects/${project.id}/Time`);
+
+  for (let entryCount = 1; entryCount <= 12; entryCount += 1) {
+    await tapButton(page, 'Add time');
+    await fillField(page, 'Duration', '1');
+    await tapButton(page, 'Save');
+    await expect(getButton(page, /^Loyalty pilot, Maria Manager/)).toHaveCount(entryCount);
+  }
+
+  expect(errorMessages).toEqual([]);
+});

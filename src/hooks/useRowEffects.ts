@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { getVisibleEffects, haveSameEffects, type VisibleEffect } from '../sync/rowEffects';
 import { useSyncEngine } from '../sync/SyncProvider';
 import type { TableName } from '../types/api';
@@ -9,21 +9,29 @@ export function useRowEffects(table: TableName, dataUpdatedAt: number): VisibleE
   const [queue, setQueue] = useState(store.getState().queue);
 
   useEffect(() => {
+    let frameId = 0;
+
     function updateQueue(): void {
+      cancelAnimationFrame(frameId);
       const latestQueue = store.getState().queue;
       if (haveSameEffects(queue, latestQueue, table)) {
         return;
       }
       if (table === 'timeEntries') {
-        // The timer responds first; its lists and totals follow in a background render.
-        startTransition(() => setQueue(latestQueue));
+        // The timer responds first; its lists and totals follow after that frame. Not a transition:
+        // FlashList changes its layout while rendering, so an interrupted render corrupts it.
+        frameId = requestAnimationFrame(() => setQueue(latestQueue));
       } else {
         setQueue(latestQueue);
       }
     }
 
     updateQueue();
-    return store.subscribe(updateQueue);
+    const unsubscribe = store.subscribe(updateQueue);
+    return () => {
+      unsubscribe();
+      cancelAnimationFrame(frameId);
+    };
   }, [store, queue, table]);
 
   return useMemo(
