@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import Big from 'big.js';
 import { allocateCardPosition } from '../../database/positions.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import { roundAmount } from '../../domain/money.ts';
 import { ApiError } from '../../errors.ts';
 import { requireStatus } from '../../rules.ts';
 import { resolveStage } from '../pipelines/queries.ts';
@@ -11,10 +13,24 @@ import { getDealRecord, updateDeal } from './queries.ts';
 import { getSoldScope } from './documentQueries.ts';
 import type { DealConversion } from './schemas.ts';
 
+interface Pricing {
+  currency: string;
+  rateToBase: string;
+}
+
+/** The project takes its currency from the quote, which can differ from the deal's. */
+function convertBillRate(billRate: string, deal: Pricing, project: Pricing): string {
+  if (deal.currency === project.currency) {
+    return billRate;
+  }
+  const baseRate = new Big(billRate).times(deal.rateToBase);
+  return roundAmount(baseRate.div(project.rateToBase), project.currency);
+}
+
 export async function convertDealToProject(
   transaction: Transaction,
   dealId: string,
-  { name, billingType = 'hourly' }: DealConversion,
+  { name, billingType = 'hourly', billRate }: DealConversion,
 ): Promise<Project> {
   const deal = await getDealRecord(transaction, dealId);
   requireStatus('Deal', deal, ['won']);
@@ -37,7 +53,7 @@ export async function convertDealToProject(
     billingType,
     currency: scope.currency,
     rateToBase: scope.rateToBase,
-    billRate: null,
+    billRate: billRate ? convertBillRate(billRate, deal, scope) : null,
     fixedPrice: billingType === 'fixed' ? scope.price : null,
     budgetHours: scope.hours,
     budgetCost: null,

@@ -109,6 +109,10 @@ export const dealLossSchema = z.strictObject({ lostReason: noteField.min(1) });
 export const dealConversionSchema = z.strictObject({
   name: nameField.optional().describe("Defaults to the deal's title."),
   billingType: z.enum(['hourly', 'fixed', 'retainer']).optional(),
+  billRate: amountField
+    .nullable()
+    .optional()
+    .describe("Per hour, in the deal's currency. Without it each member's own rate applies."),
 });
 
 export const dealFilterSchema = z.strictObject({

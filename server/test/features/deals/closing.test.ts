@@ -5,6 +5,7 @@ import {
   createWonDeal,
   listSalesStages,
 } from '../../factories/deals.ts';
+import { createApprovedQuote } from '../../factories/quotes.ts';
 import { createWorkspace, getBody, getErrorFields } from '../../support/clients.ts';
 
 test('winning a lead qualifies it', async () => {
@@ -74,6 +75,25 @@ test("a won deal without a quote becomes a fixed-price project at the deal's val
     currency: 'USD',
     rateToBase: '0.8',
   });
+});
+
+test('a won deal becomes an hourly project with the given bill rate', async () => {
+  const manager = await createWorkspace();
+  const deal = await createWonDeal(manager);
+
+  const response = await manager.post(`/deals/${deal.id}/project`, { billRate: '80.50' });
+
+  expect(response.body).toMatchObject({ billingType: 'hourly', billRate: '80.50' });
+});
+
+test("the bill rate is converted when the quote's currency differs from the deal's", async () => {
+  const manager = await createWorkspace();
+  const deal = await createWonDeal(manager);
+  await createApprovedQuote(manager, { dealId: deal.id, currency: 'USD', rateToBase: '0.8' });
+
+  const response = await manager.post(`/deals/${deal.id}/project`, { billRate: '80' });
+
+  expect(response.body).toMatchObject({ currency: 'USD', billRate: '100.00' });
 });
 
 test('an open deal cannot become a project', async () => {
