@@ -21,7 +21,7 @@ export interface RecordSource<Item extends Row> {
   getQuery(search: string): PagedQueryDefinition<Item>;
   getLabel(item: Item): string;
   getDescription?(item: Item): string | null;
-  /** Lets the user create a record in place, starting from the search text. */
+  /** Lets the user create a record inline, starting from the search text. */
   creation?: {
     label: string;
     renderDialog(props: {

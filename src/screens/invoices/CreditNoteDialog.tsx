@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { createCreditNote } from '../../api/creditNotes';
-import type { Invoice } from '../../api/invoices';
 import { ChipField } from '../../components/forms/ChipField';
 import { FormDialog } from '../../components/forms/FormDialog';
 import { SwitchField } from '../../components/forms/SwitchField';
@@ -21,19 +20,14 @@ import {
   getUncreditedTotal,
 } from './creditForm';
 import { CreditLinesField } from './CreditLinesField';
+import type { InvoiceDialogProps } from './dialogProps';
 
 const BASIS_OPTIONS = [
   { value: 'amount', label: 'An amount' },
   { value: 'lines', label: 'Chosen lines' },
 ] as const;
 
-export function CreditNoteDialog({
-  invoice,
-  onClose,
-}: {
-  invoice: Invoice;
-  onClose(): void;
-}): ReactElement {
+export function CreditNoteDialog({ invoice, onClose }: InvoiceDialogProps): ReactElement {
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();
   const uncreditedTotal = getUncreditedTotal(invoice);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 import { findFirstRun } from '../../../server/src/domain/recurrence.ts';
-import { updateInvoice, type Invoice } from '../../api/invoices';
+import { updateInvoice } from '../../api/invoices';
 import { DateField } from '../../components/forms/DateField';
 import { FieldRow } from '../../components/forms/Field';
 import { FormDialog } from '../../components/forms/FormDialog';
@@ -14,6 +14,7 @@ import { useSendRequest } from '../../hooks/useSendRequest';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../utils/dates';
 import { createChoiceRule } from '../../utils/validation';
+import type { InvoiceDialogProps } from './dialogProps';
 import { listRepeatedLines } from './recurrenceText';
 
 const PERIOD_OPTIONS = [
@@ -32,13 +33,7 @@ const RECURRENCE_SCHEMA = object({
   ),
 });
 
-export function RecurrenceDialog({
-  invoice,
-  onClose,
-}: {
-  invoice: Invoice;
-  onClose(): void;
-}): ReactElement {
+export function RecurrenceDialog({ invoice, onClose }: InvoiceDialogProps): ReactElement {
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();
   const today = useToday();

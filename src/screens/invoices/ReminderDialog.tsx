@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { sendReminder, type Invoice } from '../../api/invoices';
+import { sendReminder } from '../../api/invoices';
 import { FormDialog } from '../../components/forms/FormDialog';
 import { RecipientsField } from '../../components/invoices/RecipientsField';
 import {
@@ -14,14 +14,9 @@ import { useForm } from '../../hooks/useForm';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
+import type { InvoiceDialogProps } from './dialogProps';
 
-export function ReminderDialog({
-  invoice,
-  onClose,
-}: {
-  invoice: Invoice;
-  onClose(): void;
-}): ReactElement {
+export function ReminderDialog({ invoice, onClose }: InvoiceDialogProps): ReactElement {
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();
   const form = useForm({

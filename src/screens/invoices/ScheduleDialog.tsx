@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { addMonthsToDate } from '../../../server/src/domain/recurrence.ts';
 import { getMonth } from '../../../server/src/domain/periods.ts';
-import { scheduleInvoice, type Invoice } from '../../api/invoices';
+import { scheduleInvoice } from '../../api/invoices';
 import { DateField } from '../../components/forms/DateField';
 import { FormDialog } from '../../components/forms/FormDialog';
 import { SwitchField } from '../../components/forms/SwitchField';
@@ -19,14 +19,9 @@ import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 import { createChoiceRule } from '../../utils/validation';
+import type { InvoiceDialogProps } from './dialogProps';
 
-export function ScheduleDialog({
-  invoice,
-  onClose,
-}: {
-  invoice: Invoice;
-  onClose(): void;
-}): ReactElement {
+export function ScheduleDialog({ invoice, onClose }: InvoiceDialogProps): ReactElement {
   const { issueDate, dueDate } = invoice;
   const { showToast } = useFeedback();
   const sendRequest = useSendRequest();

@@ -38,7 +38,7 @@ async function runMenuAction(name) {
   return device.sharing;
 }
 
-test("printing hands the server's document to the device", async () => {
+test("printing passes the server's document to the device", async () => {
   const { printHtml } = await runMenuAction('Print');
 
   await waitFor(() => expect(printHtml).toHaveBeenCalledWith(DOCUMENT_HTML));
@@ -50,7 +50,7 @@ test('a shared PDF is named after the invoice, without the slash of its number',
   await waitFor(() => expect(sharePdf).toHaveBeenCalledWith(DOCUMENT_HTML, 'Invoice-2027-0001'));
 });
 
-test('sharing a link hands the new address to the device', async () => {
+test('sharing a link passes the new address to the device', async () => {
   const { shareLink } = await runMenuAction('Share link');
 
   await waitFor(() => expect(shareLink).toHaveBeenCalledWith(LINK_URL, 'Invoice 2027/0001'));
