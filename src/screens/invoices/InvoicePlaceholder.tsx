@@ -30,7 +30,7 @@ export function InvoicePlaceholder({ invoiceId, query }: InvoicePlaceholderProps
           <InvoiceTitle invoice={row} />
           <Facts
             facts={[
-              { label: 'Issued', value: row.issueDate && formatDate(row.issueDate) },
+              { label: 'Issue date', value: row.issueDate && formatDate(row.issueDate) },
               { label: 'Due', value: row.dueDate && formatDate(row.dueDate) },
               { label: 'Total', value: formatMoney(row.total, row.currency) },
             ]}
