@@ -3,13 +3,13 @@ import { object } from 'yup';
 import { convertDealToProject, type Deal } from '../../api/deals';
 import { ChipField } from '../../components/forms/ChipField';
 import { FormDialog } from '../../components/forms/FormDialog';
-import { TextField } from '../../components/forms/TextField';
+import { DecimalField, TextField } from '../../components/forms/TextField';
 import { BILLING_TYPE_LABELS } from '../../components/projects/projectLabels';
 import { useFeedback } from '../../context/feedback';
 import { useForm } from '../../hooks/useForm';
 import { useNavigator } from '../../hooks/useNavigator';
 import { useSendRequest } from '../../hooks/useSendRequest';
-import { createChoiceRule, createTextRule } from '../../utils/validation';
+import { createChoiceRule, createDecimalRule, createTextRule } from '../../utils/validation';
 
 const BILLING_TYPES = ['hourly', 'fixed', 'retainer'] as const;
 const BILLING_OPTIONS = BILLING_TYPES.map(value => ({ value, label: BILLING_TYPE_LABELS[value] }));
@@ -17,6 +17,9 @@ const BILLING_OPTIONS = BILLING_TYPES.map(value => ({ value, label: BILLING_TYPE
 const conversionSchema = object({
   name: createTextRule().required('Enter the project’s name.'),
   billingType: createChoiceRule<(typeof BILLING_TYPES)[number]>().required(),
+  billRate: createDecimalRule().when('billingType', ([billingType], rule) =>
+    billingType === 'hourly' ? rule : rule.optional().strip(),
+  ),
 });
 
 interface ConvertDealDialogProps {
@@ -29,7 +32,7 @@ export function ConvertDealDialog({ deal, onClose }: ConvertDealDialogProps): Re
   const navigator = useNavigator();
   const sendRequest = useSendRequest();
   const form = useForm({
-    initialValues: { name: deal.title, billingType: 'hourly' },
+    initialValues: { name: deal.title, billingType: 'hourly', billRate: '' },
     schema: conversionSchema,
     async onSubmit(values) {
       const project = await sendRequest(convertDealToProject(deal.id, values));
@@ -53,6 +56,14 @@ export function ConvertDealDialog({ deal, onClose }: ConvertDealDialogProps): Re
     >
       <TextField name="name" label="Project name" />
       <ChipField name="billingType" label="Billing" options={BILLING_OPTIONS} hint={hint} />
+      {form.values.billingType === 'hourly' && (
+        <DecimalField
+          name="billRate"
+          label="Hourly rate"
+          suffix={deal.currency}
+          hint="Leave empty to use each person’s rate."
+        />
+      )}
     </FormDialog>
   );
 }
