@@ -35,6 +35,10 @@ async function openAs(page, person, path) {
 async function waitUntilSettled(page) {
   await page.getByRole('button').first().waitFor();
   await page.waitForTimeout(300);
+  // Deferred content mounts in a background render.
+  await page.evaluate(
+    () => new Promise(resolve => requestIdleCallback(resolve, { timeout: 2000 })),
+  );
   await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport({
     timeout: 15_000,
   });
