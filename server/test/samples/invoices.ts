@@ -13,6 +13,7 @@ export const samples = {
   invoice: async ({ manager, getId }) =>
     createInvoice(manager, { accountId: await getId('account') }),
   sentInvoice: async ({ manager, getSample }) => sendInvoice(manager, await getSample('invoice')),
+  sentInvoiceLine: async ({ getSample }) => (await getSample('sentInvoice')).lines[0],
   payment: async ({ manager, getSample }) =>
     createPayment(manager, await getSample('sentInvoice'), { amount: '10' }),
   creditNote: async ({ manager, getSample }) =>
@@ -39,6 +40,7 @@ export const aliases = {
   'createInvoice.orderId': 'confirmedOrder',
   'createInvoice.projectId': 'fixedPriceProject',
   'createCreditNote.{id}': 'sentInvoice',
+  'createCreditNote.lineIds': 'sentInvoiceLine',
   'sendInvoiceReminder.{id}': 'sentInvoice',
   'unscheduleInvoice.{id}': 'scheduledInvoice',
   'replaceRecurrenceSource.{id}': 'recurringDraft',

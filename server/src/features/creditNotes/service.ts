@@ -4,7 +4,7 @@ import { normalizeAmount } from '../../amounts.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { roundAmount } from '../../domain/money.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
-import { ApiError, InvalidFieldError } from '../../errors.ts';
+import { ApiError, createFieldError, InvalidFieldError } from '../../errors.ts';
 import { requireStatus } from '../../rules.ts';
 import { enqueueInvoiceMail } from '../invoiceDocuments/mailJob.ts';
 import { updateInvoiceBalance } from '../invoices/balanceQueries.ts';
@@ -62,8 +62,8 @@ function resolveChosenLines(
     );
   }
   const lines = invoice.lines.filter(line => lineIds.includes(line.id));
-  if (lines.length !== lineIds.length) {
-    throw new InvalidFieldError('lineIds', `Expected distinct lines of invoice ${invoice.id}.`);
+  if (lines.length !== new Set(lineIds).size) {
+    throw createFieldError('not_found', 'lineIds', `Expected lines of invoice ${invoice.id}.`);
   }
   const total = new Big(calculateDocumentTotals(lines, invoice.currency).total);
   if (total.lte(0) || total.gt(invoice.total)) {
