@@ -154,6 +154,28 @@ test('a search without a connection says that it covers only saved rows', async 
   await expect(getButton(page, 'Halden Foods')).toBeVisible();
 });
 
+test('the top bar search finds an account that is still in the queue', async ({ page }) => {
+  await addAccountOffline(page, await createWorkspace());
+
+  await page.goto('/search');
+  await fillField(page, 'Name, title or number', 'hald');
+
+  await expect(getButton(page, 'Halden Foods')).toBeVisible();
+});
+
+test("a board's column whose cards are not cached shows no count", async ({ page }) => {
+  const manager = await createWorkspace();
+  const { project, task } = await createRecordOfEachKind(manager);
+  await manager.patch(`/tasks/${task.id}`, { done: true });
+  await page.setViewportSize(PHONE);
+  await openApp(page, manager);
+  await waitForCachedUrls(page, [`/projects/${project.id}/board-columns`]);
+
+  await restartOffline(page, `/projects/${project.id}/Board`);
+
+  await expect(page.getByRole('tab', { name: /Done/ })).toContainText('–');
+});
+
 test("this week's total shows after an offline start", async ({ page }) => {
   const manager = await createWorkspace();
   const { project } = await createRecordOfEachKind(manager);

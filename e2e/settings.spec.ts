@@ -38,7 +38,7 @@ test('rotating the tablet keeps the input of an open form', async ({ page }) => 
   await expect(page.getByRole('textbox', { name: 'City' })).toHaveValue('Turku');
 });
 
-test('deactivating a member hands their open task to a colleague', async ({ page }) => {
+test('deactivating a member reassigns their open task to a colleague', async ({ page }) => {
   const manager = await createWorkspace();
   const { member } = await addMember(manager, 'member', 'Elias Varga');
   const project = await manager.post('/projects', { name: 'Website', billingType: 'internal' });

@@ -51,7 +51,9 @@ export function ColumnTile<Item extends BoardItem>(
         onPress={onPress}
         style={tw`items-center px-2 py-1.5`}
       >
-        <Text variant="heading">{count ?? (query.data ? `${query.data.length}+` : '–')}</Text>
+        <Text variant="heading">
+          {count ?? (query.data?.length ? `${query.data.length}+` : '–')}
+        </Text>
         <Text variant="caption" numberOfLines={1}>
           {column.title}
         </Text>

@@ -15,7 +15,7 @@ export function useColumnCards<Item extends BoardItem>(
   column: BoardColumn,
 ): ColumnCards<Item> {
   const query = usePagedQuery({ ...board.getColumnQuery(column.id), compareRows: compareByOrder });
-  if (!query.data || query.hasMore) {
+  if (!query.data || query.hasMore || query.isPartial) {
     return { query, count: column.count, total: column.total };
   }
   return { query, count: query.data.length, total: board.formatTotal?.(query.data) };

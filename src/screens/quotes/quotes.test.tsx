@@ -53,7 +53,7 @@ test('a pending quote cannot be printed', async () => {
   expect(await screen.findByRole('button', { name: 'Print' })).toBeDisabled();
 });
 
-test("printing an approved quote hands the server's document to the device", async () => {
+test("printing an approved quote passes the server's document to the device", async () => {
   const { device } = await openQuote('approved');
 
   await pressButton('Quote actions');
