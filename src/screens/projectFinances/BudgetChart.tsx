@@ -11,6 +11,8 @@ import type { DatedValue } from './budgetTrend';
 import type { Measure } from './measures';
 
 const AXIS_POSITIONS = [0, 0.5, 1];
+// Gives each axis label its own date.
+const MIN_DAY_COUNT = AXIS_POSITIONS.length - 1;
 
 interface BudgetChartProps {
   projectId: string;
@@ -35,7 +37,7 @@ export function BudgetChart({ projectId, measure }: BudgetChartProps): ReactElem
     );
   }
 
-  const dayCount = Math.max(1, countDaysBetween(first.date, last.date));
+  const dayCount = Math.max(MIN_DAY_COUNT, countDaysBetween(first.date, last.date));
   const convertToPoint = ({ date, value }: DatedValue): ChartPoint => ({
     position: countDaysBetween(first.date, date) / dayCount,
     value,
