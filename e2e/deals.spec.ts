@@ -95,6 +95,19 @@ test('a lead is qualified, won and turned into a project', async ({ page }) => {
   await expect(page).toHaveURL(/\/projects\/[\w-]+/);
 });
 
+test('a project started from a deal takes the entered hourly rate', async ({ page }) => {
+  const manager = await createWorkspace();
+  const [deal] = await createDeals(manager, ['Webshop']);
+  await manager.post(`/deals/${deal.id}/win`);
+  await openApp(page, manager, `/deals/${deal.id}`);
+
+  await tapButton(page, 'Start project');
+  await fillField(page, 'Hourly rate', '80');
+  await tapButton(page, 'Create project');
+
+  await expect(getVisibleText(page, '€80.00')).toBeVisible();
+});
+
 test('a deal marked lost keeps its reason in the history', async ({ page }) => {
   const manager = await createWorkspace();
   const [deal] = await createDeals(manager, ['Webshop']);
