@@ -4,7 +4,7 @@ import { CACHE_FORMAT_VERSION } from './queryCache';
 
 const KEY_PREFIX = 'documents';
 /** One for each first digit of an id. */
-export const SHARD_COUNT = 16;
+const SHARD_COUNT = 16;
 export const MAX_SHARD_LENGTH = 250_000;
 
 export interface StoredDocument {

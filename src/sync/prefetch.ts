@@ -28,7 +28,7 @@ function prefetchQuery(queryClient: QueryClient, definition: Definition): Promis
 }
 
 /**
- * Any change to a table invalidates the details of all its rows. To spare the network, a detail is
+ * Any change to a table invalidates the details of all its rows. To save requests, a detail is
  * fetched again only when it is old or predates an instant in its list row, such as
  * a channel's `latestSentAt`.
  */

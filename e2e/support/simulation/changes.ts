@@ -36,7 +36,7 @@ export function createChangeBuilders(client, { random, project, stages, columns 
   let clockReadingCount = 0;
   let runningEntry;
 
-  function forRowOf(table, buildChange) {
+  function createRowBuilder(table, buildChange) {
     return text => {
       const row = pickItem(getRows(table));
       return row && buildChange(row, text);
@@ -114,37 +114,47 @@ export function createChangeBuilders(client, { random, project, stages, columns 
     [1, name => createAccount({ id: createUuid(), name, billingEmail: INVALID_EMAIL })],
     [
       4,
-      forRowOf('accounts', (row, text) =>
+      createRowBuilder('accounts', (row, text) =>
         updateAccount(row, { [pickItem(['city', 'street'])]: text }),
       ),
     ],
     [
       3,
-      forRowOf('accounts', ({ id }, name) =>
+      createRowBuilder('accounts', ({ id }, name) =>
         createContact({ id: createUuid(), accountId: id, name }),
       ),
     ],
-    [2, forRowOf('contacts', (row, name) => updateContact(row, { name }))],
-    [1, forRowOf('contacts', deleteContact)],
-    [3, forRowOf('accounts', buildDeal)],
-    [3, forRowOf('deals', (row, text) => updateDeal(row, { [pickItem(['title', 'note'])]: text }))],
-    [3, forRowOf('deals', buildDealMove)],
-    [2, forRowOf('deals', buildStatusChange)],
-    [3, forRowOf('deals', buildActivity)],
-    [2, forRowOf('activities', row => updateActivity(row, { done: !row.done }))],
-    [1, forRowOf('activities', deleteActivity)],
+    [2, createRowBuilder('contacts', (row, name) => updateContact(row, { name }))],
+    [1, createRowBuilder('contacts', deleteContact)],
+    [3, createRowBuilder('accounts', buildDeal)],
+    [
+      3,
+      createRowBuilder('deals', (row, text) =>
+        updateDeal(row, { [pickItem(['title', 'note'])]: text }),
+      ),
+    ],
+    [3, createRowBuilder('deals', buildDealMove)],
+    [2, createRowBuilder('deals', buildStatusChange)],
+    [3, createRowBuilder('deals', buildActivity)],
+    [2, createRowBuilder('activities', row => updateActivity(row, { done: !row.done }))],
+    [1, createRowBuilder('activities', deleteActivity)],
     [3, title => createTask({ id: createUuid(), projectId: project.id, title }, pickItem(columns))],
-    [2, forRowOf('tasks', (row, description) => updateTask(row, { description }))],
-    [3, forRowOf('tasks', buildTaskMove)],
-    [1, forRowOf('tasks', deleteTask)],
+    [2, createRowBuilder('tasks', (row, description) => updateTask(row, { description }))],
+    [3, createRowBuilder('tasks', buildTaskMove)],
+    [1, createRowBuilder('tasks', deleteTask)],
     [3, buildTimerStart],
     [2, buildTimerStop],
     [2, buildTimeEntry],
-    [2, forRowOf('timeEntries', (row, note) => updateTimeEntry(row, { note }, { note }))],
-    [1, forRowOf('timeEntries', deleteTimeEntry)],
+    [2, createRowBuilder('timeEntries', (row, note) => updateTimeEntry(row, { note }, { note }))],
+    [1, createRowBuilder('timeEntries', deleteTimeEntry)],
     [2, buildExpense],
-    [1, forRowOf('bills', (row, text) => updateBill(row, { fields: { amount: `${text}.00` } }))],
-    [1, forRowOf('bills', deleteBill)],
+    [
+      1,
+      createRowBuilder('bills', (row, text) =>
+        updateBill(row, { fields: { amount: `${text}.00` } }),
+      ),
+    ],
+    [1, createRowBuilder('bills', deleteBill)],
   ];
   return { builders, buildTimerStop };
 }

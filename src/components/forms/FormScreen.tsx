@@ -14,7 +14,7 @@ import type { OptionalActions } from '../ui/ActionMenu';
 import { Button } from '../ui/Button';
 import { FormError } from './FormError';
 
-// The footer rides on the keyboard, so the focused field must clear both.
+// The footer is attached above the keyboard, so the focused field must clear both.
 const FOOTER_CLEARANCE = 130;
 const SIDE_PANEL_WIDTH = 256;
 

@@ -23,9 +23,5 @@ export async function listDetails<Detail>(
   const rows = await transaction.queryRows<{ id: string }>(
     sql`SELECT id FROM ${raw(table)} WHERE id = ANY(${ids}) ORDER BY id`,
   );
-  const items: Detail[] = [];
-  for (const { id } of rows) {
-    items.push(await getDetail(transaction, id));
-  }
-  return { items };
+  return { items: await Promise.all(rows.map(({ id }) => getDetail(transaction, id))) };
 }
