@@ -1,9 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
 import { getActivityTitle } from '../../server/src/domain/activities.ts';
 import { MAX_PAGE_SIZE } from '../../server/src/domain/limits';
-import type { DateRange } from '../../server/src/domain/periods.ts';
+import { addDaysToDate, type DateRange } from '../../server/src/domain/periods.ts';
 import type { Schemas } from '../types/api';
-import { shiftDate } from '../utils/dates';
 import { createDeleteEffect, createInsertEffect, createUpdateEffect, type Change } from './changes';
 import {
   definePagedQuery,
@@ -65,7 +64,7 @@ export function getDueActivityQuery(
   ownerId: string,
   today: string,
 ): PagedQueryDefinition<Activity> {
-  const dueBefore = getDayStart(shiftDate(today, 1));
+  const dueBefore = getDayStart(addDaysToDate(today, 1));
   return getActivityListQuery({ ownerId, done: 'false', dueBefore });
 }
 
@@ -74,7 +73,7 @@ export function getAgendaQuery(
   ownerId: string | undefined,
   { from, to }: DateRange,
 ): PagedQueryDefinition<Activity> {
-  const dueBefore = getDayStart(shiftDate(to, 1));
+  const dueBefore = getDayStart(addDaysToDate(to, 1));
   return getActivityListQuery({ ownerId, dueFrom: getDayStart(from), dueBefore });
 }
 

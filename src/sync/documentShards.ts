@@ -3,8 +3,6 @@ import type { MemberStorage } from './memberStorage';
 import { CACHE_FORMAT_VERSION } from './queryCache';
 
 const KEY_PREFIX = 'documents';
-/** One for each first digit of an id. */
-const SHARD_COUNT = 16;
 export const MAX_SHARD_LENGTH = 250_000;
 
 export interface StoredDocument {
@@ -17,6 +15,7 @@ export interface StoredDocument {
   detail?: DocumentRow;
 }
 
+/** A resource has 16 shards, one for each first digit of an id. */
 export function getShardKey(listUrl: string, id: string): string {
   return `${KEY_PREFIX}${listUrl}/${id.charAt(0)}`;
 }

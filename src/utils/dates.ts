@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -24,10 +23,6 @@ export function getDateInTimeZone(instant: Date | string, timeZone: string): str
 
 export function convertToDate(localDate: Date): string {
   return format(localDate, 'yyyy-MM-dd');
-}
-
-export function shiftDate(date: string, dayCount: number): string {
-  return convertToDate(addDays(parseISO(date), dayCount));
 }
 
 /** Positive when `endDate` is later. */

@@ -1,4 +1,4 @@
-import { addDaysToDate } from '../../../server/src/domain/recurrence.ts';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
 import type { Session } from '../../../server/src/features/auth/schemas.ts';
 import type { PersonKey } from './people.ts';
 

@@ -1,7 +1,9 @@
+import { addDays } from 'date-fns/addDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { subMonths } from 'date-fns/subMonths';
@@ -13,6 +15,10 @@ export interface DateRange {
 }
 
 const DATE_PATTERN = 'yyyy-MM-dd';
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return lightFormat(addDays(parseISO(date), dayCount), DATE_PATTERN);
+}
 
 /** The `YYYY-MM` month of a `YYYY-MM-DD` date. */
 export function getMonth(date: string): string {

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -27,10 +26,6 @@ export const NO_RECURRENCE: RecurrenceState = {
 /** Clamps to the last day of a shorter month. */
 export function addMonthsToDate(date: string, monthCount: number): string {
   return lightFormat(addMonths(parseISO(date), monthCount), 'yyyy-MM-dd');
-}
-
-export function addDaysToDate(date: string, dayCount: number): string {
-  return lightFormat(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
 }
 
 export function countMonthsBetween(startDate: string, endDate: string): number {

@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
 import type { Activity } from '../../api/activities';
-import { convertToDate, shiftDate } from '../../utils/dates';
+import { convertToDate } from '../../utils/dates';
 import { ActionSheet } from '../ui/ActionMenu';
 import type { ActivityFields } from './activityForm';
 import { ACTIVITY_TYPE_OPTIONS } from './activityTypes';
@@ -20,7 +21,7 @@ export function NextStepSheet(props: NextStepSheetProps): ReactElement {
   const { finishedActivity, onPlan, onClose } = props;
   const { dealId, dealTitle, accountId, accountName, ownerId, ownerName } = finishedActivity;
   const now = new Date();
-  const dueAt = suggestDueInstant(shiftDate(convertToDate(now), FOLLOW_UP_DAY_COUNT), now);
+  const dueAt = suggestDueInstant(addDaysToDate(convertToDate(now), FOLLOW_UP_DAY_COUNT), now);
   const defaults = { dealId, dealTitle, accountId, accountName, ownerId, ownerName, dueAt };
 
   return (

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
 import { mailInvoice, sendInvoice, type Invoice } from '../../api/invoices';
 import { useFeedback } from '../../context/feedback';
 import { useForm } from '../../hooks/useForm';
 import { useSendRequest } from '../../hooks/useSendRequest';
 import { useToday } from '../../hooks/useToday';
-import { formatDate, shiftDate } from '../../utils/dates';
+import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 import { FormDialog } from '../forms/FormDialog';
@@ -36,7 +37,7 @@ export function SendInvoiceDialog({ invoice, onClose }: SendInvoiceDialogProps):
   const today = useToday();
   const isDraft = invoice.number === null;
   const issueDate = invoice.issueDate ?? today;
-  const dueDate = invoice.dueDate ?? shiftDate(issueDate, invoice.paymentTermDays);
+  const dueDate = invoice.dueDate ?? addDaysToDate(issueDate, invoice.paymentTermDays);
   const missingDetails = isDraft && describeMissingDetails(invoice);
 
   const form = useForm({

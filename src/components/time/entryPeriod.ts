@@ -1,4 +1,5 @@
-import { getDateInTimeZone, shiftDate } from '../../utils/dates';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
+import { getDateInTimeZone } from '../../utils/dates';
 import { parseDuration } from '../../utils/durations';
 
 // An entry's date and clock times are in the workspace's time zone, as its work date is.
@@ -73,6 +74,6 @@ export function calculatePeriod(input: PeriodInput, timeZone: string): Period | 
   if (!endTime) {
     return input.endTime.trim() ? null : { start, end: null };
   }
-  const endDate = endTime < startTime ? shiftDate(input.date, 1) : input.date;
+  const endDate = endTime < startTime ? addDaysToDate(input.date, 1) : input.date;
   return { start, end: convertToInstant(endDate, endTime, timeZone) };
 }

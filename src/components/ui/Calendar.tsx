@@ -8,8 +8,9 @@ import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
 import { useTheme } from '../../context/theme';
-import { convertToDate, formatDate, shiftDate } from '../../utils/dates';
+import { convertToDate, formatDate } from '../../utils/dates';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -101,7 +102,7 @@ export function Calendar({ value, today, minDate, onChange }: CalendarProps): Re
       {WEEK_INDEXES.map(weekIndex => (
         <View key={weekIndex} style={tw`flex-row`}>
           {WEEKDAY_NAMES.map((_name, dayIndex) =>
-            renderDay(shiftDate(gridStart, weekIndex * 7 + dayIndex)),
+            renderDay(addDaysToDate(gridStart, weekIndex * 7 + dayIndex)),
           )}
         </View>
       ))}

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { getWeekRange, listDates } from '../../../server/src/domain/periods.ts';
+import { addDaysToDate, getWeekRange, listDates } from '../../../server/src/domain/periods.ts';
 import { getAgendaQuery } from '../../api/activities';
 import type { ActivityRowHandlers } from '../../components/activities/ActivityRow';
 import { Card } from '../../components/ui/Card';
@@ -8,7 +8,7 @@ import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { useTheme } from '../../context/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { formatDate, formatShortDate, shiftDate } from '../../utils/dates';
+import { formatDate, formatShortDate } from '../../utils/dates';
 import { GroupedActivityList } from './GroupedActivityList';
 import { WeekColumns } from './WeekColumns';
 import { WeekStrip } from './WeekStrip';
@@ -48,7 +48,7 @@ export function AgendaCard(props: AgendaCardProps): ReactElement {
         title={title}
         unit={span}
         resetAction={!includesToday && { label: 'Today', onPress: () => onChangeDate(today) }}
-        onStep={direction => onChangeDate(shiftDate(date, direction * DAY_COUNTS[span]))}
+        onStep={direction => onChangeDate(addDaysToDate(date, direction * DAY_COUNTS[span]))}
       />
       <WeekStrip
         dates={dates}

@@ -2,8 +2,13 @@ import { endOfQuarter } from 'date-fns/endOfQuarter';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { subQuarters } from 'date-fns/subQuarters';
-import { getMonth, getMonthRange, type DateRange } from '../../../server/src/domain/periods.ts';
-import { convertToDate, shiftDate } from '../../utils/dates';
+import {
+  addDaysToDate,
+  getMonth,
+  getMonthRange,
+  type DateRange,
+} from '../../../server/src/domain/periods.ts';
+import { convertToDate } from '../../utils/dates';
 
 export const PERIOD_OPTIONS = [
   { value: 'lastMonth', label: 'Last month' },
@@ -20,7 +25,7 @@ export function getPeriod(name: PeriodName, today: string): DateRange {
     case 'thisMonth':
       return thisMonth;
     case 'lastMonth':
-      return getMonthRange(getMonth(shiftDate(thisMonth.from, -1)));
+      return getMonthRange(getMonth(addDaysToDate(thisMonth.from, -1)));
     case 'lastQuarter': {
       const day = subQuarters(parseISO(today), 1);
       return { from: convertToDate(startOfQuarter(day)), to: convertToDate(endOfQuarter(day)) };

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
 import { LineChart, type ChartPoint } from '../../components/charts/LineChart';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { useTheme } from '../../context/theme';
 import { useNavigator } from '../../hooks/useNavigator';
 import { useToday } from '../../hooks/useToday';
-import { countDaysBetween, formatShortDate, shiftDate } from '../../utils/dates';
+import { countDaysBetween, formatShortDate } from '../../utils/dates';
 import type { DatedValue } from './budgetTrend';
 import type { Measure } from './measures';
 
@@ -53,7 +54,7 @@ export function BudgetChart({ projectId, measure }: BudgetChartProps): ReactElem
         projection={projection && convertToPoint(projection)}
         limit={budget ? { value: budget, label: `Budget ${formatValue(budget)}` } : undefined}
         axisLabels={AXIS_POSITIONS.map(position =>
-          formatShortDate(shiftDate(first.date, Math.round(position * dayCount)), today),
+          formatShortDate(addDaysToDate(first.date, Math.round(position * dayCount)), today),
         )}
         selectedIndex={selectedIndex}
         selectionText={selectionText}

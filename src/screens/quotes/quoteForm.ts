@@ -1,4 +1,5 @@
 import { object, string, type InferType } from 'yup';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
 import {
   applyQuoteTemplate,
   DEFAULT_VALIDITY_DAYS,
@@ -7,7 +8,6 @@ import {
 import type { Quote } from '../../api/quotes';
 import type { QuoteTemplate } from '../../api/quoteTemplates';
 import { createLineValues, LINES_RULE, type LineValues } from '../../components/lines/lineForm';
-import { shiftDate } from '../../utils/dates';
 import { createChoiceRule, createNoteRule } from '../../utils/validation';
 
 export interface QuoteValues extends Pick<Quote, 'templateId' | 'validUntil' | 'coverLetter'> {
@@ -40,7 +40,7 @@ export function createTemplateValues(
   );
   return {
     templateId: template?.id ?? null,
-    validUntil: shiftDate(today, template?.validityDays ?? DEFAULT_VALIDITY_DAYS),
+    validUntil: addDaysToDate(today, template?.validityDays ?? DEFAULT_VALIDITY_DAYS),
     coverLetter,
     lines: lines.map(line => ({ ...createLineValues(line), id: undefined })),
   };

@@ -5,6 +5,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
 import { getScheduleSummaryQuery, type ScheduleWindow } from '../../api/schedule';
 import { Badge } from '../../components/ui/Badge';
 import { Button, IconButton } from '../../components/ui/Button';
@@ -12,7 +13,6 @@ import { ChipGroup } from '../../components/ui/Chip';
 import { useTheme } from '../../context/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useLayout } from '../../hooks/useLayout';
-import { shiftDate } from '../../utils/dates';
 import { formatCount, formatNumber } from '../../utils/numbers';
 
 const VIEW_OPTIONS = [
@@ -44,13 +44,13 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
       <IconButton
         icon={ChevronLeft}
         label="Previous week"
-        onPress={() => onChangeFrom(shiftDate(window.from, -7))}
+        onPress={() => onChangeFrom(addDaysToDate(window.from, -7))}
       />
       <Button label="Today" onPress={() => onChangeFrom(undefined)} />
       <IconButton
         icon={ChevronRight}
         label="Next week"
-        onPress={() => onChangeFrom(shiftDate(window.from, 7))}
+        onPress={() => onChangeFrom(addDaysToDate(window.from, 7))}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
 import {
   getLastWorkingDayIndex,
   getWorkingDate,
@@ -6,7 +7,6 @@ import {
   type Period,
 } from '../../../server/src/domain/workingDays.ts';
 import type { ScheduleWindow } from '../../api/schedule';
-import { shiftDate } from '../../utils/dates';
 
 export const LOAD_ROW_HEIGHT = 36;
 export const LANE_HEIGHT = 44;
@@ -45,7 +45,7 @@ export interface BarFrame {
 }
 
 export function getWindowPeriod({ from, weekCount }: ScheduleWindow): Period {
-  return { start: from, end: shiftDate(from, weekCount * 7 - 3) };
+  return { start: from, end: addDaysToDate(from, weekCount * 7 - 3) };
 }
 
 export function createTimeline(

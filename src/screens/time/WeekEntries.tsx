@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
 import { ImportButton } from '../../components/imports/ImportButton';
 import { useSession } from '../../context/session';
 import { useToday } from '../../hooks/useToday';
-import { shiftDate } from '../../utils/dates';
 import { BreakdownCard } from './BreakdownCard';
 import { TimeOverview } from './TimeOverview';
 import { WeekCard, type WeekCardProps } from './WeekCard';
@@ -22,7 +22,7 @@ export function WeekEntries({ onAdd, ...props }: WeekCardProps & { onAdd(): void
   return (
     <TimeOverview
       filter={includesLastWeek ? { ...filter, ...includePreviousWeek(week) } : filter}
-      lastWeekEnd={includesLastWeek ? shiftDate(week.from, -1) : undefined}
+      lastWeekEnd={includesLastWeek ? addDaysToDate(week.from, -1) : undefined}
       empty={{
         icon: Timer,
         title: selectedDate ? 'No time on this day' : 'No time in this week',

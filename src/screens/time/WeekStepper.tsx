@@ -2,9 +2,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
 import { IconButton } from '../../components/ui/Button';
 import { useToday } from '../../hooks/useToday';
-import { shiftDate } from '../../utils/dates';
 import { getWeek, type Week } from './weeks';
 
 interface WeekStepperProps {
@@ -22,12 +22,12 @@ export function WeekStepper({ week, onChange }: WeekStepperProps): ReactElement 
       <IconButton
         icon={ChevronLeft}
         label="Previous week"
-        onPress={() => onChange(getWeek(shiftDate(week.from, -1)))}
+        onPress={() => onChange(getWeek(addDaysToDate(week.from, -1)))}
       />
       <IconButton
         icon={ChevronRight}
         label="Next week"
-        onPress={() => onChange(getWeek(shiftDate(week.to, 1)))}
+        onPress={() => onChange(getWeek(addDaysToDate(week.to, 1)))}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { convertToDate, countDaysBetween, formatShortDate, shiftDate } from '../../utils/dates';
+import { addDaysToDate } from '../../../server/src/domain/periods.ts';
+import { convertToDate, countDaysBetween, formatShortDate } from '../../utils/dates';
 
 export interface Week {
   /** Monday. */
@@ -17,16 +18,16 @@ const WEEK_NAMES_BY_DAY_OFFSET: Record<number, string> = {
 
 export function getWeek(date: string): Week {
   const from = convertToDate(startOfISOWeek(parseISO(date)));
-  return { from, to: shiftDate(from, 6) };
+  return { from, to: addDaysToDate(from, 6) };
 }
 
 /** `week` and the week before it. */
 export function includePreviousWeek(week: Week): Week {
-  return { from: shiftDate(week.from, -7), to: week.to };
+  return { from: addDaysToDate(week.from, -7), to: week.to };
 }
 
 export function listWeekDates({ from }: Week): string[] {
-  return Array.from({ length: 7 }, (_item, dayOffset) => shiftDate(from, dayOffset));
+  return Array.from({ length: 7 }, (_item, dayOffset) => addDaysToDate(from, dayOffset));
 }
 
 export function formatDateRange({ from, to }: Partial<Week>, today: string): string {

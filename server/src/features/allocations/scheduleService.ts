@@ -1,8 +1,7 @@
 import type { Page } from '../../database/paging.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { calculateDayLoad } from '../../domain/capacity.ts';
-import type { DateRange } from '../../domain/periods.ts';
-import { addDaysToDate } from '../../domain/recurrence.ts';
+import { addDaysToDate, type DateRange } from '../../domain/periods.ts';
 import { listWorkingDates } from '../../domain/workingDays.ts';
 import { listMembers } from '../members/queries.ts';
 import { attachTimeOff } from '../timeOff/queries.ts';

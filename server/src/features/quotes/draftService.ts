@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { MemberTransaction, Transaction } from '../../database/transaction.ts';
+import { addDaysToDate } from '../../domain/periods.ts';
 import {
   applyQuoteTemplate,
   DEFAULT_VALIDITY_DAYS,
   EDITABLE_STATUSES,
 } from '../../domain/quotes.ts';
-import { addDaysToDate } from '../../domain/recurrence.ts';
 import { calculateDocumentTotals } from '../../domain/totals.ts';
 import { requireStatus } from '../../rules.ts';
 import { getAccount } from '../accounts/queries.ts';

@@ -1,8 +1,7 @@
 import Big from 'big.js';
 import type { Transaction } from '../../database/transaction.ts';
 import { roundAmount } from '../../domain/money.ts';
-import { getMonth, getMonthRange, type DateRange } from '../../domain/periods.ts';
-import { addDaysToDate } from '../../domain/recurrence.ts';
+import { addDaysToDate, getMonth, getMonthRange, type DateRange } from '../../domain/periods.ts';
 import { findOpeningBalance } from '../cashPlan/queries.ts';
 import type { OpeningBalance } from '../cashPlan/schemas.ts';
 import { listRecordedMovements, type CashMovement } from './cashFlowQueries.ts';

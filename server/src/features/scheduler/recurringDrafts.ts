@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction.ts';
 import { formatDate } from '../../documents/formatting.ts';
+import { addDaysToDate } from '../../domain/periods.ts';
 import {
-  addDaysToDate,
   addMonthsToDate,
   advanceRecurrence,
   countMonthsBetween,
@@ -29,7 +29,7 @@ function countMonthsSinceSource(source: Invoice, runDate: string): number {
   return countMonthsBetween(source.recurrenceAnchorDate ?? runDate, runDate) + periodMonthCount;
 }
 
-function shiftDates(
+function addDaysToDates(
   source: Invoice,
   runDate: string,
 ): Pick<DraftFields, 'issueDate' | 'dueDate' | 'periodStart' | 'periodEnd'> {
@@ -53,7 +53,7 @@ async function createDraft(
   const currentRate = await findRateToBase(transaction, source.currency, runDate);
   const draft: DraftFields = {
     ...source,
-    ...shiftDates(source, runDate),
+    ...addDaysToDates(source, runDate),
     id: randomUUID(),
     quoteId: null,
     orderId: null,

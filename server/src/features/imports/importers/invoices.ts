@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import type { ImportField } from '../../../domain/imports.ts';
 import { calculateSettlement } from '../../../domain/invoices.ts';
 import { roundAmount } from '../../../domain/money.ts';
-import { addDaysToDate } from '../../../domain/recurrence.ts';
+import { addDaysToDate } from '../../../domain/periods.ts';
 import { createKey } from '../names.ts';
 import { EXCHANGE_RATE_RANGE, type RowReader } from '../parsing/rowReader.ts';
 import { loadAccountResolver } from '../plan/accounts.ts';

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
+import { addDaysToDate } from '../../../domain/periods.ts';
 import { MAX_RATE_AGE_DAYS } from '../../../domain/rates.ts';
-import { addDaysToDate } from '../../../domain/recurrence.ts';
 import { RowError } from '../rowError.ts';
 import type { ImportPlan } from './plan.ts';
 
