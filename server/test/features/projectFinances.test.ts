@@ -38,6 +38,14 @@ test('cost is time at its hourly cost plus splits before VAT in the base currenc
   });
 });
 
+test('time without an hourly cost is reported beside the cost', async () => {
+  const { manager, project } = await createWorkspaceWithTime([120]);
+
+  const finances = await getFinances(manager, project);
+
+  expect(finances).toMatchObject({ timeCost: '0.00', uncostedMinutes: 120 });
+});
+
 test('a rate change leaves earlier hours at their stored rate', async () => {
   const { manager, project } = await createWorkspaceWithTime([120]);
   await manager.patch(`/projects/${project.id}`, { billRate: '100' });

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { formatMinutes } from '../../../server/src/domain/duration.ts';
 import { getProjectFinancesQuery } from '../../api/projectFinances';
 import type { Project } from '../../api/projects';
 import { ScrollPage } from '../../components/layout/Page';
 import { Columns } from '../../components/layout/Panes';
 import { QueryView } from '../../components/states/QueryView';
+import { Notice } from '../../components/ui/Notice';
 import { useTheme } from '../../context/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useToday } from '../../hooks/useToday';
@@ -25,6 +27,13 @@ export function FinancesTab({ project }: { project: Project }): ReactElement {
         return (
           <ScrollPage isPane>
             <BudgetWarning measures={measures} />
+            {finances.uncostedMinutes ? (
+              <Notice
+                tone="warning"
+                title={`${formatMinutes(finances.uncostedMinutes)} of this project’s time has no hourly cost`}
+                message="Cost and margin leave it out until a manager sets the hourly cost in Settings, under Members."
+              />
+            ) : null}
             <FinanceMetrics project={project} finances={finances} measures={measures} />
             {finances.cost === undefined ? (
               <BudgetCard projectId={project.id} measures={measures} />

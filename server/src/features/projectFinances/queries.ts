@@ -32,12 +32,17 @@ export async function getProjectFinances(
   projectId: string,
 ): Promise<ProjectFinances> {
   const { role, baseCurrency } = transaction;
+  const uncostedMinutes = sql`(
+    SELECT coalesce(sum(minutes), 0)
+    FROM time_entries
+    WHERE project_id = ${projectId} AND hourly_cost IS NULL) AS uncosted_minutes`;
   const figures = await transaction.queryOptionalRow<
     Omit<ProjectFinances, 'currency' | 'days'>
   >(sql`
     SELECT minutes
       ${selectIfPermitted(role, 'invoices:read', sql`invoiced, uninvoiced`)}
       ${selectIfPermitted(role, 'costs:read', sql`cost, time_cost, bill_cost, expense_cost, margin`)}
+      ${selectIfPermitted(role, 'costs:read', uncostedMinutes)}
     FROM (${selectProjectFigures(transaction)}) AS figures
     WHERE project_id = ${projectId}`);
   return {

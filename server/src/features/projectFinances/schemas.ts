@@ -14,6 +14,10 @@ export const projectFinancesSchema = z
     minutes: z.int(),
     cost: z.string().optional().describe('The sum of timeCost, billCost and expenseCost.'),
     timeCost: z.string().optional(),
+    uncostedMinutes: z
+      .int()
+      .optional()
+      .describe('Time without an hourly cost, which timeCost omits.'),
     billCost: z.string().optional(),
     expenseCost: z.string().optional(),
     invoiced: z.string().optional().describe('Sent and paid invoices, less credit notes.'),
