@@ -46,6 +46,19 @@ test('an internal project needs no account', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Recruiting' })).toBeVisible();
 });
 
+test('a refused form scrolls to its first invalid field', async ({ page }) => {
+  await page.setViewportSize(PHONE);
+  await openApp(page, await createWorkspace(), '/projects');
+  await tapButton(page, 'Add a project');
+  await getButton(page, 'Add person').scrollIntoViewIfNeeded();
+  const nameInput = page.getByLabel('Name', { exact: true });
+  await expect(nameInput).not.toBeInViewport();
+
+  await tapButton(page, 'Create project');
+
+  await expect(nameInput).toBeInViewport();
+});
+
 test('a changed rate reprices uninvoiced time from the chosen date', async ({ page }) => {
   const { manager, project } = await createProject({ billRate: '80' });
   const today = new Date().toISOString().slice(0, 10);

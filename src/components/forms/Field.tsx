@@ -1,8 +1,16 @@
 import { useField, useFormikContext } from 'formik';
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  Children,
+  useContext,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { Text } from '../ui/Text';
+import { InvalidFieldsContext } from './useInvalidFieldScroll';
 
 export interface FieldProps {
   /** The field's path in the form's values. */
@@ -37,8 +45,20 @@ interface FieldFrameProps extends PropsWithChildren {
 /** The label above a control, and the error or hint below it. */
 export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
   const { tw } = useTheme();
+  const invalidFields = useContext(InvalidFieldsContext);
+  const frameRef = useRef<View>(null);
+
+  useEffect(() => {
+    const frame = frameRef.current;
+    if (!error || !frame) {
+      return undefined;
+    }
+    invalidFields?.add(frame);
+    return () => void invalidFields?.delete(frame);
+  }, [error, invalidFields]);
+
   return (
-    <View style={tw`gap-1.5`}>
+    <View ref={frameRef} collapsable={false} style={tw`gap-1.5`}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (

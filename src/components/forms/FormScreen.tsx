@@ -1,9 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { FormikProvider, useFormikContext, type FormikValues } from 'formik';
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useTheme } from '../../context/theme';
 import { useDiscardConfirmation, type Form } from '../../hooks/useForm';
 import { useLayout } from '../../hooks/useLayout';
@@ -13,6 +16,7 @@ import { Screen } from '../layout/Screen';
 import type { OptionalActions } from '../ui/ActionMenu';
 import { Button } from '../ui/Button';
 import { FormError } from './FormError';
+import { InvalidFieldsContext, useInvalidFieldScroll } from './useInvalidFieldScroll';
 
 // The footer is attached above the keyboard, so the focused field must clear both.
 const FOOTER_CLEARANCE = 130;
@@ -61,6 +65,8 @@ export function FormScreen<Values extends FormikValues>(
   const { isCompact, pagePadding, gap } = useLayout();
   const navigator = useNavigator();
   const confirmDiscard = useDiscardConfirmation();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { invalidFields, contentRef } = useInvalidFieldScroll(scrollViewRef, form.isSubmitting);
 
   usePreventRemove(form.dirty, async ({ data }) => {
     if (form.isSubmitting || (await confirmDiscard())) {
@@ -87,16 +93,18 @@ export function FormScreen<Values extends FormikValues>(
       <Screen {...screenProps} footer={!sidePanel && footer}>
         <View style={tw`flex-1 flex-row`}>
           <KeyboardAwareScrollView
+            ref={scrollViewRef}
             bottomOffset={FOOTER_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             style={tw`flex-1`}
-            contentContainerStyle={{
-              padding: pagePadding,
-              paddingRight: sidePanel ? gap : pagePadding,
-              gap,
-            }}
           >
-            {children}
+            <View
+              ref={contentRef}
+              collapsable={false}
+              style={{ padding: pagePadding, paddingRight: sidePanel ? gap : pagePadding, gap }}
+            >
+              <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+            </View>
           </KeyboardAwareScrollView>
           {sidePanel ? (
             <View style={{ width: SIDE_PANEL_WIDTH + pagePadding }}>
