@@ -23,7 +23,7 @@ export function Dialog(props: DialogProps): ReactElement {
   const { title, subtitle, onClose, footer, width = 540, isBare, children } = props;
   const { tw } = useTheme();
   return (
-    <ModalSheet label={title} onClose={onClose} width={width} overlay={<FeedbackHost />}>
+    <ModalSheet label={title} onClose={onClose} width={width} overlay={<FeedbackHost isInDialog />}>
       <View style={tw`flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3`}>
         <View style={tw`flex-1`}>
           <Text variant="title" role="heading" numberOfLines={2}>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useId, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   useFeedback,
@@ -10,20 +10,28 @@ import {
   type Toast,
 } from '../../context/feedback';
 import { useTheme } from '../../context/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { SHADOWS } from '../../theme/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { ModalSheet } from './ModalSheet';
 import { Text } from './Text';
 
-function ToastView({ message, kind }: Toast): ReactElement {
+const TOP_BAR_CLEARANCE = 76;
+const TIMER_BAR_CLEARANCE = 84;
+
+function ToastView({ message, kind, isInDialog }: Toast & { isInDialog?: boolean }): ReactElement {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isCompact } = useLayout();
   const isError = kind === 'error';
+  // At the top of a phone's screen it would cover the record that has just changed.
+  const isAtBottom = isCompact && !isInDialog && !Keyboard.isVisible();
+  const position = isAtBottom
+    ? { bottom: insets.bottom + TIMER_BAR_CLEARANCE }
+    : { top: insets.top + TOP_BAR_CLEARANCE };
   return (
-    <View
-      style={[tw`absolute inset-x-4 items-center`, { top: insets.top + 76, pointerEvents: 'none' }]}
-    >
+    <View style={[tw`absolute inset-x-4 items-center`, position, { pointerEvents: 'none' }]}>
       <View
         role="status"
         style={[
@@ -73,7 +81,7 @@ function ConfirmationSheet(
  * Shows toasts and confirmations. The root and each dialog have one, and the newest is active,
  * because iOS presents a modal only from the topmost one.
  */
-export function FeedbackHost(): ReactElement | null {
+export function FeedbackHost({ isInDialog }: { isInDialog?: boolean }): ReactElement | null {
   const hostId = useId();
   const { registerHost } = useFeedback();
   const { toast, confirmation, activeHostId } = useFeedbackState();
@@ -85,7 +93,7 @@ export function FeedbackHost(): ReactElement | null {
   }
   return (
     <>
-      {toast && <ToastView {...toast} />}
+      {toast && <ToastView {...toast} isInDialog={isInDialog} />}
       {confirmation && <ConfirmationSheet {...confirmation} />}
     </>
   );
