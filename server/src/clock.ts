@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 
 export interface Clock {
   now(): Date;

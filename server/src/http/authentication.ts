@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Request } from 'express';
 import sql from 'sql-template-tag';
 import { createQueryRunner } from '../database/queryRunner.ts';

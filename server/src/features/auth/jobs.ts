@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
 import { generateCode, hashCode } from '../../codes.ts';
 import { runWriteTransaction } from '../../database/transaction.ts';

@@ -1,4 +1,4 @@
-import { subSeconds } from 'date-fns';
+import { subSeconds } from 'date-fns/subSeconds';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction.ts';
 import { requireRow } from '../../errors.ts';

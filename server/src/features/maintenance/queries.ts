@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type pg from 'pg';
 import sql, { join, raw } from 'sql-template-tag';
 import { createQueryRunner } from '../../database/queryRunner.ts';

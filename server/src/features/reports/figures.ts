@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { roundAmount, sumAmounts } from '../../domain/money.ts';
 import { getMonth, listMonthsUntil, type DateRange } from '../../domain/periods.ts';
 import { countMonthsBetween } from '../../domain/recurrence.ts';

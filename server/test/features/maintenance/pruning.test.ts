@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { expect, test } from 'vitest';
 import { pruneExpiredData } from '../../../src/features/maintenance/service.ts';
 import { createInvitation, requestResetCode } from '../../factories/auth.ts';

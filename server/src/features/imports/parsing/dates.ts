@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 import type { DateOrder } from '../../../domain/imports.ts';
 
 const MONTH_LOCALES = ['en', 'de', 'fi', 'sv', 'nb', 'nl', 'fr', 'es', 'it'];
