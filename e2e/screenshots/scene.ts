@@ -112,6 +112,8 @@ export function defineScene(name, path, steps = [], person = 'aino') {
       .withRules(ACCESSIBILITY_RULES)
       .setLegacyMode()
       .analyze();
+    // A background request may still be in a step's route handler.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     const problems = violations.flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
     );
