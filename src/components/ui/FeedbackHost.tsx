@@ -10,7 +10,6 @@ import {
   type Toast,
 } from '../../context/feedback';
 import { useTheme } from '../../context/theme';
-import { useLayout } from '../../hooks/useLayout';
 import { SHADOWS } from '../../theme/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -23,10 +22,9 @@ const TIMER_BAR_CLEARANCE = 84;
 function ToastView({ message, kind, isInDialog }: Toast & { isInDialog?: boolean }): ReactElement {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
-  const { isCompact } = useLayout();
   const isError = kind === 'error';
-  // At the top of a phone's screen it would cover the record that has just changed.
-  const isAtBottom = isCompact && !isInDialog && !Keyboard.isVisible();
+  // At the top it would cover the connection banner or the record that has just changed.
+  const isAtBottom = !isInDialog && !Keyboard.isVisible();
   const position = isAtBottom
     ? { bottom: insets.bottom + TIMER_BAR_CLEARANCE }
     : { top: insets.top + TOP_BAR_CLEARANCE };
